@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { latLonSchema } from '../geo/coordinates';
+import { latLonQuerySchema } from './queryParameters';
+import { trailSummarySchema } from './trails';
+
+export const MAX_SEARCH_LENGTH = 100;
+
+export const placeSchema = latLonSchema.extend({
+  id: z.string(),
+  name: z.string(),
+  kind: z.string(),
+  /** Two-letter postal code. */
+  state: z.string().nullable(),
+  elevationM: z.number().nullable(),
+  /** Distance from the request's `lat` and `lon`, where it has them. */
+  distanceM: z.number().optional(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export const searchQuerySchema = latLonQuerySchema.partial().extend({
+  q: z.string().max(MAX_SEARCH_LENGTH),
+});
+
+export const searchResponseSchema = z.object({
+  trails: z.array(trailSummarySchema),
+  places: z.array(placeSchema),
+});
+export type SearchResponse = z.infer<typeof searchResponseSchema>;

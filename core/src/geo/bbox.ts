@@ -1,0 +1,30 @@
+import type { Bbox, LatLon, Position } from './coordinates';
+
+/** `positions` must not be empty. */
+export function getBbox(positions: Iterable<Position>): Bbox {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon, lat] of positions) {
+    west = Math.min(west, lon);
+    south = Math.min(south, lat);
+    east = Math.max(east, lon);
+    north = Math.max(north, lat);
+  }
+  return [west, south, east, north];
+}
+
+export function getBboxCenter([west, south, east, north]: Bbox): LatLon {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+export function isInBbox({ lat, lon }: LatLon, [west, south, east, north]: Bbox): boolean {
+  return lon >= west && lon <= east && lat >= south && lat <= north;
+}
+
+/** Returns null when the boxes are disjoint. */
+export function intersectBboxes(first: Bbox, second: Bbox): Bbox | null {
+  const west = Math.max(first[0], second[0]);
+  const south = Math.max(first[1], second[1]);
+  const east = Math.min(first[2], second[2]);
+  const north = Math.min(first[3], second[3]);
+  return west <= east && south <= north ? [west, south, east, north] : null;
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+/** In ascending order: each tier includes those before it. */
+export const tierSchema = z.enum(['free', 'pro', 'pro_ai']);
+export type Tier = z.infer<typeof tierSchema>;
+
+/** The lowest tier that includes each paid feature. The app and the server both enforce it. */
+export const TIER_BY_FEATURE = {
+  landOwnership: 'pro',
+  unlimitedRegions: 'pro',
+  wildfires: 'pro',
+  alerts: 'pro',
+  routePlanner: 'pro',
+  liveShare: 'pro',
+  sendToWatch: 'pro',
+  companion: 'pro_ai',
+  tripPlan: 'pro_ai',
+  hikeRecap: 'pro_ai',
+} as const satisfies Record<string, Tier>;
+
+export type PaidFeature = keyof typeof TIER_BY_FEATURE;
+
+export function hasFeature(tier: Tier, feature: PaidFeature): boolean {
+  const tiers = tierSchema.options;
+  return tiers.indexOf(tier) >= tiers.indexOf(TIER_BY_FEATURE[feature]);
+}

@@ -1,0 +1,41 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { getLocalDatabaseUrl } from './database/localDatabase';
+import { OperatorError } from './errors';
+
+const DEFAULT_STORAGE_DIRECTORY = path.resolve(import.meta.dirname, '../../.storage');
+
+const databaseUrlSchema = z
+  .string({ error: 'is required' })
+  .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgresql://' });
+
+/** For operator commands and dev tools, where the database defaults to the local server. */
+export const commandEnvironmentSchema = z.object({
+  DATABASE_URL: databaseUrlSchema.default(() => getLocalDatabaseUrl()),
+  STORAGE_DIR: z
+    .string()
+    .min(1)
+    .default(DEFAULT_STORAGE_DIRECTORY)
+    .transform((directory) => path.resolve(directory)),
+});
+
+export const portSchema = z.coerce.number().int().min(1).max(65_535);
+
+export const productionEnvironmentSchema = commandEnvironmentSchema.extend({
+  DATABASE_URL: databaseUrlSchema,
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: portSchema.default(4000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+});
+
+export function readEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv = process.env,
+): z.output<Schema> {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new OperatorError(`Invalid environment. ${problems.join('; ')}`);
+}

@@ -1,0 +1,14 @@
+import type pg from 'pg';
+
+import type { CatalogRegistry } from './catalog/catalogRegistry';
+import type { Database } from './database/connection';
+
+/** Everything that the routes need from outside. Each server entry builds its own. */
+export interface ServerDependencies {
+  database: Database;
+  pool: pg.Pool;
+  catalogs: CatalogRegistry;
+  storageDirectory: string;
+  logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
+  getNow: () => Date;
+}

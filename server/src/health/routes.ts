@@ -1,0 +1,23 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { ServerDependencies } from '../dependencies';
+import type { ApiServer } from '../http/apiServer';
+
+const healthResponseSchema = z.object({ status: z.literal('ok') });
+
+export function registerHealthRoutes(server: ApiServer, { database }: ServerDependencies): void {
+  server.get(
+    '/health',
+    {
+      schema: {
+        summary: '200 while the database answers, else 503',
+        response: { 200: healthResponseSchema },
+      },
+    },
+    async () => {
+      await sql`SELECT 1`.execute(database);
+      return { status: 'ok' as const };
+    },
+  );
+}

@@ -1,0 +1,36 @@
+import type { SystemService } from '@lodgepole/mobile/lib/platform/system';
+import { createStore, type StoreApi } from 'zustand';
+
+interface SystemState {
+  clipboardText: string | null;
+  openedUrls: string[];
+}
+
+export interface FakeSystem extends SystemService {
+  store: StoreApi<SystemState>;
+  /** Simulates the hiker's return to the app, for example from the phone's settings. */
+  enterForeground(): void;
+}
+
+export function createFakeSystem(): FakeSystem {
+  const store = createStore<SystemState>(() => ({ clipboardText: null, openedUrls: [] }));
+  const foregroundListeners = new Set<() => void>();
+
+  async function openUrl(url: string): Promise<void> {
+    store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] }));
+  }
+
+  return {
+    store,
+    openUrl,
+    openAppSettings: () => openUrl('app-settings:'),
+    createUuid: () => crypto.randomUUID(),
+    copyText: async (clipboardText) => store.setState({ clipboardText }),
+    enterForeground: () => foregroundListeners.forEach((listener) => listener()),
+
+    watchForeground(listener) {
+      foregroundListeners.add(listener);
+      return () => void foregroundListeners.delete(listener);
+    },
+  };
+}

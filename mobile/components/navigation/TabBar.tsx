@@ -1,0 +1,80 @@
+import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../../lib/services';
+import { createStyleHook } from '../../lib/theme/theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** Five labels share the width of the smallest phone, so they can barely grow. */
+const MAX_LABEL_SCALE = 1.1;
+
+export const TABS: { routeName: string; label: string; icon: IconName }[] = [
+  { routeName: 'index', label: 'Map', icon: 'map-outline' },
+  { routeName: 'hikes', label: 'Hikes', icon: 'footsteps-outline' },
+  { routeName: 'plan', label: 'Plan', icon: 'trail-sign-outline' },
+  { routeName: 'safety', label: 'Safety', icon: 'shield-checkmark-outline' },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const activeRouteName = state.routes[state.index]?.name;
+
+  function selectTab(routeName: string): void {
+    haptics.playEffect('selection');
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}
+    >
+      {TABS.map(({ routeName, label, icon }) => {
+        const isActive = routeName === activeRouteName;
+        const color = isActive ? 'accentText' : 'textMuted';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            onPress={() => selectTab(routeName)}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={23} color={color} />
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            <View style={[styles.indicator, isActive && styles.activeIndicator]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  label: { fontSize: 11, lineHeight: 14 },
+  indicator: { width: 18, height: 3, borderRadius: RADIUS.pill },
+  activeIndicator: { backgroundColor: colors.accentText },
+}));

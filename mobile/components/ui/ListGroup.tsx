@@ -1,0 +1,28 @@
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from './Card';
+import { Divider } from './Divider';
+
+/** A card of rows with a divider between each two. */
+export function ListGroup({ children }: PropsWithChildren): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.group}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ group: { paddingVertical: 0, gap: 0 } });

@@ -1,0 +1,77 @@
+import { SPACING } from '@lodgepole/core/design/layout';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './tone';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: ReactNode;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the chevron of a pressable row. Not interactive: use `control` for that. */
+  accessory?: ReactNode;
+  /** A toggle or button at the end of the row, outside the row's own touch target. */
+  control?: ReactNode;
+  onPress?: () => void;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  accessory,
+  control,
+  onPress,
+  children,
+}: ListRowProps): ReactElement {
+  const hasChevron = onPress !== undefined && !accessory && !control;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.text}>
+        <Text weight="medium">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="footnote" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {accessory}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

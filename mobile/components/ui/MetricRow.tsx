@@ -1,0 +1,60 @@
+import { SPACING } from '@lodgepole/core/design/layout';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../lib/theme/theme';
+import { Text } from './Text';
+
+export interface Metric {
+  label: string;
+  value: string;
+  unit?: string;
+}
+
+/** Figures side by side. They wrap onto a second line at large text sizes. */
+export function MetricRow({ metrics }: { metrics: Metric[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.clip}>
+      <View style={styles.row}>
+        {metrics.map(({ label, value, unit }) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+            style={styles.metric}
+          >
+            <View style={styles.figure}>
+              <Text variant="metric" isTabular>
+                {value}
+              </Text>
+              {unit !== undefined && (
+                <Text variant="metricUnit" color="textSecondary">
+                  {unit}
+                </Text>
+              )}
+            </View>
+            <Text variant="caption" color="textMuted">
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  // The negative margin moves the divider of each line's first metric out of the clipped area.
+  clip: { overflow: 'hidden' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginLeft: -SPACING.md - 1 },
+  metric: {
+    flexGrow: 1,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
+}));

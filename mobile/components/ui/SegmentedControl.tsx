@@ -1,0 +1,77 @@
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../../lib/services';
+import { createStyleHook } from '../../lib/theme/theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 2;
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+
+  function selectValue(nextValue: Value): void {
+    haptics.playEffect('selection');
+    onChange(nextValue);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectValue(option.value)}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <Text
+              variant="bodySmall"
+              weight="semibold"
+              align="center"
+              color={isSelected ? 'text' : 'textSecondary'}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: TRACK_PADDING,
+    borderRadius: RADIUS.control + TRACK_PADDING,
+    backgroundColor: colors.surfacePressed,
+  },
+  segment: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  selectedSegment: { borderColor: colors.borderStrong, backgroundColor: colors.surface },
+}));

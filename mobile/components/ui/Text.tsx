@@ -1,0 +1,45 @@
+import type { Colors } from '@lodgepole/core/design/colors';
+import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '@lodgepole/core/design/typography';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from '../../lib/theme/theme';
+
+/** Headings start large, so they grow less than body text, as in both platforms' own apps. */
+const MAX_HEADING_SCALE = 1.4;
+export const MAX_BODY_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: keyof Colors;
+  weight?: 'medium' | 'semibold' | 'bold';
+  align?: 'center' | 'right';
+  /** Gives digits one width, so that a changing figure does not jitter. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular = false,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const isHeading = TEXT_STYLES[variant].fontFamily === FONT_FAMILIES.heading;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : MAX_BODY_SCALE}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export interface NetworkService {
+  /** Calls `listener` with the current state and after each change. Returns the unsubscriber. */
+  watchConnectivity(listener: (isOnline: boolean) => void): () => void;
+}

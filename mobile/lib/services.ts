@@ -1,0 +1,32 @@
+import { createContext, useContext } from 'react';
+
+import type { Clock } from './platform/clock';
+import type { SqlDatabase } from './platform/database';
+import type { HapticsService } from './platform/haptics';
+import type { KeyValueStore } from './platform/keyValueStore';
+import type { NetworkService } from './platform/network';
+import type { SystemService } from './platform/system';
+
+/**
+ * Everything that the app needs from the platform. Each entry point builds one such object.
+ * Stores are created once per object with `memoizeWeakly`, so the screens and the background task
+ * share them, and each test gets fresh ones.
+ */
+export interface Services {
+  apiBaseUrl: string;
+  clock: Clock;
+  database: SqlDatabase;
+  haptics: HapticsService;
+  keyValueStore: KeyValueStore;
+  network: NetworkService;
+  secureStore: KeyValueStore;
+  system: SystemService;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

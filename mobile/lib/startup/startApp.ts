@@ -1,0 +1,10 @@
+import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
+
+import { getInstallId } from '../installId/installId';
+import type { Services } from '../services';
+import { getSettingsStore } from '../settings/settingsStore';
+
+/** Loads stored state and resumes unfinished work, once. It never waits for the network. */
+export const startApp = memoizeWeakly(async (services: Services): Promise<void> => {
+  await Promise.all([getSettingsStore(services).hydration, getInstallId(services)]);
+});

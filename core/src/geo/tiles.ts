@@ -1,0 +1,48 @@
+import { clamp } from 'es-toolkit';
+
+import type { Bbox, LatLon } from './coordinates';
+import { toRadians } from './distance';
+
+const MAX_MERCATOR_LATITUDE = 85.051129;
+
+/** An XYZ tile: `y` counts from the north. */
+export interface TileId {
+  z: number;
+  x: number;
+  y: number;
+}
+
+/** Web Mercator position in fractional tile units at zoom `z`. */
+export function toTilePoint({ lat, lon }: LatLon, z: number): { x: number; y: number } {
+  const latRad = toRadians(clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE));
+  return {
+    x: ((lon + 180) / 360) * 2 ** z,
+    y: ((1 - Math.asinh(Math.tan(latRad)) / Math.PI) / 2) * 2 ** z,
+  };
+}
+
+/** The inverse of `toTilePoint`. */
+export function fromTilePoint({ z, x, y }: TileId): LatLon {
+  const latRad = Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / 2 ** z)));
+  return { lat: (latRad * 180) / Math.PI, lon: (x / 2 ** z) * 360 - 180 };
+}
+
+export function getTileAt(point: LatLon, z: number): TileId {
+  const { x, y } = toTilePoint(point, z);
+  const maxIndex = 2 ** z - 1;
+  return { z, x: clamp(Math.floor(x), 0, maxIndex), y: clamp(Math.floor(y), 0, maxIndex) };
+}
+
+export function getTileBbox({ z, x, y }: TileId): Bbox {
+  const northWest = fromTilePoint({ z, x, y });
+  const southEast = fromTilePoint({ z, x: x + 1, y: y + 1 });
+  return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+}
+
+export function* iterateTiles([west, south, east, north]: Bbox, z: number): Generator<TileId> {
+  const first = getTileAt({ lat: north, lon: west }, z);
+  const last = getTileAt({ lat: south, lon: east }, z);
+  for (let x = first.x; x <= last.x; x++) {
+    for (let y = first.y; y <= last.y; y++) yield { z, x, y };
+  }
+}

@@ -1,0 +1,50 @@
+import { FLOATING_SHADOW, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook } from '../../lib/theme/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** The bar keeps the height of the buttons beside it. */
+const MAX_LABEL_SCALE = 1.4;
+
+export function MapSearchBar(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Touchable onPress={() => router.push('/search')} style={styles.field}>
+        <Icon name="search-outline" color="onAccent" />
+        <Text
+          color="onAccent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={styles.label}
+        >
+          Search trails, towns, peaks
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: {
+    flex: 1,
+    flexDirection: 'row',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.mapControl,
+    boxShadow: FLOATING_SHADOW,
+  },
+  field: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  label: { flex: 1 },
+}));

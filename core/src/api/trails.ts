@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
 import { bboxSchema, latLonSchema, lineStringSchema } from '../geo/coordinates';
+import { bboxQuerySchema, latLonQuerySchema, numberParameterSchema } from './queryParameters';
+
+const MAX_TRAIL_LIMIT = 200;
+const DEFAULT_NEARBY_LIMIT = 30;
+const MAX_TRAIL_ID_LENGTH = 100;
 
 export const difficultySchema = z.enum(['easy', 'moderate', 'hard', 'expert']);
 export type Difficulty = z.infer<typeof difficultySchema>;
@@ -58,3 +63,48 @@ export const trailListResponseSchema = z.object({
   isTruncated: z.boolean(),
 });
 export type TrailListResponse = z.infer<typeof trailListResponseSchema>;
+
+export const trailIdSchema = z
+  .string()
+  .max(MAX_TRAIL_ID_LENGTH)
+  .regex(/^[\w-]+$/, { error: 'expected letters, digits, underscores and hyphens' });
+
+/** Values written as `easy,moderate`. */
+const listParameterSchema = z
+  .string()
+  .max(100)
+  .transform((text) => text.split(','));
+
+const metersParameterSchema = numberParameterSchema.pipe(z.number().nonnegative());
+const limitParameterSchema = numberParameterSchema.pipe(z.int().min(1).max(MAX_TRAIL_LIMIT));
+
+/** A trail whose `difficulty` or `gainM` is null matches no filter on that field. */
+const trailFiltersSchema = z
+  .object({
+    difficulty: listParameterSchema.pipe(z.array(difficultySchema)),
+    routeType: listParameterSchema.pipe(z.array(routeTypeSchema)),
+    minLengthM: metersParameterSchema,
+    maxLengthM: metersParameterSchema,
+    minGainM: metersParameterSchema,
+    maxGainM: metersParameterSchema,
+  })
+  .partial();
+export type TrailFilters = z.infer<typeof trailFiltersSchema>;
+
+/** Both ascend. */
+export const trailSortSchema = z.enum(['distance', 'length']);
+export type TrailSort = z.infer<typeof trailSortSchema>;
+
+/** Selects the `limit` nearest trails that match the filters, and orders them by `sort`. */
+export const nearbyTrailsQuerySchema = latLonQuerySchema.extend({
+  ...trailFiltersSchema.shape,
+  sort: trailSortSchema.default('distance'),
+  limit: limitParameterSchema.default(DEFAULT_NEARBY_LIMIT),
+});
+export type NearbyTrailsQuery = z.infer<typeof nearbyTrailsQuerySchema>;
+
+export const trailsInBboxQuerySchema = bboxQuerySchema.extend({
+  ...trailFiltersSchema.shape,
+  limit: limitParameterSchema.default(MAX_TRAIL_LIMIT),
+});
+export type TrailsInBboxQuery = z.infer<typeof trailsInBboxQuerySchema>;

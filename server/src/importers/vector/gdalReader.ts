@@ -1,0 +1,46 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { open, readdir } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { text } from 'node:stream/consumers';
+import { pathToFileURL } from 'node:url';
+
+import type { Bbox } from '@lodgepole/core/geo/coordinates';
+
+import type { SourceFeature } from './sourceFeature';
+
+const CONVERTER_PATH = path.join(import.meta.dirname, 'gdalConverter.ts');
+const TYPESCRIPT_LOADER_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+export interface ConversionRequest {
+  filePath: string;
+  bbox: Bbox | null;
+  /** An empty directory, which receives one GeoJSONSeq file per layer. */
+  outputDirectory: string;
+}
+
+/** GDAL blocks its thread and never returns memory, so it runs in a child process. */
+async function runConverter(request: ConversionRequest): Promise<void> {
+  const child = fork(CONVERTER_PATH, [JSON.stringify(request)], {
+    execArgv: ['--import', TYPESCRIPT_LOADER_URL],
+    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+  });
+  const [errorText] = await Promise.all([child.stderr && text(child.stderr), once(child, 'close')]);
+  if (child.exitCode !== 0) {
+    const reason = errorText?.trim() || `terminated by ${child.signalCode}`;
+    throw new Error(`the file is corrupt, incomplete or in an unknown format (GDAL: ${reason})`);
+  }
+}
+
+export async function* readWithGdal(request: ConversionRequest): AsyncGenerator<SourceFeature> {
+  await runConverter(request);
+  for (const fileName of (await readdir(request.outputDirectory)).sort()) {
+    const file = await open(path.join(request.outputDirectory, fileName));
+    try {
+      for await (const line of file.readLines()) yield JSON.parse(line) as SourceFeature;
+    } finally {
+      await file.close();
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
+import { useEffect } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import type { Permission, PermissionState } from '../platform/permission';
+import { useServices } from '../services';
+
+interface PermissionControl {
+  /** Null until the first answer of the platform. */
+  state: PermissionState | null;
+  request: () => Promise<PermissionState>;
+}
+
+const getPermissionStore = memoizeWeakly((_permission: Permission) =>
+  createStore<{ state: PermissionState | null }>(() => ({ state: null })),
+);
+
+/** Requests `permission` and updates every `usePermission` of it. */
+export async function requestPermission(permission: Permission): Promise<PermissionState> {
+  const state = await permission.request();
+  getPermissionStore(permission).setState({ state });
+  return state;
+}
+
+function refreshPermission(permission: Permission): void {
+  permission
+    .getState()
+    .then((state) => getPermissionStore(permission).setState({ state }))
+    .catch((error: unknown) => console.warn('Permission state is unavailable', error));
+}
+
+/** The state of `permission`, read again when the app returns from the phone's settings. */
+export function usePermission(permission: Permission): PermissionControl {
+  const { system } = useServices();
+  const state = useStore(getPermissionStore(permission), (store) => store.state);
+
+  useEffect(() => {
+    refreshPermission(permission);
+    return system.watchForeground(() => refreshPermission(permission));
+  }, [permission, system]);
+
+  return { state, request: () => requestPermission(permission) };
+}

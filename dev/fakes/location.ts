@@ -1,5 +1,9 @@
 import type { Fix } from '@lodgepole/core/track/fix';
-import type { LocationService, LocationStatus, LocationTask } from '@lodgepole/mobile/lib/platform/location';
+import type {
+  LocationService,
+  LocationStatus,
+  LocationTask,
+} from '@lodgepole/mobile/lib/platform/location';
 import { createStore, type StoreApi } from 'zustand';
 
 import { createFakePermission, type FakePermission } from './permission';

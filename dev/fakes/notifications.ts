@@ -1,6 +1,10 @@
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
 import type { Clock } from '@lodgepole/mobile/lib/platform/clock';
-import type { LocalNotification, NotificationResponse, NotificationService } from '@lodgepole/mobile/lib/platform/notifications';
+import type {
+  LocalNotification,
+  NotificationResponse,
+  NotificationService,
+} from '@lodgepole/mobile/lib/platform/notifications';
 import { partition } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -36,10 +40,16 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
 
   function deliverDueNotifications(): void {
     const { pending, delivered } = store.getState();
-    const [due, remaining] = partition(pending, ({ deliverAtMs = 0 }) => deliverAtMs <= clock.getNowMs());
+    const [due, remaining] = partition(
+      pending,
+      ({ deliverAtMs = 0 }) => deliverAtMs <= clock.getNowMs(),
+    );
     if (due.length === 0) return;
     const isGranted = permission.store.getState().state === 'granted';
-    store.setState({ pending: remaining, delivered: isGranted ? [...delivered, ...due] : delivered });
+    store.setState({
+      pending: remaining,
+      delivered: isGranted ? [...delivered, ...due] : delivered,
+    });
   }
 
   clock.startInterval(deliverDueNotifications, MS_PER_SECOND);

@@ -1,14 +1,24 @@
 import type { Services } from '@lodgepole/mobile/lib/services';
 import { noop } from 'es-toolkit';
 
+import { createFakeAudio, type FakeAudio } from './audio';
+import { createFakeBattery, type FakeBattery } from './battery';
 import type { FakeClock } from './clock';
+import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeNetwork, type FakeNetwork } from './network';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
+import { createFakePedometer, type FakePedometer } from './pedometer';
 import { createFakeSystem, type FakeSystem } from './system';
 
 /** `Services` with the controls of each fake. */
 export interface FakeServices extends Services {
+  audio: FakeAudio;
+  battery: FakeBattery;
   clock: FakeClock;
+  location: FakeLocation;
   network: FakeNetwork;
+  notifications: FakeNotifications;
+  pedometer: FakePedometer;
   system: FakeSystem;
 }
 
@@ -22,8 +32,13 @@ export type HostServices = Pick<
 export function createFakeServices(host: HostServices): FakeServices {
   return {
     ...host,
+    audio: createFakeAudio(),
+    battery: createFakeBattery(),
     haptics: { playEffect: noop },
+    location: createFakeLocation(),
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(host.clock),
+    pedometer: createFakePedometer(),
     system: createFakeSystem(),
   };
 }

@@ -39,7 +39,11 @@ const configureNotifications = once(async () => {
   });
   // A killed app receives an action only if the action opens it.
   await Notifications.setNotificationCategoryAsync('alarm', [
-    { identifier: CONFIRM_ACTION_ID, buttonTitle: "I'm OK", options: { opensAppToForeground: true } },
+    {
+      identifier: CONFIRM_ACTION_ID,
+      buttonTitle: "I'm OK",
+      options: { opensAppToForeground: true },
+    },
   ]);
 });
 
@@ -58,12 +62,18 @@ export const nativeNotifications: NotificationService = {
         title,
         body,
         interruptionLevel: 'timeSensitive',
-        ...(kind === 'alarm' ? { sound: ALARM_SOUND_FILE_NAME, categoryIdentifier: kind } : { sound: true }),
+        ...(kind === 'alarm'
+          ? { sound: ALARM_SOUND_FILE_NAME, categoryIdentifier: kind }
+          : { sound: true }),
       },
       trigger:
         deliverAtMs === undefined
           ? { channelId: kind }
-          : { channelId: kind, type: Notifications.SchedulableTriggerInputTypes.DATE, date: deliverAtMs },
+          : {
+              channelId: kind,
+              type: Notifications.SchedulableTriggerInputTypes.DATE,
+              date: deliverAtMs,
+            },
     });
   },
 

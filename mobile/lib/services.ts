@@ -1,10 +1,15 @@
 import { createContext, useContext } from 'react';
 
+import type { AudioService } from './platform/audio';
+import type { BatteryService } from './platform/battery';
 import type { Clock } from './platform/clock';
 import type { SqlDatabase } from './platform/database';
 import type { HapticsService } from './platform/haptics';
 import type { KeyValueStore } from './platform/keyValueStore';
+import type { LocationService } from './platform/location';
 import type { NetworkService } from './platform/network';
+import type { NotificationService } from './platform/notifications';
+import type { PedometerService } from './platform/pedometer';
 import type { SystemService } from './platform/system';
 
 /**
@@ -14,11 +19,16 @@ import type { SystemService } from './platform/system';
  */
 export interface Services {
   apiBaseUrl: string;
+  audio: AudioService;
+  battery: BatteryService;
   clock: Clock;
   database: SqlDatabase;
   haptics: HapticsService;
   keyValueStore: KeyValueStore;
+  location: LocationService;
   network: NetworkService;
+  notifications: NotificationService;
+  pedometer: PedometerService;
   secureStore: KeyValueStore;
   system: SystemService;
 }

@@ -1,2 +1,4 @@
+import { CREATE_HIKE_TABLES } from '../hikes/hikeTables';
+
 /** `PRAGMA user_version` counts the applied scripts. Append only: never edit a released one. */
-export const MIGRATIONS: string[] = [];
+export const MIGRATIONS: string[] = [CREATE_HIKE_TABLES];

@@ -4,10 +4,13 @@ import { noop } from 'es-toolkit';
 import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeBattery, type FakeBattery } from './battery';
 import type { FakeClock } from './clock';
+import { createFakeDocumentPicker, type FakeDocumentPicker } from './documentPicker';
+import { createFakeHealth, type FakeHealth } from './health';
 import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePedometer, type FakePedometer } from './pedometer';
+import { createFakeSharing, type FakeSharing } from './sharing';
 import { createFakeSystem, type FakeSystem } from './system';
 
 /** `Services` with the controls of each fake. */
@@ -15,10 +18,13 @@ export interface FakeServices extends Services {
   audio: FakeAudio;
   battery: FakeBattery;
   clock: FakeClock;
+  documentPicker: FakeDocumentPicker;
+  health: FakeHealth;
   location: FakeLocation;
   network: FakeNetwork;
   notifications: FakeNotifications;
   pedometer: FakePedometer;
+  sharing: FakeSharing;
   system: FakeSystem;
 }
 
@@ -34,11 +40,14 @@ export function createFakeServices(host: HostServices): FakeServices {
     ...host,
     audio: createFakeAudio(),
     battery: createFakeBattery(),
+    documentPicker: createFakeDocumentPicker(),
     haptics: { playEffect: noop },
+    health: createFakeHealth(),
     location: createFakeLocation(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(host.clock),
     pedometer: createFakePedometer(),
+    sharing: createFakeSharing(),
     system: createFakeSystem(),
   };
 }

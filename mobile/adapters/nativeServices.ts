@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { Services } from '../lib/services';
@@ -7,12 +8,16 @@ import { createNativeAudio } from './audio';
 import { nativeBattery } from './battery';
 import { systemClock } from './clock';
 import { openAppDatabase } from './database';
+import { nativeDocumentPicker } from './documentPicker';
 import { nativeHaptics } from './haptics';
+import { healthConnect } from './healthConnect';
+import { healthKit } from './healthKit';
 import { nativeLocation } from './location';
 import { nativeNetwork } from './network';
 import { nativeNotifications } from './notifications';
 import { nativePedometer } from './pedometer';
 import { nativeSecureStore } from './secureStore';
+import { nativeSharing } from './sharing';
 import { nativeSystem } from './system';
 
 const extraConfigSchema = z.object({ apiBaseUrl: z.string() });
@@ -25,13 +30,16 @@ export function createNativeServices(): Services {
     battery: nativeBattery,
     clock: systemClock,
     database: openAppDatabase(),
+    documentPicker: nativeDocumentPicker,
     haptics: nativeHaptics,
+    health: Platform.OS === 'ios' ? healthKit : healthConnect,
     keyValueStore: AsyncStorage,
     location: nativeLocation,
     network: nativeNetwork,
     notifications: nativeNotifications,
     pedometer: nativePedometer,
     secureStore: nativeSecureStore,
+    sharing: nativeSharing,
     system: nativeSystem,
   };
 }

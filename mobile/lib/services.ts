@@ -4,12 +4,15 @@ import type { AudioService } from './platform/audio';
 import type { BatteryService } from './platform/battery';
 import type { Clock } from './platform/clock';
 import type { SqlDatabase } from './platform/database';
+import type { DocumentPickerService } from './platform/documentPicker';
 import type { HapticsService } from './platform/haptics';
+import type { HealthService } from './platform/health';
 import type { KeyValueStore } from './platform/keyValueStore';
 import type { LocationService } from './platform/location';
 import type { NetworkService } from './platform/network';
 import type { NotificationService } from './platform/notifications';
 import type { PedometerService } from './platform/pedometer';
+import type { SharingService } from './platform/sharing';
 import type { SystemService } from './platform/system';
 
 /**
@@ -23,13 +26,16 @@ export interface Services {
   battery: BatteryService;
   clock: Clock;
   database: SqlDatabase;
+  documentPicker: DocumentPickerService;
   haptics: HapticsService;
+  health: HealthService;
   keyValueStore: KeyValueStore;
   location: LocationService;
   network: NetworkService;
   notifications: NotificationService;
   pedometer: PedometerService;
   secureStore: KeyValueStore;
+  sharing: SharingService;
   system: SystemService;
 }
 

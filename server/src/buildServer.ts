@@ -13,6 +13,7 @@ import type { ServerDependencies } from './dependencies';
 import { registerHealthRoutes } from './health/routes';
 import type { ApiServer } from './http/apiServer';
 import { sendError } from './http/errorHandler';
+import { registerTileRoutes } from './tiles/routes';
 
 /** Routes that accept more, such as photo uploads, set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -47,5 +48,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
 
   registerHealthRoutes(server, dependencies);
   registerCatalogRoutes(server, dependencies);
+  registerTileRoutes(server, dependencies);
   return server;
 }

@@ -9,10 +9,19 @@ export type OverlayLayer = WithoutSource<
 
 /**
  * GeoJSON drawn over the map style, in list order. Changing an overlay does not reload the style,
- * and a map view sends `data` to the renderer only when its identity changes.
+ * and a map view sends `data` to the renderer only when its identity changes. Overlay IDs and
+ * layer IDs must be unique in one map.
  */
 export interface MapOverlay {
   id: string;
   data: GeoJSON;
   layers: OverlayLayer[];
+}
+
+/** An invisible layer of the style, directly below its labels. */
+export const LABEL_ANCHOR_LAYER_ID = 'label-anchor';
+
+/** Lines and fills go below the style's labels. Markers, which get no ID, go on top. */
+export function getBeforeLayerId({ type }: OverlayLayer): string | undefined {
+  return type === 'line' || type === 'fill' ? LABEL_ANCHOR_LAYER_ID : undefined;
 }

@@ -5,8 +5,10 @@ import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeBattery, type FakeBattery } from './battery';
 import type { FakeClock } from './clock';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './documentPicker';
+import { createFakeFiles, type FakeFiles } from './files';
 import { createFakeHealth, type FakeHealth } from './health';
 import { createFakeLocation, type FakeLocation } from './location';
+import { createFakeMapView, type FakeMapView } from './mapView';
 import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePedometer, type FakePedometer } from './pedometer';
@@ -19,8 +21,10 @@ export interface FakeServices extends Services {
   battery: FakeBattery;
   clock: FakeClock;
   documentPicker: FakeDocumentPicker;
+  files: FakeFiles;
   health: FakeHealth;
   location: FakeLocation;
+  mapView: FakeMapView;
   network: FakeNetwork;
   notifications: FakeNotifications;
   pedometer: FakePedometer;
@@ -41,9 +45,11 @@ export function createFakeServices(host: HostServices): FakeServices {
     audio: createFakeAudio(),
     battery: createFakeBattery(),
     documentPicker: createFakeDocumentPicker(),
+    files: createFakeFiles(),
     haptics: { playEffect: noop },
     health: createFakeHealth(),
     location: createFakeLocation(),
+    mapView: createFakeMapView(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(host.clock),
     pedometer: createFakePedometer(),

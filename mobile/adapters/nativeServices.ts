@@ -9,10 +9,12 @@ import { nativeBattery } from './battery';
 import { systemClock } from './clock';
 import { openAppDatabase } from './database';
 import { nativeDocumentPicker } from './documentPicker';
+import { nativeFiles } from './files';
 import { nativeHaptics } from './haptics';
 import { healthConnect } from './healthConnect';
 import { healthKit } from './healthKit';
 import { nativeLocation } from './location';
+import { nativeMapView } from './map/mapView';
 import { nativeNetwork } from './network';
 import { nativeNotifications } from './notifications';
 import { nativePedometer } from './pedometer';
@@ -31,10 +33,12 @@ export function createNativeServices(): Services {
     clock: systemClock,
     database: openAppDatabase(),
     documentPicker: nativeDocumentPicker,
+    files: nativeFiles,
     haptics: nativeHaptics,
     health: Platform.OS === 'ios' ? healthKit : healthConnect,
     keyValueStore: AsyncStorage,
     location: nativeLocation,
+    mapView: nativeMapView,
     network: nativeNetwork,
     notifications: nativeNotifications,
     pedometer: nativePedometer,

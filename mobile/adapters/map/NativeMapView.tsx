@@ -11,7 +11,7 @@ import {
   type MapRef,
   type ViewState,
 } from '@maplibre/maplibre-react-native';
-import { memo, type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactElement, useImperativeHandle, useMemo, useRef, useState } from 'react';
 
 import type { MapViewProps } from '../../lib/platform/mapView';
 
@@ -50,6 +50,8 @@ export function NativeMapView({
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
   const [initialViewState] = useState(() => toNativeCamera(initialCamera));
+  // Given an object, the map would serialize it on every render.
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
   const overlayIds = overlays.map(({ id }) => id);
 
   useImperativeHandle(
@@ -77,7 +79,7 @@ export function NativeMapView({
   return (
     <MapLibreMap
       ref={mapRef}
-      mapStyle={mapStyle}
+      mapStyle={styleJson}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"
       touchPitch={false}

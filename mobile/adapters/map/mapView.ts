@@ -17,6 +17,11 @@ export const nativeMapView: MapViewService = {
     }),
 
   setRequestHeader({ urlPrefix, name, value }) {
-    TransformRequestManager.addHeader({ id: name, name, value, match: `^${escapeRegExp(urlPrefix)}` });
+    TransformRequestManager.addHeader({
+      id: name,
+      name,
+      value,
+      match: `^${escapeRegExp(urlPrefix)}`,
+    });
   },
 };

@@ -23,7 +23,9 @@ export function MapThumbnail({ positions, color, style }: MapThumbnailProps): Re
   const { scheme, colors } = useTheme();
   const [size, setSize] = useState<MapSize | null>(null);
   const camera =
-    size && positions.length > 0 && resolveCamera({ bbox: getBbox(positions) }, { size, padding: NO_PADDING });
+    size &&
+    positions.length > 0 &&
+    resolveCamera({ bbox: getBbox(positions) }, { size, padding: NO_PADDING });
   return (
     <View
       aria-hidden

@@ -9,7 +9,11 @@ export interface MapViewHandle {
   /** A `durationMs` of 0 jumps. */
   setCamera(camera: Camera, durationMs: number): void;
   /** The features of `layerIds` drawn in the square that extends `radius` points from `point`. */
-  queryFeatures(point: ScreenPoint, radius: number, layerIds: string[]): Promise<FeatureProperties[]>;
+  queryFeatures(
+    point: ScreenPoint,
+    radius: number,
+    layerIds: string[],
+  ): Promise<FeatureProperties[]>;
 }
 
 export interface MapViewProps {

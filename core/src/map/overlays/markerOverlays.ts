@@ -55,7 +55,15 @@ export function buildUserOverlay(location: LatLon & { accuracyM: number }): MapO
           'circle-stroke-color': userLocation,
           'circle-stroke-opacity': 0.4,
           'circle-stroke-width': 1,
-          'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 0, ['get', 'minRadius'], MAX_MAP_ZOOM, ['get', 'maxRadius']],
+          'circle-radius': [
+            'interpolate',
+            ['exponential', 2],
+            ['zoom'],
+            0,
+            ['get', 'minRadius'],
+            MAX_MAP_ZOOM,
+            ['get', 'maxRadius'],
+          ],
         },
       },
       ...buildDotLayers('user', userLocation, 7),
@@ -73,7 +81,10 @@ export function buildScrubOverlay(position: Position): MapOverlay {
 }
 
 /** A pin, with `name` above it. */
-export function buildPinOverlay(place: LatLon & { name?: string }, scheme: ColorScheme): MapOverlay {
+export function buildPinOverlay(
+  place: LatLon & { name?: string },
+  scheme: ColorScheme,
+): MapOverlay {
   const { label, halo } = MAP_PALETTES[scheme];
   return {
     id: 'pin',

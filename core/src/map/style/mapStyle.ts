@@ -11,7 +11,11 @@ export function buildMapStyle({ scheme }: { scheme: ColorScheme }): MapStyle {
     version: 8,
     sources: {},
     layers: [
-      { id: 'ground', type: 'background', paint: { 'background-color': MAP_PALETTES[scheme].ground } },
+      {
+        id: 'ground',
+        type: 'background',
+        paint: { 'background-color': MAP_PALETTES[scheme].ground },
+      },
       { id: LABEL_ANCHOR_LAYER_ID, type: 'background', layout: { visibility: 'none' } },
     ],
   };

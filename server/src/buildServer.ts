@@ -10,6 +10,7 @@ import {
 
 import { registerCatalogRoutes } from './catalog/routes';
 import type { ServerDependencies } from './dependencies';
+import { registerEntitlementRoutes } from './entitlements/routes';
 import { registerHealthRoutes } from './health/routes';
 import type { ApiServer } from './http/apiServer';
 import { sendError } from './http/errorHandler';
@@ -48,6 +49,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
 
   registerHealthRoutes(server, dependencies);
   registerCatalogRoutes(server, dependencies);
+  registerEntitlementRoutes(server, dependencies);
   registerTileRoutes(server, dependencies);
   return server;
 }

@@ -36,7 +36,15 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/.expo', '**/dist', '**/android', '**/ios', '.storage', 'test-results']),
+  globalIgnores([
+    '**/.expo',
+    '**/dist',
+    '**/android',
+    '**/ios',
+    '.storage',
+    'dev/public',
+    'test-results',
+  ]),
   eslint.configs.recommended,
   typescriptEslint.configs.recommendedTypeChecked,
   {

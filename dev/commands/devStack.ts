@@ -1,0 +1,66 @@
+import { waitForShutdownSignal } from '@lodgepole/server/commands/shutdownSignal';
+import { commandEnvironmentSchema, portSchema, readEnvironment } from '@lodgepole/server/config';
+import { startListening } from '@lodgepole/server/http/apiServer';
+import { Command } from 'commander';
+
+import { type DataSource, selectDataSource } from '../catalog/dataSource';
+import { openDevServer } from '../server/openDevServer';
+import { type MetroOptions, runMetro } from './metro';
+import { assertPortIsFree } from './ports';
+
+const devEnvironmentSchema = commandEnvironmentSchema.extend({
+  PORT: portSchema.default(4000),
+  PREVIEW_PORT: portSchema.default(8081),
+});
+
+interface DevConfig {
+  databaseUrl: string;
+  storageDirectory: string;
+  apiPort: number;
+  metroPort: number;
+  dataSource: DataSource;
+}
+
+interface DevStack {
+  /** The address that the API listens on. */
+  host: string;
+  metro: MetroOptions;
+  /** Resolves when the app can be opened. It runs while the data loads. */
+  waitForApp?: () => Promise<void>;
+  readyMessage: string;
+}
+
+export function readDevConfig(commandName: string): DevConfig {
+  const { sample } = new Command(commandName)
+    .option('--sample', 'use the generated sample area even where real data exists', false)
+    .parse()
+    .opts<{ sample: boolean }>();
+  const environment = readEnvironment(devEnvironmentSchema);
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    storageDirectory: environment.STORAGE_DIR,
+    apiPort: environment.PORT,
+    metroPort: environment.PREVIEW_PORT,
+    dataSource: selectDataSource(environment.STORAGE_DIR, sample),
+  };
+}
+
+/** Runs the dev API and Metro until Ctrl-C. If this process ends early, execa stops Metro. */
+export async function runDevStack(config: DevConfig, stack: DevStack): Promise<void> {
+  await assertPortIsFree(stack.host, config.apiPort, 'PORT');
+  await assertPortIsFree('localhost', config.metroPort, 'PREVIEW_PORT');
+
+  const metroController = new AbortController();
+  const metroExit = runMetro(stack.metro, metroController.signal);
+
+  async function serveApi(): Promise<void> {
+    const [devServer] = await Promise.all([openDevServer(config), stack.waitForApp?.()]);
+    await startListening(devServer.server, stack.host, config.apiPort);
+    console.log(stack.readyMessage);
+    await Promise.race([waitForShutdownSignal(), metroExit]);
+    metroController.abort();
+    await devServer.close();
+  }
+
+  await Promise.all([serveApi(), metroExit]);
+}

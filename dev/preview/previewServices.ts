@@ -1,0 +1,35 @@
+import { createFakeServices, type FakeServices } from '../fakes/services';
+import { blockRequestsWhileOffline } from './airplaneMode';
+import { createPreviewClock } from './clock';
+import { API_BASE_URL } from './config';
+import { type BrowserDatabase, openBrowserDatabase } from './database';
+import { pickBrowserDocument } from './documentPicker';
+import { listPermissions } from './permissions';
+import { downloadFile } from './sharing';
+import { createLocalKeyValueStore, persistPhoneState } from './storage';
+
+export interface PreviewServices extends FakeServices {
+  database: BrowserDatabase;
+}
+
+export async function createPreviewServices(): Promise<PreviewServices> {
+  const database = await openBrowserDatabase();
+  const fakes = createFakeServices({
+    apiBaseUrl: API_BASE_URL,
+    clock: createPreviewClock(),
+    database,
+    keyValueStore: createLocalKeyValueStore('app.'),
+    secureStore: createLocalKeyValueStore('secure.'),
+  });
+  persistPhoneState('network', fakes.network.store);
+  for (const { name, permission } of listPermissions(fakes)) {
+    persistPhoneState(`permission.${name}`, permission.store);
+  }
+  blockRequestsWhileOffline(fakes.network);
+  return {
+    ...fakes,
+    database,
+    sharing: { ...fakes.sharing, shareFile: downloadFile },
+    documentPicker: { ...fakes.documentPicker, pickDocument: pickBrowserDocument },
+  };
+}

@@ -20,7 +20,11 @@ export interface TrackPoint extends Fix {
   terrainAltM: number | null;
 }
 
-export function isUsableFix({ lat, lon, accuracyM }: Fix): boolean {
-  // A receiver without a position can report (0, 0), and iOS a negative accuracy.
-  return accuracyM >= 0 && accuracyM <= MAX_ACCURACY_M && (lat !== 0 || lon !== 0);
+/** A receiver without a position can report (0, 0), and iOS a negative accuracy. */
+export function hasPosition({ lat, lon, accuracyM }: Fix): boolean {
+  return accuracyM >= 0 && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+}
+
+export function isUsableFix(fix: Fix): boolean {
+  return hasPosition(fix) && fix.accuracyM <= MAX_ACCURACY_M;
 }

@@ -12,6 +12,8 @@ export interface TileId {
   y: number;
 }
 
+export const ROOT_TILE: TileId = { z: 0, x: 0, y: 0 };
+
 /** Web Mercator position in fractional tile units at zoom `z`. */
 export function toTilePoint({ lat, lon }: LatLon, z: number): { x: number; y: number } {
   const latRad = toRadians(clamp(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE));
@@ -37,6 +39,17 @@ export function getTileBbox({ z, x, y }: TileId): Bbox {
   const northWest = fromTilePoint({ z, x, y });
   const southEast = fromTilePoint({ z, x: x + 1, y: y + 1 });
   return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+}
+
+export function listChildTiles({ z, x, y }: TileId): TileId[] {
+  return [0, 1].flatMap((row) =>
+    [0, 1].map((column) => ({ z: z + 1, x: 2 * x + column, y: 2 * y + row })),
+  );
+}
+
+/** The tile of zoom `z` that contains `tile`. */
+export function getAncestorTile(tile: TileId, z: number): TileId {
+  return { z, x: tile.x >> (tile.z - z), y: tile.y >> (tile.z - z) };
 }
 
 export function* iterateTiles([west, south, east, north]: Bbox, z: number): Generator<TileId> {

@@ -40,12 +40,16 @@ export async function readDatasetFiles(
       try {
         await readFile(filePath, dataset);
       } catch (error) {
-        const reason = getErrorMessage(error).replace(/\s+/g, ' ');
-        throw new OperatorError(
-          `Dataset "${dataset.id}" cannot be read as ${dataset.format} from ${filePath}: ${reason}`,
-          { cause: error },
-        );
+        throw toDatasetError(dataset, filePath, error);
       }
     }
   }
+}
+
+export function toDatasetError(dataset: Dataset, filePath: string, cause: unknown): OperatorError {
+  const reason = getErrorMessage(cause).replace(/\s+/g, ' ');
+  return new OperatorError(
+    `Dataset "${dataset.id}" cannot be read as ${dataset.format} from ${filePath}: ${reason}`,
+    { cause },
+  );
 }

@@ -1,6 +1,15 @@
+import { basemapStage } from './basemap/basemapStage';
 import type { ImportStage } from './stage';
 import { statesStage } from './states';
+import { contourStage } from './terrain/contourStage';
+import { terrainStage } from './terrain/terrainStage';
 import { trailsStage } from './trails/trailsStage';
 
 /** In dependency order: a stage may read what the stages before it wrote. */
-export const IMPORT_STAGES: ImportStage[] = [statesStage, trailsStage];
+export const IMPORT_STAGES: ImportStage[] = [
+  statesStage,
+  terrainStage,
+  contourStage,
+  basemapStage,
+  trailsStage,
+];

@@ -1,10 +1,6 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-
 import { createStoredLayerReader, type TileReader } from './tileReader';
 import { CONTOUR_TILESET, OPENMAPTILES_TILESET } from './tilesets';
-
-const compress = promisify(gzip);
+import { compressTile } from './vectorTile';
 
 /** Each returns uncompressed MVT layers. Concatenated MVT messages are one valid tile. */
 const LAYER_READERS: TileReader[] = [
@@ -16,5 +12,5 @@ const LAYER_READERS: TileReader[] = [
 export const readBasemapTile: TileReader = async (database, catalog, tile) => {
   const layers = await Promise.all(LAYER_READERS.map((read) => read(database, catalog, tile)));
   const data = Buffer.concat(layers.filter((layer) => layer !== null));
-  return data.length > 0 ? compress(data) : null;
+  return data.length > 0 ? compressTile(data) : null;
 };

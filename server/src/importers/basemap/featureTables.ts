@@ -1,0 +1,140 @@
+import type { TileId } from '@lodgepole/core/geo/tiles';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection';
+import type { MbtilesReader } from '../../tiles/mbtiles';
+import { decodeVectorTile, GEOMETRY_TYPE, listLayerFeatures } from '../../tiles/vectorTile';
+import { copyRows, type CopyValue } from '../copyRows';
+import type { ImportContext } from '../stage';
+import { isOnlyInBuffer } from './convertTile';
+import { clipCoverage, type Coverage } from './coverage';
+import { getFeatureName, getPoiKind, ROAD_CLASSES, type SourceProperties } from './layerRules';
+
+/** Tiles about 8 km wide, which cut few lakes and still hold the small ones. */
+const LAKE_ZOOM = 12;
+
+const TOWN_CLASSES = new Set<unknown>(['city', 'town', 'village', 'hamlet']);
+const CLOSED_ACCESS_VALUES = new Set<unknown>(['no', 'private']);
+
+interface TableRule {
+  layerName: string;
+  geometryType: number;
+  /** Returns the columns before `geom`, or null to skip the feature. */
+  selectValues(properties: SourceProperties): CopyValue[] | null;
+}
+
+const ROAD_RULE: TableRule = {
+  layerName: 'transportation',
+  geometryType: GEOMETRY_TYPE.line,
+  selectValues: (properties) =>
+    ROAD_CLASSES.has(properties.class) && !CLOSED_ACCESS_VALUES.has(properties.access)
+      ? [String(properties.class)]
+      : null,
+};
+
+const TRAILHEAD_RULE: TableRule = {
+  layerName: 'poi',
+  geometryType: GEOMETRY_TYPE.point,
+  selectValues(properties) {
+    const kind = getPoiKind(properties);
+    const isStart = kind === 'trailhead' || kind === 'parking';
+    return isStart ? [kind, getFeatureName(properties) ?? null] : null;
+  },
+};
+
+const LABEL_RULES: TableRule[] = [
+  {
+    layerName: 'place',
+    geometryType: GEOMETRY_TYPE.point,
+    selectValues: (properties) =>
+      TOWN_CLASSES.has(properties.class) ? selectLabelValues('town', properties) : null,
+  },
+  {
+    layerName: 'mountain_peak',
+    geometryType: GEOMETRY_TYPE.point,
+    selectValues: (properties) =>
+      selectLabelValues(properties.class === 'saddle' ? 'pass' : 'peak', properties),
+  },
+  {
+    layerName: 'water_name',
+    geometryType: GEOMETRY_TYPE.point,
+    selectValues: (properties) =>
+      properties.class === 'lake' ? selectLabelValues('lake', properties) : null,
+  },
+];
+
+const LAKE_RULE: TableRule = {
+  layerName: 'water',
+  geometryType: GEOMETRY_TYPE.polygon,
+  selectValues: (properties) => (properties.class === 'lake' ? [] : null),
+};
+
+function selectLabelValues(kind: string, properties: SourceProperties): CopyValue[] | null {
+  const name = getFeatureName(properties);
+  // tilemaker writes `ele` 0 for a peak whose elevation is not tagged.
+  return name ? [kind, name, Number(properties.ele) || null] : null;
+}
+
+export async function createFeatureTables(database: Database): Promise<void> {
+  await sql`
+    CREATE TABLE basemap_coverage (geom geometry(MultiPolygon, 4326) NOT NULL);
+    -- A road is cut at tile edges.
+    CREATE TABLE roads (class text NOT NULL, geom geometry(Geometry, 4326) NOT NULL);
+    CREATE TABLE trailheads (kind text NOT NULL, name text, geom geometry(Point, 4326) NOT NULL);
+    CREATE TABLE basemap_labels (
+      kind text NOT NULL,
+      name text NOT NULL,
+      elevation_m real,
+      geom geometry(Point, 4326) NOT NULL
+    );
+    CREATE TABLE basemap_lakes (geom geometry(Geometry, 4326) NOT NULL);
+  `.execute(database);
+}
+
+export async function indexFeatureTables(database: Database): Promise<void> {
+  await sql`
+    CREATE INDEX ON basemap_coverage USING gist (geom);
+    CREATE INDEX ON roads USING gist (geom);
+    CREATE INDEX ON trailheads USING gist (geom);
+    CREATE INDEX ON basemap_lakes USING gist (geom);
+    ANALYZE basemap_coverage, roads, trailheads, basemap_labels, basemap_lakes;
+  `.execute(database);
+}
+
+/** Copies the features that the trail and place stages need from the tiles into tables. */
+export async function copyFeatures(
+  { pool }: ImportContext,
+  source: MbtilesReader,
+  detailTiles: TileId[],
+  coverage: Coverage,
+): Promise<void> {
+  const isCovered = (tile: TileId): boolean => clipCoverage(coverage, tile).length > 0;
+  const tiles = detailTiles.filter(isCovered);
+  const roads = iterateRows(source, tiles, [ROAD_RULE]);
+  const trailheads = iterateRows(source, tiles, [TRAILHEAD_RULE]);
+  const labels = iterateRows(source, tiles, LABEL_RULES);
+  const lakes = iterateRows(source, source.listTiles(LAKE_ZOOM).filter(isCovered), [LAKE_RULE]);
+  await copyRows(pool, 'roads', ['class', 'geom'], roads);
+  await copyRows(pool, 'trailheads', ['kind', 'name', 'geom'], trailheads);
+  await copyRows(pool, 'basemap_labels', ['kind', 'name', 'elevation_m', 'geom'], labels);
+  await copyRows(pool, 'basemap_lakes', ['geom'], lakes);
+}
+
+function* iterateRows(
+  source: MbtilesReader,
+  tiles: TileId[],
+  rules: TableRule[],
+): Generator<CopyValue[]> {
+  for (const tile of tiles) {
+    const data = source.readTile(tile);
+    if (!data) continue;
+    const vectorTile = decodeVectorTile(data);
+    for (const rule of rules) {
+      for (const feature of listLayerFeatures(vectorTile, rule.layerName)) {
+        const values = feature.type === rule.geometryType && rule.selectValues(feature.properties);
+        if (!values || isOnlyInBuffer(feature)) continue;
+        yield [...values, JSON.stringify(feature.toGeoJSON(tile.x, tile.y, tile.z).geometry)];
+      }
+    }
+  }
+}

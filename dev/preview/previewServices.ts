@@ -22,6 +22,7 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     secureStore: createLocalKeyValueStore('secure.'),
   });
   persistPhoneState('network', fakes.network.store);
+  persistPhoneState('notifications', fakes.notifications.store);
   for (const { name, permission } of listPermissions(fakes)) {
     persistPhoneState(`permission.${name}`, permission.store);
   }

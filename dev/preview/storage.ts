@@ -1,5 +1,8 @@
 import type { KeyValueStore } from '@lodgepole/mobile/lib/platform/keyValueStore';
+import * as indexedDb from 'idb-keyval';
 import type { StoreApi } from 'zustand';
+
+const RESET_FLAG_KEY = 'isResetRequested';
 
 export function createLocalKeyValueStore(keyPrefix: string): KeyValueStore {
   return {
@@ -15,4 +18,16 @@ export function persistPhoneState<State>(name: string, store: StoreApi<State>): 
   const storedState = localStorage.getItem(key);
   if (storedState !== null) store.setState(JSON.parse(storedState) as State);
   store.subscribe((state) => localStorage.setItem(key, JSON.stringify(state)));
+}
+
+/** Reloads first, and erases on startup, so that no pending write can restore anything. */
+export function requestStorageReset(): void {
+  localStorage.setItem(RESET_FLAG_KEY, 'true');
+  location.assign('/');
+}
+
+export async function resetStorageIfRequested(): Promise<void> {
+  if (localStorage.getItem(RESET_FLAG_KEY) === null) return;
+  await indexedDb.clear();
+  localStorage.clear();
 }

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { INSTALL_ID_HEADER } from '@lodgepole/core/api/installId';
+import type { TrailDetail } from '@lodgepole/core/api/trails';
+import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import type { Tier } from '@lodgepole/core/tiers/features';
+import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
+import type { HikerPath } from '@lodgepole/dev/fakes/hiker';
 import type { PermissionState } from '@lodgepole/mobile/lib/platform/permission';
 import type { Settings } from '@lodgepole/mobile/lib/settings/settingsStore';
 import { expect, type Page, test as baseTest } from '@playwright/test';
@@ -99,10 +103,30 @@ function createApp(page: Page) {
   };
 }
 
+/** Moves the phone. Walking and standing advance its clock, and take no real time. */
+function createHiker(page: Page) {
+  const setPath = (path: HikerPath) =>
+    page.evaluate((value) => window.preview.hiker.setPath(value), path);
+  return {
+    setPath,
+    setTrail: (trail: TrailDetail) =>
+      setPath({ positions: getHikePositions(trail), elevationProfile: trail.elevationProfile }),
+    setPosition: (position: LatLon) =>
+      page.evaluate((value) => window.preview.hiker.setPosition(value), position),
+    walk: (distanceM: number) =>
+      page.evaluate((value) => window.preview.hiker.walk(value), distanceM),
+    standStill: (durationS: number) =>
+      page.evaluate((value) => window.preview.hiker.standStill(value), durationS),
+  };
+}
+
+export type Hiker = ReturnType<typeof createHiker>;
 export type App = ReturnType<typeof createApp>;
 
 /** A test also fails when the app throws an uncaught error. */
-export const test = baseTest.extend<{ app: App }>({
+export const test = baseTest.extend<{ app: App; hiker: Hiker }>({
+  hiker: ({ page }, use) => use(createHiker(page)),
+
   app: async ({ page }, use) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));

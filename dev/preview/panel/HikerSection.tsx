@@ -1,0 +1,97 @@
+import { latLonQuerySchema } from '@lodgepole/core/api/queryParameters';
+import { SECONDS_PER_MINUTE } from '@lodgepole/core/units/time';
+import { getSelectedTrailStore } from '@lodgepole/mobile/lib/trails/selectedTrailStore';
+import { type ReactElement, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { FakeServices } from '../../fakes/services';
+import type { Simulation } from '../simulation';
+import { PanelSection, Select } from './controls';
+
+const SPEED_OPTIONS = [5, 30, 120].map((value) => ({ value, label: `${value}× real time` }));
+const REST_DURATIONS_MIN = [2, 10, 20];
+
+interface HikerSectionProps {
+  services: FakeServices;
+  simulation: Simulation;
+}
+
+export function HikerSection({ services, simulation }: HikerSectionProps): ReactElement {
+  const { trail } = useStore(getSelectedTrailStore(services));
+  const { isWalking, speedFactor } = useStore(simulation.store);
+
+  function standStill(durationMin: number): void {
+    simulation.store.setState({ isWalking: false });
+    void simulation.hiker.standStill(durationMin * SECONDS_PER_MINUTE);
+  }
+
+  return (
+    <PanelSection title="Hiker">
+      <PositionForm simulation={simulation} />
+      {isWalking ? (
+        <button className="primary" onClick={() => standStill(0)}>
+          Stand still
+        </button>
+      ) : (
+        <button
+          className="primary"
+          disabled={!trail}
+          onClick={() => trail && void simulation.walkTrail(trail)}
+        >
+          {trail ? `Walk ${trail.name}` : 'Select a trail to walk'}
+        </button>
+      )}
+      <Select
+        label="Walking speed"
+        options={SPEED_OPTIONS}
+        value={speedFactor}
+        onChange={(value) => simulation.store.setState({ speedFactor: value })}
+      />
+      <div className="row">
+        <span>Stand still for</span>
+        {REST_DURATIONS_MIN.map((durationMin) => (
+          <button
+            key={durationMin}
+            aria-label={`Stand still for ${durationMin} min`}
+            onClick={() => standStill(durationMin)}
+          >
+            {durationMin} min
+          </button>
+        ))}
+      </div>
+    </PanelSection>
+  );
+}
+
+function PositionForm({ simulation }: Pick<HikerSectionProps, 'simulation'>): ReactElement {
+  const { lat, lon } = useStore(simulation.hiker.store, (state) => state.position);
+  const [isInvalid, setIsInvalid] = useState(false);
+
+  function submitPosition(form: FormData): void {
+    const text = form.get('position');
+    const [latText, lonText] =
+      typeof text === 'string'
+        ? text
+            .replaceAll('−', '-')
+            .trim()
+            .split(/[,\s]+/)
+        : [];
+    const position = latLonQuerySchema.safeParse({ lat: latText, lon: lonText }).data;
+    setIsInvalid(!position);
+    if (position) void simulation.setPosition(position);
+  }
+
+  return (
+    <>
+      <form className="row" action={submitPosition}>
+        <input
+          name="position"
+          aria-label="Position"
+          placeholder={`${lat.toFixed(5)}, ${lon.toFixed(5)}`}
+        />
+        <button>Set position</button>
+      </form>
+      {isInvalid && <p role="alert">Enter a latitude and a longitude, such as 38.92, -120.07.</p>}
+    </>
+  );
+}

@@ -3,7 +3,14 @@ import path from 'node:path';
 
 import type { Bbox, LatLon } from '@lodgepole/core/geo/coordinates';
 import { OperatorError } from '@lodgepole/server/errors';
-import { type Dataset, readManifest } from '@lodgepole/server/importers/manifest';
+import {
+  type Dataset,
+  MANIFEST_FILE_NAME,
+  readManifest,
+} from '@lodgepole/server/importers/manifest';
+
+import { generateSampleData, SAMPLE_DATA_VERSION } from '../sample-data/generateSampleData';
+import { SAMPLE_START_POSITION } from '../sample-data/sampleArea';
 
 const REFERENCE_DATA_DIRECTORY = path.resolve(import.meta.dirname, '../../../shared/data');
 const TAHOE_YOSEMITE_BBOX: Bbox = [-120.66, 37.45, -119.1, 39.4];
@@ -37,7 +44,24 @@ export function getRealDataSource(bbox: Bbox | null): DataSource {
   };
 }
 
+function getSampleDataSource(storageDirectory: string): DataSource {
+  const directory = path.resolve(storageDirectory, `sample-data-v${SAMPLE_DATA_VERSION}`);
+  return {
+    isSample: true,
+    bbox: null,
+    startPosition: SAMPLE_START_POSITION,
+    async loadDatasets() {
+      if (!existsSync(path.join(directory, MANIFEST_FILE_NAME)))
+        await generateSampleData(directory);
+      return readManifest(directory);
+    },
+  };
+}
+
 /** All of DATA_DIR, else Tahoe and Yosemite from the reference data, else the sample area. */
-export function selectDataSource(_storageDirectory: string, _isSampleForced: boolean): DataSource {
-  return getRealDataSource(process.env.DATA_DIR ? null : TAHOE_YOSEMITE_BBOX);
+export function selectDataSource(storageDirectory: string, isSampleForced: boolean): DataSource {
+  if (isSampleForced) return getSampleDataSource(storageDirectory);
+  if (process.env.DATA_DIR) return getRealDataSource(null);
+  if (existsSync(REFERENCE_DATA_DIRECTORY)) return getRealDataSource(TAHOE_YOSEMITE_BBOX);
+  return getSampleDataSource(storageDirectory);
 }

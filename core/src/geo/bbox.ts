@@ -1,4 +1,5 @@
 import type { Bbox, LatLon, Position } from './coordinates';
+import { EARTH_RADIUS_M, toRadians } from './distance';
 
 /** `positions` must not be empty. */
 export function getBbox(positions: Iterable<Position>): Bbox {
@@ -27,4 +28,11 @@ export function intersectBboxes(first: Bbox, second: Bbox): Bbox | null {
   const east = Math.min(first[2], second[2]);
   const north = Math.min(first[3], second[3]);
   return west <= east && south <= north ? [west, south, east, north] : null;
+}
+
+/** The bbox of the circle around a point. It is not wrapped at the antimeridian. */
+export function getBboxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
+  const latRadiusDeg = radiusM / (EARTH_RADIUS_M * toRadians(1));
+  const lonRadiusDeg = latRadiusDeg / Math.cos(toRadians(lat));
+  return [lon - lonRadiusDeg, lat - latRadiusDeg, lon + lonRadiusDeg, lat + latRadiusDeg];
 }

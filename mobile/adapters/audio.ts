@@ -9,9 +9,11 @@ export const ALARM_VIBRATION_PATTERN_MS = [0, 800, 400, 800, 400, 800, 400];
 
 export function createNativeAudio(): AudioService {
   let alarmPlayer: AudioPlayer | null = null;
+  let isAlarmOn = false;
 
   return {
     async startAlarm() {
+      isAlarmOn = true;
       Vibration.vibrate(ALARM_VIBRATION_PATTERN_MS, true);
       // iOS lets an app in the background activate only an audio session that mixes with others.
       await setAudioModeAsync({
@@ -19,12 +21,15 @@ export function createNativeAudio(): AudioService {
         shouldPlayInBackground: true,
         interruptionMode: 'duckOthers',
       });
+      // `stopAlarm` can run during the await.
+      if (!isAlarmOn) return;
       alarmPlayer ??= createAudioPlayer(alarmSound);
       alarmPlayer.loop = true;
       alarmPlayer.play();
     },
 
     stopAlarm() {
+      isAlarmOn = false;
       Vibration.cancel();
       alarmPlayer?.pause();
     },

@@ -5,7 +5,7 @@ import type { Position } from '../geo/coordinates';
 export interface Course {
   name: string;
   trailId: string | null;
-  /** The whole walk, including an out-and-back return. */
+  /** The whole walk, including an out-and-back return. At least two. */
   positions: Position[];
   /** Spans `positions`. Empty where elevations are unknown. */
   elevationProfile: ProfilePoint[];

@@ -16,7 +16,7 @@ export const CREATE_HIKE_TABLES = `
     recap TEXT,
     outline TEXT NOT NULL DEFAULT '[]'
   );
-  CREATE INDEX hikes_by_state ON hikes (state, started_at_ms);
+  CREATE INDEX hikes_by_state ON hikes (state, started_at_ms, distance_m, gain_m);
 
   CREATE TABLE track_points (
     hike_id TEXT NOT NULL REFERENCES hikes ON DELETE CASCADE,
@@ -29,6 +29,15 @@ export const CREATE_HIKE_TABLES = `
     interval_index INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (hike_id, time_ms)
   ) WITHOUT ROWID;
+
+  -- The filtered track of the hike in progress, with the filter's state at the end of each chunk.
+  CREATE TABLE track_chunks (
+    hike_id TEXT NOT NULL REFERENCES hikes ON DELETE CASCADE,
+    chunk_index INTEGER NOT NULL,
+    end_time_ms INTEGER NOT NULL,
+    chunk TEXT NOT NULL,
+    PRIMARY KEY (hike_id, chunk_index)
+  );
 
   -- Working state of the hike in progress, as one JSON value per feature.
   CREATE TABLE recording_state (

@@ -7,7 +7,7 @@ import { usePermission } from '../permissions/usePermission';
 import { type Services, useServices } from '../services';
 
 /** Shared, so that a newly opened screen has a position before its own first fix. */
-export const getUserLocationStore = memoizeWeakly((_services: Services) =>
+const getUserLocationStore = memoizeWeakly((_services: Services) =>
   createStore<{ fix: Fix | null }>(() => ({ fix: null })),
 );
 

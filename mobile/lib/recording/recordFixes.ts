@@ -1,0 +1,104 @@
+import { toPosition } from '@lodgepole/core/geo/coordinates';
+import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
+import { type Fix, hasPosition } from '@lodgepole/core/track/fix';
+import { findIntervalIndex } from '@lodgepole/core/track/intervals';
+
+import { getAppDatabase } from '../database/appDatabase';
+import { dismissNotice } from '../notifications/notices';
+import type { Services } from '../services';
+import { getLocalElevationModel } from '../terrain/terrainTiles';
+import { updateLiveTrack } from './liveTrack';
+import { type ActiveHike, getRecordingStore, writeRecordingState } from './recordingStore';
+import { getStorageFailureStore, tryWrite } from './storageFailure';
+
+/** Work that is not yet in the database. After a failed write, it waits here for the next one. */
+interface Backlog {
+  unwrittenFixes: Fix[];
+  /** The time of the earliest stored point that the live track lacks. */
+  unfilteredFromMs: number;
+}
+
+function createBacklog(): Backlog {
+  return { unwrittenFixes: [], unfilteredFromMs: Number.MAX_SAFE_INTEGER };
+}
+
+const getBacklog = memoizeWeakly((_services: Services) => createBacklog());
+
+export function clearBacklog(services: Services): void {
+  Object.assign(getBacklog(services), createBacklog());
+}
+
+/** A repeated fix is stored once. */
+function insertUnwrittenFixes(services: Services, { id, intervals }: ActiveHike): void {
+  const backlog = getBacklog(services);
+  for (const { timeMs, lat, lon, altM, accuracyM } of backlog.unwrittenFixes) {
+    getAppDatabase(services).execute(
+      `INSERT OR IGNORE INTO track_points (hike_id, time_ms, lat, lon, alt_m, accuracy_m, interval_index)
+       VALUES (?, ?, ?, ?, ?, ?, ?)`,
+      [id, timeMs, lat, lon, altM, accuracyM, findIntervalIndex(intervals, timeMs)],
+    );
+    backlog.unfilteredFromMs = Math.min(backlog.unfilteredFromMs, timeMs);
+  }
+}
+
+/** Stores and filters whatever is outstanding. Throws where the database refuses. */
+export function flushBacklog(services: Services, hike: ActiveHike): void {
+  insertUnwrittenFixes(services, hike);
+  updateLiveTrack(services, hike.id, getBacklog(services).unfilteredFromMs);
+}
+
+async function sampleTerrain(services: Services, fixes: Fix[]): Promise<(number | null)[]> {
+  try {
+    return await getLocalElevationModel(services).sampleElevations(fixes.map(toPosition));
+  } catch (error) {
+    console.warn('Terrain is unreadable, so GPS altitude applies', error);
+    return [];
+  }
+}
+
+function writeTerrain(services: Services, hikeId: string, fixes: Fix[], elevationsM: (number | null)[]): void {
+  const backlog = getBacklog(services);
+  fixes.forEach(({ timeMs }, index) => {
+    const elevationM = elevationsM[index] ?? null;
+    if (elevationM === null) return;
+    getAppDatabase(services).execute(
+      'UPDATE track_points SET terrain_alt_m = ? WHERE hike_id = ? AND time_ms = ?',
+      [elevationM, hikeId, timeMs],
+    );
+    backlog.unfilteredFromMs = Math.min(backlog.unfilteredFromMs, timeMs);
+  });
+}
+
+/** Stores the state changes that failed, and withdraws the warning. */
+async function recoverFromStorageFailure(services: Services): Promise<void> {
+  const store = getStorageFailureStore(services);
+  if (!store.getState().hasFailed) return;
+  const state = getRecordingStore(services).getState();
+  if (!tryWrite(services, () => writeRecordingState(services, state))) return;
+  store.setState({ hasFailed: false });
+  await dismissNotice(services, 'storageFull');
+}
+
+/** Commits the fixes before its first await. A fix belongs to the hike by its time, not its arrival. */
+export async function recordFixes(services: Services, fixes: Fix[]): Promise<void> {
+  const store = getRecordingStore(services);
+  const { hike } = store.getState();
+  if (!hike) return;
+  const newFixes = fixes.filter((fix) => hasPosition(fix) && findIntervalIndex(hike.intervals, fix.timeMs) >= 0);
+  if (newFixes.length === 0) return;
+
+  const backlog = getBacklog(services);
+  newFixes.forEach((fix) => backlog.unwrittenFixes.push(fix));
+  if (!tryWrite(services, () => insertUnwrittenFixes(services, hike))) return;
+  const writtenFixes = backlog.unwrittenFixes.splice(0);
+
+  const elevationsM = await sampleTerrain(services, writtenFixes);
+  if (store.getState().hike?.id !== hike.id) return;
+  const isFiltered = tryWrite(services, () => {
+    writeTerrain(services, hike.id, writtenFixes, elevationsM);
+    updateLiveTrack(services, hike.id, backlog.unfilteredFromMs);
+  });
+  if (!isFiltered) return;
+  backlog.unfilteredFromMs = Number.MAX_SAFE_INTEGER;
+  await recoverFromStorageFailure(services);
+}

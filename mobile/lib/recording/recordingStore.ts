@@ -1,0 +1,83 @@
+import type { CheckIn } from '@lodgepole/core/checkIn/checkIn';
+import type { Stillness } from '@lodgepole/core/checkIn/stillness';
+import type { Course } from '@lodgepole/core/following/course';
+import { type Following, INITIAL_FOLLOWING } from '@lodgepole/core/following/following';
+import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
+import type { RecordingInterval } from '@lodgepole/core/track/intervals';
+import { createStore, useStore } from 'zustand';
+
+import { getAppDatabase } from '../database/appDatabase';
+import { type Services, useServices } from '../services';
+import { tryWrite } from './storageFailure';
+
+export interface ActiveHike {
+  id: string;
+  intervals: RecordingInterval[];
+}
+
+/** Everything about the hike in progress but its track. Each field is a row of `recording_state`. */
+export interface RecordingState {
+  hike: ActiveHike | null;
+  pause: { stillness: Stillness; hasWalkedOn: boolean } | null;
+  /** Null while check-in is off or paused. */
+  checkIn: CheckIn | null;
+  course: Course | null;
+  /** Followed in place of `course` while it is set. */
+  wayBack: Course | null;
+  following: Following;
+  /** Null until the pedometer has reported in that way. */
+  watchedStepCount: number | null;
+  historyStepCount: number | null;
+}
+
+export const IDLE_STATE: RecordingState = {
+  hike: null,
+  pause: null,
+  checkIn: null,
+  course: null,
+  wayBack: null,
+  following: INITIAL_FOLLOWING,
+  watchedStepCount: null,
+  historyStepCount: null,
+};
+
+function readRecordingState(services: Services): RecordingState {
+  const rows = getAppDatabase(services).selectRows<{ key: string; value: string }>(
+    'SELECT key, value FROM recording_state',
+  );
+  const entries = rows.map(({ key, value }): [string, unknown] => [key, JSON.parse(value)]);
+  return { ...IDLE_STATE, ...Object.fromEntries(entries) };
+}
+
+export const getRecordingStore = memoizeWeakly((services: Services) =>
+  createStore(() => readRecordingState(services)),
+);
+
+export function writeRecordingState(services: Services, state: Partial<RecordingState>): void {
+  for (const [key, value] of Object.entries(state)) {
+    getAppDatabase(services).execute(
+      'INSERT OR REPLACE INTO recording_state (key, value) VALUES (?, ?)',
+      [key, JSON.stringify(value)],
+    );
+  }
+}
+
+/** The change applies even when it cannot be stored, so check-in works on a full disk. */
+export function updateRecording(services: Services, change: Partial<RecordingState>): void {
+  tryWrite(services, () => writeRecordingState(services, change));
+  getRecordingStore(services).setState(change);
+}
+
+/** True while a hike is recording or paused. */
+export function isHikeInProgress(services: Services): boolean {
+  return getRecordingStore(services).getState().hike !== null;
+}
+
+export function useRecording<Value>(select: (state: RecordingState) => Value): Value {
+  return useStore(getRecordingStore(useServices()), select);
+}
+
+/** True while a hike is recording or paused. */
+export function useIsRecording(): boolean {
+  return useRecording(({ hike }) => hike !== null);
+}

@@ -1,0 +1,32 @@
+import { getLastUsablePoint, isTravelingFast } from '@lodgepole/core/track/trackFilter';
+import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
+
+import type { Services } from '../services';
+import { getLiveTrackStore } from './liveTrack';
+import { getPhoneStatusStore, isLocationBlocked } from './phoneStatus';
+import { getRecordingStore } from './recordingStore';
+import { getStorageFailureStore } from './storageFailure';
+import { WARNING_KINDS, type WarningKind } from './warningText';
+
+const MAX_FIX_AGE_MS = MS_PER_MINUTE;
+
+/** The warnings that apply to the hike in progress, most urgent first. */
+export function listWarnings(services: Services): WarningKind[] {
+  const { hike, pause, checkIn, following } = getRecordingStore(services).getState();
+  if (!hike) return [];
+  const { problems } = getPhoneStatusStore(services).getState();
+  const { filter } = getLiveTrackStore(services).getState();
+  const awaitingFixSinceMs = Math.max(getLastUsablePoint(filter)?.timeMs ?? 0, hike.intervals.at(-1)?.startMs ?? 0);
+  const isFixOverdue = services.clock.getNowMs() - awaitingFixSinceMs >= MAX_FIX_AGE_MS;
+
+  const isActiveByKind: Record<WarningKind, boolean> = {
+    ...problems,
+    storageFull: getStorageFailureStore(services).getState().hasFailed,
+    notificationsDenied: problems.notificationsDenied && checkIn !== null,
+    walkedOn: pause?.hasWalkedOn ?? false,
+    offRoute: !pause && following.isOffRoute,
+    noFix: !pause && isFixOverdue && !isLocationBlocked(problems),
+    fastTravel: !pause && !isFixOverdue && isTravelingFast(filter),
+  };
+  return WARNING_KINDS.filter((kind) => isActiveByKind[kind]);
+}

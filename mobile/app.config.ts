@@ -2,6 +2,11 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.lodgepole.hiking';
 
+const LOCATION_USAGE = 'Lodgepole shows where you are on the map and records your hikes.';
+const BACKGROUND_LOCATION_USAGE =
+  'Lodgepole keeps recording your hike and runs your safety check-in while the screen is off.';
+const MOTION_USAGE = 'Lodgepole counts your steps while you record a hike.';
+
 const config: ExpoConfig = {
   name: 'Lodgepole',
   slug: 'lodgepole',
@@ -13,10 +18,17 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    // The check-in alarm plays while the screen is off.
+    infoPlist: { UIBackgroundModes: ['audio'] },
   },
   android: {
     package: APPLICATION_ID,
-    permissions: [],
+    permissions: [
+      // Without these, Android delays the check-in notification. Android 13 replaces the first.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_EXACT_ALARM',
+    ],
     // Expo's project template and libraries declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -29,6 +41,24 @@ const config: ExpoConfig = {
     'expo-sqlite',
     '@maplibre/maplibre-react-native',
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_USAGE,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
+        motionUsagePermission: MOTION_USAGE,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION_USAGE }],
+    ['expo-notifications', { sounds: ['./assets/sounds/check_in_alarm.wav'] }],
+    // Background playback would add a lock-screen media service, which an alarm does not use.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     // Health Connect needs API level 26.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],

@@ -16,8 +16,8 @@ export interface CourseMatch {
   offsetM: number;
 }
 
-export const getCourseLine = memoizeWeakly(
-  ({ positions }: Course): MeasuredLine => measureLine(positions),
+export const getCourseLine = memoizeWeakly(({ positions }: Course): MeasuredLine =>
+  measureLine(positions),
 );
 
 const getEdgeIndex = memoizeWeakly(({ positions }: Course): Flatbush => {

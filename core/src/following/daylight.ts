@@ -17,5 +17,10 @@ export function findNextSunEvent({ lat, lon }: LatLon, nowMs: number): SunEvent 
     const times = getTimes(new Date(nowMs + dayOffset * MS_PER_DAY), lat, lon);
     return EVENT_KINDS.map((kind) => ({ kind, timeMs: times[kind]?.getTime() ?? -Infinity }));
   });
-  return minBy(events.filter(({ timeMs }) => timeMs > nowMs), ({ timeMs }) => timeMs) ?? null;
+  return (
+    minBy(
+      events.filter(({ timeMs }) => timeMs > nowMs),
+      ({ timeMs }) => timeMs,
+    ) ?? null
+  );
 }

@@ -53,12 +53,20 @@ function getMatchCost({ alongM, offsetM }: CourseMatch, position: CoursePosition
 /** A hiker who joins a one-way course at its far end walks it backward. */
 function joinCourse(course: Course, alongM: number): CoursePosition {
   const isAtEnd = getCourseLine(course).lengthM - alongM < TURN_BACK_DISTANCE_M;
-  return { alongM, direction: isAtEnd && alongM > TURN_BACK_DISTANCE_M ? -1 : 1, furthestAlongM: alongM };
+  return {
+    alongM,
+    direction: isAtEnd && alongM > TURN_BACK_DISTANCE_M ? -1 : 1,
+    furthestAlongM: alongM,
+  };
 }
 
-function movePosition({ direction, furthestAlongM }: CoursePosition, alongM: number): CoursePosition {
+function movePosition(
+  { direction, furthestAlongM }: CoursePosition,
+  alongM: number,
+): CoursePosition {
   const backtrackM = (furthestAlongM - alongM) * direction;
-  if (backtrackM > TURN_BACK_DISTANCE_M) return { alongM, direction: -direction, furthestAlongM: alongM };
+  if (backtrackM > TURN_BACK_DISTANCE_M)
+    return { alongM, direction: -direction, furthestAlongM: alongM };
   return { alongM, direction, furthestAlongM: backtrackM > 0 ? furthestAlongM : alongM };
 }
 

@@ -39,9 +39,13 @@ function getTotalsAt(course: Course, distanceM: number): TrackTotals {
   return totals[index] ?? totals.at(-1) ?? NO_CLIMB;
 }
 
-function findGoal(course: Course, { alongM, direction }: CoursePosition): { goal: Remaining['goal']; goalAlongM: number } {
+function findGoal(
+  course: Course,
+  { alongM, direction }: CoursePosition,
+): { goal: Remaining['goal']; goalAlongM: number } {
   const { lengthM } = getCourseLine(course);
-  const isTurnaroundAhead = course.routeType === 'out_and_back' && (lengthM / 2 - alongM) * direction > 0;
+  const isTurnaroundAhead =
+    course.routeType === 'out_and_back' && (lengthM / 2 - alongM) * direction > 0;
   if (isTurnaroundAhead) return { goal: 'turnaround', goalAlongM: lengthM / 2 };
   return direction > 0 ? { goal: 'finish', goalAlongM: lengthM } : { goal: 'start', goalAlongM: 0 };
 }
@@ -54,7 +58,9 @@ export function getRemaining(course: Course, position: CoursePosition): Remainin
   const currentTotals = getTotalsAt(course, currentM);
   const goalTotals = getTotalsAt(course, goalM);
   const climbM =
-    position.direction > 0 ? goalTotals.gainM - currentTotals.gainM : currentTotals.lossM - goalTotals.lossM;
+    position.direction > 0
+      ? goalTotals.gainM - currentTotals.gainM
+      : currentTotals.lossM - goalTotals.lossM;
   return {
     goal,
     distanceM: Math.abs(goalM - currentM),

@@ -6,7 +6,10 @@ import { memoizeWeakly } from '../memoizeWeakly';
 import { splitSegments } from './buildTrack';
 import type { VertexBlock } from './vertexBlocks';
 
-function buildBlockOverlay({ index, previousVertex, vertices }: VertexBlock, scheme: ColorScheme): MapOverlay {
+function buildBlockOverlay(
+  { index, previousVertex, vertices }: VertexBlock,
+  scheme: ColorScheme,
+): MapOverlay {
   const segments = splitSegments(previousVertex ? [previousVertex, ...vertices] : vertices);
   return buildLineOverlay({
     id: `track-${index}`,

@@ -15,9 +15,10 @@ interface Schedule {
   notifications: LocalNotification[] | null;
 }
 
-const getSchedule = memoizeWeakly(
-  (_services: Services): Schedule => ({ mutex: new Mutex(), notifications: null }),
-);
+const getSchedule = memoizeWeakly((_services: Services): Schedule => ({
+  mutex: new Mutex(),
+  notifications: null,
+}));
 
 function buildNotifications(checkIn: CheckIn): Required<LocalNotification>[] {
   const { promptAtMs, unansweredAtMs } = getCheckInDeadlines(checkIn);
@@ -39,7 +40,10 @@ function buildNotifications(checkIn: CheckIn): Required<LocalNotification>[] {
   ];
 }
 
-async function replaceNotifications(services: Services, expected: Required<LocalNotification>[]): Promise<void> {
+async function replaceNotifications(
+  services: Services,
+  expected: Required<LocalNotification>[],
+): Promise<void> {
   for (const id of [PROMPT_ID, UNANSWERED_ID]) {
     const notification = expected.find((candidate) => candidate.id === id);
     const isDelivered = notification && notification.deliverAtMs <= services.clock.getNowMs();

@@ -11,7 +11,10 @@ export async function restartCheckIn(services: Services): Promise<void> {
   const { hike, pause } = getRecordingStore(services).getState();
   if (!hike) return;
   const { isCheckInEnabled, checkInIntervalMin } = getSettingsStore(services).getState();
-  const checkIn = { intervalMin: checkInIntervalMin, stillness: createStillness(services.clock.getNowMs()) };
+  const checkIn = {
+    intervalMin: checkInIntervalMin,
+    stillness: createStillness(services.clock.getNowMs()),
+  };
   updateRecording(services, { checkIn: isCheckInEnabled && !pause ? checkIn : null });
   await syncCheckInAlarm(services);
 }

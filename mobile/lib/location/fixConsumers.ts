@@ -14,7 +14,13 @@ import type { Services } from '../services';
 type FixConsumer = (services: Services, fixes: Fix[]) => Promise<void>;
 
 /** `recordFixes` is first, so that the fixes are stored before anything else runs. */
-const FIX_CONSUMERS: FixConsumer[] = [recordFixes, updateCheckIn, updateCoursePosition, remindToResume, pollPhoneStatus];
+const FIX_CONSUMERS: FixConsumer[] = [
+  recordFixes,
+  updateCheckIn,
+  updateCoursePosition,
+  remindToResume,
+  pollPhoneStatus,
+];
 
 /** Consumers run concurrently, so one that fails or stalls does not stop the others. */
 export async function runFixConsumers(services: Services, fixes: Fix[]): Promise<void> {

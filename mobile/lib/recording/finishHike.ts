@@ -22,9 +22,14 @@ function writeFinishedHike(services: Services, hike: ActiveHike): void {
   flushBacklog(services, hike);
   const liveTrack = getLiveTrackStore(services).getState();
   const filter = cloneDeep(liveTrack.filter);
-  const outline = buildOutline(splitSegments([...listVertices(liveTrack.blocks), ...finishTrack(filter)]));
+  const outline = buildOutline(
+    splitSegments([...listVertices(liveTrack.blocks), ...finishTrack(filter)]),
+  );
   const { distanceM, gainM, lossM } = getTrackTotals(filter);
-  const { steps, areStepsEstimated } = getStepTotal(getRecordingStore(services).getState(), distanceM);
+  const { steps, areStepsEstimated } = getStepTotal(
+    getRecordingStore(services).getState(),
+    distanceM,
+  );
   const endedAtMs = hike.intervals.at(-1)?.endMs ?? services.clock.getNowMs();
   const durationS = getRecordedDurationS(hike.intervals, endedAtMs);
   getAppDatabase(services).execute(
@@ -32,7 +37,17 @@ function writeFinishedHike(services: Services, hike: ActiveHike): void {
      SET state = 'finished', ended_at_ms = ?, duration_s = ?, distance_m = ?, gain_m = ?,
        loss_m = ?, steps = ?, are_steps_estimated = ?, outline = ?
      WHERE id = ?`,
-    [endedAtMs, durationS, distanceM, gainM, lossM, steps, Number(areStepsEstimated), JSON.stringify(outline), hike.id],
+    [
+      endedAtMs,
+      durationS,
+      distanceM,
+      gainM,
+      lossM,
+      steps,
+      Number(areStepsEstimated),
+      JSON.stringify(outline),
+      hike.id,
+    ],
   );
 }
 
@@ -61,4 +76,3 @@ export async function finishHike(services: Services): Promise<void> {
     ...WARNING_KINDS.map((kind) => dismissNotice(services, kind)),
   ]);
 }
-

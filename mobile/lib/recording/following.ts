@@ -15,7 +15,10 @@ export function selectFollowedCourse({ wayBack, course }: RecordingState): Cours
   return wayBack ?? course;
 }
 
-function changeCourse(services: Services, change: Partial<Pick<RecordingState, 'course' | 'wayBack'>>): void {
+function changeCourse(
+  services: Services,
+  change: Partial<Pick<RecordingState, 'course' | 'wayBack'>>,
+): void {
   updateRecording(services, { ...change, following: INITIAL_FOLLOWING });
   void dismissNotice(services, 'offRoute');
 }
@@ -41,7 +44,10 @@ export async function updateCoursePosition(services: Services, fixes: Fix[]): Pr
   const course = selectFollowedCourse(state);
   if (!course || fixes.length === 0) return;
 
-  const following = fixes.reduce((previous, fix) => updateFollowing(course, previous, fix), state.following);
+  const following = fixes.reduce(
+    (previous, fix) => updateFollowing(course, previous, fix),
+    state.following,
+  );
   updateRecording(services, { following });
   if (following.isOffRoute === state.following.isOffRoute) return;
   if (!following.isOffRoute) await dismissNotice(services, 'offRoute');

@@ -28,7 +28,10 @@ export const getLiveTrackStore = memoizeWeakly((services: Services) =>
 export function updateLiveTrack(services: Services, hikeId: string, changedFromMs: number): void {
   const store = getLiveTrackStore(services);
   const { filter, startIndex, vertices } = filterStoredPoints(services, hikeId, changedFromMs);
-  store.setState(({ blocks }) => ({ filter, blocks: replaceVertices(blocks, startIndex, vertices) }));
+  store.setState(({ blocks }) => ({
+    filter,
+    blocks: replaceVertices(blocks, startIndex, vertices),
+  }));
 }
 
 export function useLiveTrack<Value>(select: (track: LiveTrack) => Value): Value {

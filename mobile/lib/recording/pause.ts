@@ -34,7 +34,10 @@ export async function resumeHike(services: Services): Promise<void> {
   const { hike, pause } = getRecordingStore(services).getState();
   if (!hike || !pause) return;
   const interval = { startMs: services.clock.getNowMs(), endMs: null };
-  updateRecording(services, { hike: { ...hike, intervals: [...hike.intervals, interval] }, pause: null });
+  updateRecording(services, {
+    hike: { ...hike, intervals: [...hike.intervals, interval] },
+    pause: null,
+  });
   writeHikeState(services, hike.id, 'recording');
   await Promise.all([restartCheckIn(services), dismissNotice(services, 'walkedOn')]);
 }

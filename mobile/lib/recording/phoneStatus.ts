@@ -37,7 +37,11 @@ async function isGranted(permission: Permission): Promise<boolean> {
   return (await permission.getState()) === 'granted';
 }
 
-async function readProblems({ battery, location, notifications }: Services): Promise<PhoneProblems> {
+async function readProblems({
+  battery,
+  location,
+  notifications,
+}: Services): Promise<PhoneProblems> {
   const { isEnabled, isPrecise } = await location.getStatus();
   const hasLocation = await isGranted(location.foregroundPermission);
   const power = await battery.getStatus();
@@ -66,7 +70,8 @@ export async function refreshPhoneStatus(services: Services): Promise<void> {
   const previousProblems = store.getState().problems;
   store.setState({ problems, canCountSteps });
 
-  if (isLocationBlocked(previousProblems) && !isLocationBlocked(problems)) await syncLocationUpdates(services);
+  if (isLocationBlocked(previousProblems) && !isLocationBlocked(problems))
+    await syncLocationUpdates(services);
   for (const kind of NOTIFIED_PROBLEMS) {
     if (problems[kind] === previousProblems[kind]) continue;
     await (problems[kind] ? notifyWarning(services, kind) : dismissNotice(services, kind));

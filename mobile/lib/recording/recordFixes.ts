@@ -56,7 +56,12 @@ async function sampleTerrain(services: Services, fixes: Fix[]): Promise<(number 
   }
 }
 
-function writeTerrain(services: Services, hikeId: string, fixes: Fix[], elevationsM: (number | null)[]): void {
+function writeTerrain(
+  services: Services,
+  hikeId: string,
+  fixes: Fix[],
+  elevationsM: (number | null)[],
+): void {
   const backlog = getBacklog(services);
   fixes.forEach(({ timeMs }, index) => {
     const elevationM = elevationsM[index] ?? null;
@@ -84,7 +89,9 @@ export async function recordFixes(services: Services, fixes: Fix[]): Promise<voi
   const store = getRecordingStore(services);
   const { hike } = store.getState();
   if (!hike) return;
-  const newFixes = fixes.filter((fix) => hasPosition(fix) && findIntervalIndex(hike.intervals, fix.timeMs) >= 0);
+  const newFixes = fixes.filter(
+    (fix) => hasPosition(fix) && findIntervalIndex(hike.intervals, fix.timeMs) >= 0,
+  );
   if (newFixes.length === 0) return;
 
   const backlog = getBacklog(services);

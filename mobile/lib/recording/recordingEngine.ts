@@ -32,7 +32,10 @@ function manageStepWatcher(services: Services): void {
  * Restores the hike in progress and connects it to the phone's events, once per process. Both the
  * app's start and the location task call it; the task passes the time of its earliest fix.
  */
-export function startRecordingEngine(services: Services, startMs = services.clock.getNowMs()): void {
+export function startRecordingEngine(
+  services: Services,
+  startMs = services.clock.getNowMs(),
+): void {
   if (startedServices.has(services)) return;
   startedServices.add(services);
 
@@ -42,7 +45,9 @@ export function startRecordingEngine(services: Services, startMs = services.cloc
   services.system.watchForeground(() => {
     // Android refuses to start updates from the background, so an earlier start can have failed.
     void syncLocationUpdates(services);
-    refreshPhoneStatus(services).catch((error: unknown) => console.warn('Phone status is unavailable', error));
+    refreshPhoneStatus(services).catch((error: unknown) =>
+      console.warn('Phone status is unavailable', error),
+    );
   });
   // Deadlines pass without fixes too. Where timers are suspended, the OS notifications stand in.
   services.clock.startInterval(() => void runFixConsumers(services, []), MS_PER_SECOND);

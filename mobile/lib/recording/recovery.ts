@@ -39,7 +39,10 @@ export function recoverHike(services: Services, restartedAtMs: number): void {
 
   const lastActiveTimeMs = readLastActiveTimeMs(services, hike);
   if (pause || restartedAtMs - lastActiveTimeMs <= MAX_GAP_DURATION_MS) return;
-  const intervals = [...closeIntervals(hike.intervals, lastActiveTimeMs), { startMs: restartedAtMs, endMs: null }];
+  const intervals = [
+    ...closeIntervals(hike.intervals, lastActiveTimeMs),
+    { startMs: restartedAtMs, endMs: null },
+  ];
   updateRecording(services, { hike: { ...hike, intervals } });
   getRecoveryStore(services).setState({ restartedAtMs });
 }
@@ -50,7 +53,10 @@ export async function finishInterruptedHike(services: Services): Promise<void> {
   const { restartedAtMs } = getRecoveryStore(services).getState();
   const lastVertex = getLiveTrackStore(services).getState().blocks.at(-1)?.vertices.at(-1);
   if (hike && restartedAtMs !== null && (lastVertex?.timeMs ?? 0) < restartedAtMs) {
-    getAppDatabase(services).execute('DELETE FROM track_points WHERE hike_id = ? AND time_ms >= ?', [hike.id, restartedAtMs]);
+    getAppDatabase(services).execute(
+      'DELETE FROM track_points WHERE hike_id = ? AND time_ms >= ?',
+      [hike.id, restartedAtMs],
+    );
     const intervals = hike.intervals.filter(({ startMs }) => startMs < restartedAtMs);
     updateRecording(services, { hike: { ...hike, intervals } });
   }

@@ -6,7 +6,12 @@ import { runInTransaction } from '../database/transaction';
 import { syncLocationUpdates } from '../location/locationUpdates';
 import type { Services } from '../services';
 import { followCourse } from './following';
-import { getRecordingStore, IDLE_STATE, isHikeInProgress, writeRecordingState } from './recordingStore';
+import {
+  getRecordingStore,
+  IDLE_STATE,
+  isHikeInProgress,
+  writeRecordingState,
+} from './recordingStore';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 17;

@@ -8,7 +8,8 @@ import { getRecordingStore, type RecordingState, updateRecording } from './recor
 export function watchHikeSteps(services: Services): () => void {
   return services.pedometer.watchSteps((stepCount) => {
     const { hike, pause, watchedStepCount } = getRecordingStore(services).getState();
-    if (hike && !pause) updateRecording(services, { watchedStepCount: (watchedStepCount ?? 0) + stepCount });
+    if (hike && !pause)
+      updateRecording(services, { watchedStepCount: (watchedStepCount ?? 0) + stepCount });
   });
 }
 
@@ -20,7 +21,9 @@ export async function refreshHistorySteps(services: Services): Promise<void> {
   try {
     if (!hike || (await pedometer.permission.getState()) !== 'granted') return;
     const stepCounts = await Promise.all(
-      hike.intervals.map(({ startMs, endMs }) => pedometer.getStepCount(startMs, endMs ?? clock.getNowMs())),
+      hike.intervals.map(({ startMs, endMs }) =>
+        pedometer.getStepCount(startMs, endMs ?? clock.getNowMs()),
+      ),
     );
     if (stepCounts.every(isNotNil) && store.getState().hike?.id === hike.id) {
       updateRecording(services, { historyStepCount: sum(stepCounts) });

@@ -1,4 +1,9 @@
-import { addTrackPoint, createTrackFilter, type TrackFilter, type TrackVertex } from '@lodgepole/core/track/trackFilter';
+import {
+  addTrackPoint,
+  createTrackFilter,
+  type TrackFilter,
+  type TrackVertex,
+} from '@lodgepole/core/track/trackFilter';
 import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
 
 import { getAppDatabase } from '../database/appDatabase';
@@ -48,7 +53,11 @@ function writeChunk(services: Services, hikeId: string, chunk: TrackChunk): void
  * Filters the stored points from the last chunk that ends before `changedFromMs`. The filter thus
  * sees each point once and in time order, in whatever order the points were stored.
  */
-export function filterStoredPoints(services: Services, hikeId: string, changedFromMs: number): TrackUpdate {
+export function filterStoredPoints(
+  services: Services,
+  hikeId: string,
+  changedFromMs: number,
+): TrackUpdate {
   const chunk = readLastChunkBefore(services, hikeId, changedFromMs);
   const startIndex = chunk.startIndex + chunk.vertices.length;
   const points = readTrackPoints(services, hikeId, chunk.endTimeMs + 1);
@@ -64,7 +73,8 @@ export function filterStoredPoints(services: Services, hikeId: string, changedFr
     chunk.endTimeMs = point.timeMs;
 
     const nextPoint = points[index + 1];
-    if (!nextPoint || getChunkIndex(nextPoint.timeMs) !== chunkIndex) writeChunk(services, hikeId, chunk);
+    if (!nextPoint || getChunkIndex(nextPoint.timeMs) !== chunkIndex)
+      writeChunk(services, hikeId, chunk);
     return addedVertices;
   });
   return { startIndex, vertices, filter: chunk.filter };

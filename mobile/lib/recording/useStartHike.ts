@@ -22,13 +22,16 @@ async function requestOptionalPermissions(services: Services): Promise<void> {
 
 async function openRecorder(services: Services, course: Course | undefined): Promise<void> {
   const isNewHike = !isHikeInProgress(services);
-  const hasLocation = (await requestPermission(services.location.foregroundPermission)) === 'granted';
+  const hasLocation =
+    (await requestPermission(services.location.foregroundPermission)) === 'granted';
   if (hasLocation) await startHike(services, course);
   // Without location, the Recorder explains how to allow it.
   router.navigate('/recorder');
   if (!hasLocation || !isNewHike) return;
   services.haptics.playEffect('impact');
-  requestOptionalPermissions(services).catch((error: unknown) => console.warn('Permission request failed', error));
+  requestOptionalPermissions(services).catch((error: unknown) =>
+    console.warn('Permission request failed', error),
+  );
 }
 
 /** Returns a function that starts a hike, unless one is in progress, and opens the Recorder. */

@@ -16,7 +16,10 @@ export function listWarnings(services: Services): WarningKind[] {
   if (!hike) return [];
   const { problems } = getPhoneStatusStore(services).getState();
   const { filter } = getLiveTrackStore(services).getState();
-  const awaitingFixSinceMs = Math.max(getLastUsablePoint(filter)?.timeMs ?? 0, hike.intervals.at(-1)?.startMs ?? 0);
+  const awaitingFixSinceMs = Math.max(
+    getLastUsablePoint(filter)?.timeMs ?? 0,
+    hike.intervals.at(-1)?.startMs ?? 0,
+  );
   const isFixOverdue = services.clock.getNowMs() - awaitingFixSinceMs >= MAX_FIX_AGE_MS;
 
   const isActiveByKind: Record<WarningKind, boolean> = {

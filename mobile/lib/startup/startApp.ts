@@ -2,6 +2,8 @@ import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 
 import { getCatalogVersionStore } from '../catalog/catalogVersion';
 import { getInstallId } from '../installId/installId';
+import { syncLocationUpdates } from '../location/locationUpdates';
+import { startRecordingEngine } from '../recording/recordingEngine';
 import type { Services } from '../services';
 import { getSettingsStore } from '../settings/settingsStore';
 
@@ -12,4 +14,6 @@ export const startApp = memoizeWeakly(async (services: Services): Promise<void> 
     getCatalogVersionStore(services).hydration,
     getInstallId(services),
   ]);
+  startRecordingEngine(services);
+  await syncLocationUpdates(services);
 });

@@ -49,12 +49,16 @@ async function downloadTile(services: Services, tile: TileId): Promise<void> {
 
   const urlTemplate = getTileUrlTemplate(services.apiBaseUrl, version.dataVersion, TERRAIN_SOURCE);
   try {
-    const { data, headers } = await axios.get<ArrayBuffer>(urlTemplate.replace('{z}/{x}/{y}', path), {
-      responseType: 'arraybuffer',
-      timeout: RETRY_DELAY_MS,
-      validateStatus: null,
-    });
-    if (headers['content-type'] === 'image/png' && data.byteLength > 0) download.png = new Uint8Array(data);
+    const { data, headers } = await axios.get<ArrayBuffer>(
+      urlTemplate.replace('{z}/{x}/{y}', path),
+      {
+        responseType: 'arraybuffer',
+        timeout: RETRY_DELAY_MS,
+        validateStatus: null,
+      },
+    );
+    if (headers['content-type'] === 'image/png' && data.byteLength > 0)
+      download.png = new Uint8Array(data);
   } catch (error) {
     console.warn(`Download of terrain tile ${path} failed`, error);
   }
@@ -75,11 +79,10 @@ export async function prefetchTerrain(services: Services, positions: Position[])
 }
 
 /** Ground elevation from the terrain tiles on the phone. */
-export const getLocalElevationModel = memoizeWeakly(
-  (services: Services): ElevationModel =>
-    createElevationModel({
-      readTile: (tile) => readTerrainTile(services, tile),
-      zoom: TERRAIN_SOURCE.maxZoom,
-      maxCachedTileCount: MAX_DECODED_TILE_COUNT,
-    }),
+export const getLocalElevationModel = memoizeWeakly((services: Services): ElevationModel =>
+  createElevationModel({
+    readTile: (tile) => readTerrainTile(services, tile),
+    zoom: TERRAIN_SOURCE.maxZoom,
+    maxCachedTileCount: MAX_DECODED_TILE_COUNT,
+  }),
 );

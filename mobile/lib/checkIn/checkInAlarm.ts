@@ -16,12 +16,20 @@ export function useCheckInPhase(): CheckInPhase {
 }
 
 /** It never rejects: the notification and the prompt do not depend on the sound. */
-export async function soundAlarm({ audio }: Services): Promise<void> {
+async function soundAlarm({ audio }: Services): Promise<void> {
   try {
     await audio.startAlarm();
   } catch (error) {
     console.warn('Alarm sound failed', error);
   }
+}
+
+/** Returns a function that ends the test. It leaves on a real alarm that began meanwhile. */
+export function startTestAlarm(services: Services): () => void {
+  void soundAlarm(services);
+  return () => {
+    if (getCheckInPhaseStore(services).getState().phase === 'waiting') services.audio.stopAlarm();
+  };
 }
 
 /** Brings the phase, the sound and the OS notifications in line with the stored deadline. */

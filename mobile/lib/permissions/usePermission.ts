@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import type { Permission, PermissionState } from '../platform/permission';
-import { useServices } from '../services';
+import { type Services, useServices } from '../services';
 
 interface PermissionControl {
   /** Null until the first answer of the platform. */
@@ -40,4 +40,10 @@ export function usePermission(permission: Permission): PermissionControl {
   }, [permission, system]);
 
   return { state, request: () => requestPermission(permission) };
+}
+
+/** Shows the permission dialog, or the phone's settings where no dialog can appear. */
+export async function requestOrOpenSettings({ system }: Services, permission: Permission): Promise<void> {
+  if ((await permission.getState()) === 'undetermined') await requestPermission(permission);
+  else await system.openAppSettings();
 }

@@ -12,6 +12,7 @@ import { tryWrite } from './storageFailure';
 
 export interface ActiveHike {
   id: string;
+  name: string;
   intervals: RecordingInterval[];
 }
 

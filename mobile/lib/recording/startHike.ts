@@ -26,11 +26,12 @@ function createHike(services: Services, course: Course | undefined): void {
   const database = getAppDatabase(services);
   const nowMs = services.clock.getNowMs();
   const id = services.system.createUuid();
-  const state = { ...IDLE_STATE, hike: { id, intervals: [{ startMs: nowMs, endMs: null }] } };
+  const name = course?.name ?? getDefaultName(nowMs);
+  const state = { ...IDLE_STATE, hike: { id, name, intervals: [{ startMs: nowMs, endMs: null }] } };
   runInTransaction(database, () => {
     database.execute(
       `INSERT INTO hikes (id, name, state, started_at_ms, trail_id) VALUES (?, ?, 'recording', ?, ?)`,
-      [id, course?.name ?? getDefaultName(nowMs), nowMs, course?.trailId ?? null],
+      [id, name, nowMs, course?.trailId ?? null],
     );
     writeRecordingState(services, state);
   });

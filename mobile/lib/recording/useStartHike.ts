@@ -1,10 +1,9 @@
 import type { Course } from '@lodgepole/core/following/course';
 import { router } from 'expo-router';
 
-import { restartCheckIn } from '../checkIn/checkInTimer';
+import { requestAlarmPermission } from '../checkIn/requestAlarmPermission';
 import { requestPermission } from '../permissions/usePermission';
 import { type Services, useServices } from '../services';
-import { getSettingsStore } from '../settings/settingsStore';
 import { showToast } from '../toast/toastStore';
 import { refreshPhoneStatus } from './phoneStatus';
 import { isHikeInProgress } from './recordingStore';
@@ -12,9 +11,7 @@ import { startHike } from './startHike';
 
 /** Asked once the hike is recording, so that an unanswered dialog loses nothing. */
 async function requestOptionalPermissions(services: Services): Promise<void> {
-  await requestPermission(services.notifications.permission);
-  // iOS can refuse a notification that was scheduled before the permission was granted.
-  if (getSettingsStore(services).getState().isCheckInEnabled) await restartCheckIn(services);
+  await requestAlarmPermission(services);
   await requestPermission(services.pedometer.permission);
   await requestPermission(services.location.backgroundPermission);
   await refreshPhoneStatus(services);

@@ -56,3 +56,8 @@ export const WARNING_KINDS = Object.keys(WARNING_TEXTS) as WarningKind[];
 export function notifyWarning(services: Services, kind: WarningKind): Promise<void> {
   return showNotice(services, { id: kind, ...WARNING_TEXTS[kind] });
 }
+
+/** True for a warning under which the track does not grow until the hiker acts. */
+export function isRecordingBlocked(kind: WarningKind): boolean {
+  return ['storageFull', 'locationDenied', 'locationOff', 'locationApproximate'].includes(kind);
+}

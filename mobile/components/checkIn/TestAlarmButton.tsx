@@ -1,0 +1,31 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { startTestAlarm } from '../../lib/checkIn/checkInAlarm';
+import { useServices } from '../../lib/services';
+import { Button } from '../ui/Button';
+
+const TEST_DURATION_MS = 5000;
+
+export function TestAlarmButton(): ReactElement {
+  const services = useServices();
+  const [isTesting, setIsTesting] = useState(false);
+
+  useEffect(() => {
+    if (!isTesting) return undefined;
+    const stopAlarm = startTestAlarm(services);
+    const stopTimer = services.clock.startInterval(() => setIsTesting(false), TEST_DURATION_MS);
+    return () => {
+      stopTimer();
+      stopAlarm();
+    };
+  }, [isTesting, services]);
+
+  return (
+    <Button
+      variant="secondary"
+      icon={isTesting ? 'volume-mute-outline' : 'volume-high-outline'}
+      label={isTesting ? 'Stop the test' : 'Test the alarm'}
+      onPress={() => setIsTesting(!isTesting)}
+    />
+  );
+}

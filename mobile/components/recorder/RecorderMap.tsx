@@ -1,0 +1,81 @@
+import { SPACING } from '@lodgepole/core/design/layout';
+import { getBbox } from '@lodgepole/core/geo/bbox';
+import { toPosition } from '@lodgepole/core/geo/coordinates';
+import { CONTINENTAL_US_BBOX } from '@lodgepole/core/map/camera';
+import { buildCourseOverlay } from '@lodgepole/core/map/overlays/lineOverlays';
+import { buildUserOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
+import { getLiveTrackOverlays } from '@lodgepole/core/track/liveOverlays';
+import { listVertices } from '@lodgepole/core/track/vertexBlocks';
+import { compact } from 'es-toolkit';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUserLocation } from '../../lib/location/useUserLocation';
+import { useLiveTrack } from '../../lib/recording/liveTrack';
+import { useRecording } from '../../lib/recording/recordingStore';
+import { useTheme } from '../../lib/theme/theme';
+import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
+import { IconButton } from '../ui/IconButton';
+
+/** Shows the next few hundred meters of trail. */
+const TRACKING_ZOOM = 14;
+
+export function RecorderMap({ padding }: { padding: { top: number; bottom: number } }): ReactElement {
+  const { scheme } = useTheme();
+  const mapRef = useRef<TopoMapHandle>(null);
+  const fix = useUserLocation();
+  const blocks = useLiveTrack((track) => track.blocks);
+  // The way back lies under the track, so it needs no line of its own.
+  const course = useRecording((state) => (state.wayBack ? null : state.course));
+  const [isTracking, setIsTracking] = useState(true);
+  const hasZoomedIn = useRef(false);
+
+  const courseOverlay = useMemo(() => course && buildCourseOverlay(course.positions, scheme), [course, scheme]);
+  const userOverlay = useMemo(() => fix && buildUserOverlay(fix), [fix]);
+  const overlays = useMemo(
+    () => compact([courseOverlay, ...getLiveTrackOverlays(blocks, scheme), userOverlay]),
+    [courseOverlay, blocks, scheme, userOverlay],
+  );
+
+  const { lat, lon } = fix ?? {};
+  useEffect(() => {
+    if (!isTracking || lat === undefined || lon === undefined) return;
+    mapRef.current?.moveCamera({ center: { lat, lon }, zoom: TRACKING_ZOOM }, { isAnimated: hasZoomedIn.current });
+    hasZoomedIn.current = true;
+  }, [isTracking, lat, lon]);
+
+  function showWholeHike(): void {
+    const positions = compact([...listVertices(blocks), fix]).map(toPosition);
+    setIsTracking(false);
+    mapRef.current?.moveCamera({ bbox: getBbox([...positions, ...(course?.positions ?? [])]) });
+  }
+
+  const overviewBbox = useMemo(() => (course ? getBbox(course.positions) : CONTINENTAL_US_BBOX), [course]);
+  return (
+    <>
+      <TopoMap
+        ref={mapRef}
+        accessibilityLabel="Map of your hike"
+        initialCamera={fix ? { center: fix, zoom: TRACKING_ZOOM } : { bbox: overviewBbox }}
+        overlays={overlays}
+        padding={padding}
+        onGestureStart={() => setIsTracking(false)}
+      />
+      <View style={[styles.controls, { top: padding.top + SPACING.sm }]}>
+        <IconButton
+          icon={isTracking ? 'navigate' : 'navigate-outline'}
+          variant={isTracking ? 'mapActive' : 'map'}
+          accessibilityLabel="Center on my location"
+          onPress={() => setIsTracking(true)}
+        />
+        {(course !== null || blocks.length > 0) && (
+          <IconButton icon="scan-outline" variant="map" accessibilityLabel="Show the whole hike" onPress={showWholeHike} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', right: SPACING.md, gap: SPACING.sm },
+});

@@ -1,0 +1,85 @@
+import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { pauseHike, resumeHike } from '../../lib/recording/pause';
+import { useRecording } from '../../lib/recording/recordingStore';
+import { useServices } from '../../lib/services';
+import { createStyleHook } from '../../lib/theme/theme';
+import { CheckInRow } from '../checkIn/CheckInRow';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconButton } from '../ui/IconButton';
+import { DistanceFigure } from './DistanceFigure';
+import { FloatingCard } from './FloatingCard';
+import { LiveMetrics } from './LiveMetrics';
+import { RecordingStatus } from './RecordingStatus';
+import { WayBackChip } from './WayBackChip';
+
+export function RecorderPanel({ onFinish }: { onFinish: () => void }): ReactElement {
+  const styles = useStyles();
+  const services = useServices();
+  const isPaused = useRecording(({ pause }) => pause !== null);
+  const [isExpanded, setIsExpanded] = useState(true);
+  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+
+  function togglePause(): void {
+    services.haptics.playEffect('impact');
+    void (isPaused ? resumeHike(services) : pauseHike(services));
+  }
+
+  function confirmStop(): void {
+    setIsConfirmingStop(false);
+    onFinish();
+  }
+
+  return (
+    <FloatingCard style={styles.panel}>
+      <View style={styles.header}>
+        <View style={styles.status}>
+          <RecordingStatus />
+          <WayBackChip />
+        </View>
+        <IconButton
+          icon={isExpanded ? 'chevron-collapse' : 'chevron-expand'}
+          variant="plain"
+          accessibilityLabel={isExpanded ? 'Show more map' : 'Show all figures'}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </View>
+      <ScrollView bounces={false} contentContainerStyle={styles.figures}>
+        <DistanceFigure />
+        {isExpanded && <LiveMetrics />}
+        {isExpanded && (
+          <View style={styles.checkIn}>
+            <CheckInRow />
+          </View>
+        )}
+      </ScrollView>
+      <View style={styles.buttons}>
+        <Button label={isPaused ? 'Resume' : 'Pause'} icon={isPaused ? 'play' : 'pause'} onPress={togglePause} style={styles.button} />
+        <Button label="Stop" icon="stop" variant="inverse" onPress={() => setIsConfirmingStop(true)} style={styles.button} />
+      </View>
+      {isConfirmingStop && (
+        <ConfirmSheet
+          title="Finish this hike?"
+          message="Recording and check-in will stop. To take a break instead, pause."
+          confirmLabel="Finish hike"
+          cancelLabel="Keep hiking"
+          onConfirm={confirmStop}
+          onCancel={() => setIsConfirmingStop(false)}
+        />
+      )}
+    </FloatingCard>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  panel: { flexShrink: 1, gap: 0, paddingTop: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
+  status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  figures: { gap: SPACING.sm },
+  checkIn: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.button, backgroundColor: colors.background },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  button: { flexGrow: 1, minWidth: 130 },
+}));

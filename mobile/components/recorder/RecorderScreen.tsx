@@ -1,0 +1,57 @@
+import { SPACING } from '@lodgepole/core/design/layout';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsRecording } from '../../lib/recording/recordingStore';
+import { useFinishHike } from '../../lib/recording/useFinishHike';
+import { Screen } from '../ui/Screen';
+import { GuidanceCard } from './GuidanceCard';
+import { IdleRecorder } from './IdleRecorder';
+import { RecorderMap } from './RecorderMap';
+import { RecorderPanel } from './RecorderPanel';
+import { RecorderWarnings } from './RecorderWarnings';
+import { finishHike } from '../../lib/recording/finishHike';
+
+export function RecorderScreen(): ReactElement {
+  const isRecording = useIsRecording();
+  const { isFinishing, finish } = useFinishHike(finishHike);
+  if (isRecording) return <ActiveRecorder onFinish={finish} />;
+  // The summary is about to replace this screen.
+  return isFinishing ? <Screen /> : <IdleRecorder />;
+}
+
+function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const [padding, setPadding] = useState({ top: 0, bottom: 0 });
+
+  function measureUncoveredArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setPadding({ top: layout.y, bottom: frame.height - layout.y - layout.height });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <RecorderMap padding={padding} />
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.cards,
+          { paddingTop: insets.top + SPACING.sm, paddingBottom: Math.max(insets.bottom, SPACING.md) },
+        ]}
+      >
+        <GuidanceCard />
+        <RecorderWarnings />
+        <View style={styles.uncoveredArea} onLayout={measureUncoveredArea} />
+        <RecorderPanel onFinish={onFinish} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  cards: { paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
+  // At large text sizes the panel scrolls rather than covering the whole map.
+  uncoveredArea: { flexGrow: 1, minHeight: 130, pointerEvents: 'none' },
+});

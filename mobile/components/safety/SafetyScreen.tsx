@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { CheckInRow } from '../checkIn/CheckInRow';
+import { TabHeader } from '../navigation/TabHeader';
+import { ListGroup } from '../ui/ListGroup';
+import { Screen, ScreenContent } from '../ui/Screen';
+import { EmergencySection } from './EmergencySection';
+import { LocationCard } from './LocationCard';
+
+export function SafetyScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenContent>
+        <TabHeader overline="On the trail" title="Safety" />
+        <LocationCard />
+        <ListGroup>
+          <CheckInRow />
+        </ListGroup>
+        <EmergencySection />
+      </ScreenContent>
+    </Screen>
+  );
+}

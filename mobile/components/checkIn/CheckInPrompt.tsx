@@ -1,4 +1,8 @@
-import { type CheckIn, COUNTDOWN_DURATION_MS, getCheckInDeadlines } from '@lodgepole/core/checkIn/checkIn';
+import {
+  type CheckIn,
+  COUNTDOWN_DURATION_MS,
+  getCheckInDeadlines,
+} from '@lodgepole/core/checkIn/checkIn';
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import { formatCoordinates } from '@lodgepole/core/geo/formatCoordinates';
 import { getLastUsablePoint } from '@lodgepole/core/track/trackFilter';
@@ -46,7 +50,13 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg }]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg },
+      ]}
+    >
       <StatusBar style="light" />
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.group}>
@@ -60,7 +70,11 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
             {getReason()}
           </Text>
         </View>
-        <CountdownRing size={Math.round(height * RING_HEIGHT_RATIO)} remainingMs={remainingMs} durationMs={COUNTDOWN_DURATION_MS} />
+        <CountdownRing
+          size={Math.round(height * RING_HEIGHT_RATIO)}
+          remainingMs={remainingMs}
+          durationMs={COUNTDOWN_DURATION_MS}
+        />
         <View style={styles.group}>
           <Text color="onAccent" align="center">
             {isUnanswered

@@ -20,10 +20,17 @@ export function CheckInPromptHost(): ReactElement | null {
   const prompt = <CheckInPrompt checkIn={checkIn} />;
   // iOS refuses to present a Modal while a sheet's Modal is open.
   if (Platform.OS === 'ios') {
-    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{prompt}</FullWindowOverlay>;
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{prompt}</FullWindowOverlay>
+    );
   }
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Safety check-in alarm" onRequestClose={noop}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Safety check-in alarm"
+      onRequestClose={noop}
+    >
       {prompt}
     </Modal>
   );

@@ -21,7 +21,9 @@ export function CheckInRow(): ReactElement {
   function getSubtitle(): string {
     if (!isEnabled) return 'Off';
     if (isPaused) return 'Check-in paused';
-    return isRecording ? `If you stop for ${intervalMin} min` : `${intervalMin} min, while recording`;
+    return isRecording
+      ? `If you stop for ${intervalMin} min`
+      : `${intervalMin} min, while recording`;
   }
 
   function handleToggle(isOn: boolean): void {
@@ -40,7 +42,9 @@ export function CheckInRow(): ReactElement {
         subtitle={getSubtitle()}
         onPress={() => setIsSheetOpen(true)}
         accessory={<Icon name="chevron-forward" size={16} color="textMuted" />}
-        control={<Toggle accessibilityLabel="Safety check-in" isOn={isEnabled} onChange={handleToggle} />}
+        control={
+          <Toggle accessibilityLabel="Safety check-in" isOn={isEnabled} onChange={handleToggle} />
+        }
       />
       {isSheetOpen && <CheckInSheet onClose={() => setIsSheetOpen(false)} />}
     </>

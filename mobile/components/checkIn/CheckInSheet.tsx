@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { requestOrOpenSettings, usePermission } from '../../lib/permissions/usePermission';
+import { WARNING_TEXTS } from '../../lib/recording/warningText';
 import { useServices } from '../../lib/services';
 import { useSetting } from '../../lib/settings/settingsStore';
 import { createStyleHook } from '../../lib/theme/theme';
-import { WARNING_TEXTS } from '../../lib/recording/warningText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
@@ -48,7 +48,10 @@ export function CheckInSheet({ onClose }: { onClose: () => void }): ReactElement
           tone="warning"
           title={WARNING_TEXTS.notificationsDenied.title}
           message={WARNING_TEXTS.notificationsDenied.body}
-          action={{ label: 'Allow', onPress: () => void requestOrOpenSettings(services, permission) }}
+          action={{
+            label: 'Allow',
+            onPress: () => void requestOrOpenSettings(services, permission),
+          }}
         />
       )}
     </Sheet>

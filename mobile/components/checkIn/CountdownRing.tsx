@@ -24,19 +24,41 @@ export function CountdownRing({ size, remainingMs, durationMs }: CountdownRingPr
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: center, cy: center, r: radius, fill: 'none', stroke: colors.onAccent, strokeWidth: STROKE_WIDTH };
+  const circle = {
+    cx: center,
+    cy: center,
+    r: radius,
+    fill: 'none',
+    stroke: colors.onAccent,
+    strokeWidth: STROKE_WIDTH,
+  };
   return (
-    <View accessible role="timer" aria-label={`${remainingS} seconds left`} style={[styles.ring, { width: size, height: size }]}>
+    <View
+      accessible
+      role="timer"
+      aria-label={`${remainingS} seconds left`}
+      style={[styles.ring, { width: size, height: size }]}
+    >
       <View style={styles.circles}>
         <Svg width={size} height={size}>
           <Circle {...circle} strokeOpacity={0.2} />
           {remainingS > 0 && (
-            <Circle {...circle} strokeLinecap="round" strokeDasharray={[(circumference * remainingMs) / durationMs, circumference]} />
+            <Circle
+              {...circle}
+              strokeLinecap="round"
+              strokeDasharray={[(circumference * remainingMs) / durationMs, circumference]}
+            />
           )}
         </Svg>
       </View>
       {remainingS > 0 ? (
-        <Text variant="display" color="onAccent" isTabular allowFontScaling={false} style={{ fontSize: contentSize, lineHeight: center }}>
+        <Text
+          variant="display"
+          color="onAccent"
+          isTabular
+          allowFontScaling={false}
+          style={{ fontSize: contentSize, lineHeight: center }}
+        >
           {formatStopwatch(remainingS)}
         </Text>
       ) : (

@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { useTheme } from '../../lib/theme/theme';
+import { CheckInPromptHost } from '../checkIn/CheckInPromptHost';
+import { HikeRecovery } from '../recorder/HikeRecovery';
 import { ToastHost } from '../ui/ToastHost';
 
 export function RootLayout(): ReactElement {
@@ -17,6 +19,8 @@ export function RootLayout(): ReactElement {
         <Stack.Screen name="(tabs)" />
       </Stack>
       <ToastHost />
+      <HikeRecovery />
+      <CheckInPromptHost />
     </ThemeProvider>
   );
 }

@@ -1,11 +1,20 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { RecordingBar } from '../recorder/RecordingBar';
 import { TabBar, TABS } from './TabBar';
 
 export function TabLayout(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <RecordingBar />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       {TABS.map(({ routeName, label }) => (
         <Tabs.Screen key={routeName} name={routeName} options={{ title: label }} />
       ))}

@@ -35,7 +35,11 @@ export function DistanceFigure(): ReactElement {
         </Text>
       </View>
       <View style={styles.profile}>
-        {course && course.elevationProfile.length > 0 ? <CourseProfile course={course} /> : <TrackProfile />}
+        {course && course.elevationProfile.length > 0 ? (
+          <CourseProfile course={course} />
+        ) : (
+          <TrackProfile />
+        )}
       </View>
     </View>
   );
@@ -54,7 +58,10 @@ function CourseProfile({ course }: { course: Course }): ReactElement {
 
 function TrackProfile(): ReactElement {
   const blocks = useLiveTrack((track) => track.blocks);
-  const profile = useMemo(() => buildProfile(splitSegments(sampleVertices(blocks, MAX_PROFILE_POINT_COUNT))), [blocks]);
+  const profile = useMemo(
+    () => buildProfile(splitSegments(sampleVertices(blocks, MAX_PROFILE_POINT_COUNT))),
+    [blocks],
+  );
   return <ElevationProfile variant="compact" profile={profile} />;
 }
 

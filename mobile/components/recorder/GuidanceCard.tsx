@@ -22,7 +22,12 @@ export function GuidanceCard(): ReactElement {
   const { title, detail } = useRecording(useShallow((state) => getGuidance(state, units)));
   return (
     <FloatingCard style={styles.card}>
-      <IconButton icon="chevron-down" variant="plain" accessibilityLabel="Minimize the recorder" onPress={goBack} />
+      <IconButton
+        icon="chevron-down"
+        variant="plain"
+        accessibilityLabel="Minimize the recorder"
+        onPress={goBack}
+      />
       <View style={styles.columns}>
         <View style={styles.guidance}>
           <Text variant="cardTitle" role="heading" isTabular>
@@ -49,7 +54,12 @@ function Daylight(): ReactElement | null {
   const isSunsetNear = isSunset && remainingMs < MS_PER_HOUR;
   return (
     <View accessible>
-      <Text variant="bodySmall" weight="semibold" color={isSunsetNear ? 'errorText' : 'text'} align="right">
+      <Text
+        variant="bodySmall"
+        weight="semibold"
+        color={isSunsetNear ? 'errorText' : 'text'}
+        align="right"
+      >
         {formatDuration(remainingMs / MS_PER_SECOND)}
       </Text>
       <Text variant="caption" color="textMuted" align="right">
@@ -68,7 +78,13 @@ const styles = StyleSheet.create({
     paddingLeft: 2,
     paddingRight: SPACING.md,
   },
-  columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
   // Below this basis, as at large text sizes, the daylight wraps onto its own line.
   guidance: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

@@ -5,7 +5,11 @@ import { useStore } from 'zustand';
 import { useCheckInPhase } from '../../lib/checkIn/checkInAlarm';
 import { resumeHike } from '../../lib/recording/pause';
 import { useRecording } from '../../lib/recording/recordingStore';
-import { findUnsavedHikeId, finishInterruptedHike, getRecoveryStore } from '../../lib/recording/recovery';
+import {
+  findUnsavedHikeId,
+  finishInterruptedHike,
+  getRecoveryStore,
+} from '../../lib/recording/recovery';
 import { useFinishHike } from '../../lib/recording/useFinishHike';
 import { useServices } from '../../lib/services';
 import { Button } from '../ui/Button';
@@ -20,7 +24,10 @@ export function HikeRecovery(): ReactElement | null {
   const services = useServices();
   const [launchPathname] = useState(usePathname());
   const hike = useRecording((state) => state.hike);
-  const interruptedHikeId = useStore(getRecoveryStore(services), (state) => state.interruptedHikeId);
+  const interruptedHikeId = useStore(
+    getRecoveryStore(services),
+    (state) => state.interruptedHikeId,
+  );
   const isCheckInDue = useCheckInPhase() !== 'waiting';
 
   useEffect(() => {
@@ -55,11 +62,19 @@ function RecoverySheet({ hikeName }: { hikeName: string }): ReactElement {
       footer={
         <>
           <Button label="Resume" icon="play" onPress={resumeRecording} />
-          <Button label="Finish" icon="flag-outline" variant="secondary" isPending={isFinishing} onPress={finish} />
+          <Button
+            label="Finish"
+            icon="flag-outline"
+            variant="secondary"
+            isPending={isFinishing}
+            onPress={finish}
+          />
         </>
       }
     >
-      <Text color="textSecondary">Lodgepole was closed during your hike. Everything it recorded is still here.</Text>
+      <Text color="textSecondary">
+        Lodgepole was closed during your hike. Everything it recorded is still here.
+      </Text>
       <Card>
         <DistanceFigure />
         <LiveMetrics />

@@ -18,13 +18,18 @@ export function LiveMetrics(): ReactElement {
   const filter = useLiveTrack((track) => track.filter);
   const { distanceM, gainM } = getTrackTotals(filter);
   const elevationM = getCurrentElevationM(filter);
-  const { steps, areStepsEstimated } = useRecording(useShallow((state) => getStepTotal(state, distanceM)));
+  const { steps, areStepsEstimated } = useRecording(
+    useShallow((state) => getStepTotal(state, distanceM)),
+  );
   return (
     <MetricRow
       metrics={[
         { label: 'Time', value: formatStopwatch(elapsedTimeS) },
         { label: 'Gain', ...toElevationQuantity(gainM, units) },
-        { label: 'Elevation', ...(elevationM === null ? { value: '–' } : toElevationQuantity(elevationM, units)) },
+        {
+          label: 'Elevation',
+          ...(elevationM === null ? { value: '–' } : toElevationQuantity(elevationM, units)),
+        },
         { label: areStepsEstimated ? 'Steps, estimated' : 'Steps', value: formatNumber(steps) },
       ]}
     />

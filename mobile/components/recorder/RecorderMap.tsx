@@ -20,7 +20,11 @@ import { IconButton } from '../ui/IconButton';
 /** Shows the next few hundred meters of trail. */
 const TRACKING_ZOOM = 14;
 
-export function RecorderMap({ padding }: { padding: { top: number; bottom: number } }): ReactElement {
+export function RecorderMap({
+  padding,
+}: {
+  padding: { top: number; bottom: number };
+}): ReactElement {
   const { scheme } = useTheme();
   const mapRef = useRef<TopoMapHandle>(null);
   const fix = useUserLocation();
@@ -30,7 +34,10 @@ export function RecorderMap({ padding }: { padding: { top: number; bottom: numbe
   const [isTracking, setIsTracking] = useState(true);
   const hasZoomedIn = useRef(false);
 
-  const courseOverlay = useMemo(() => course && buildCourseOverlay(course.positions, scheme), [course, scheme]);
+  const courseOverlay = useMemo(
+    () => course && buildCourseOverlay(course.positions, scheme),
+    [course, scheme],
+  );
   const userOverlay = useMemo(() => fix && buildUserOverlay(fix), [fix]);
   const overlays = useMemo(
     () => compact([courseOverlay, ...getLiveTrackOverlays(blocks, scheme), userOverlay]),
@@ -40,7 +47,10 @@ export function RecorderMap({ padding }: { padding: { top: number; bottom: numbe
   const { lat, lon } = fix ?? {};
   useEffect(() => {
     if (!isTracking || lat === undefined || lon === undefined) return;
-    mapRef.current?.moveCamera({ center: { lat, lon }, zoom: TRACKING_ZOOM }, { isAnimated: hasZoomedIn.current });
+    mapRef.current?.moveCamera(
+      { center: { lat, lon }, zoom: TRACKING_ZOOM },
+      { isAnimated: hasZoomedIn.current },
+    );
     hasZoomedIn.current = true;
   }, [isTracking, lat, lon]);
 
@@ -50,7 +60,10 @@ export function RecorderMap({ padding }: { padding: { top: number; bottom: numbe
     mapRef.current?.moveCamera({ bbox: getBbox([...positions, ...(course?.positions ?? [])]) });
   }
 
-  const overviewBbox = useMemo(() => (course ? getBbox(course.positions) : CONTINENTAL_US_BBOX), [course]);
+  const overviewBbox = useMemo(
+    () => (course ? getBbox(course.positions) : CONTINENTAL_US_BBOX),
+    [course],
+  );
   return (
     <>
       <TopoMap
@@ -69,7 +82,12 @@ export function RecorderMap({ padding }: { padding: { top: number; bottom: numbe
           onPress={() => setIsTracking(true)}
         />
         {(course !== null || blocks.length > 0) && (
-          <IconButton icon="scan-outline" variant="map" accessibilityLabel="Show the whole hike" onPress={showWholeHike} />
+          <IconButton
+            icon="scan-outline"
+            variant="map"
+            accessibilityLabel="Show the whole hike"
+            onPress={showWholeHike}
+          />
         )}
       </View>
     </>

@@ -57,8 +57,19 @@ export function RecorderPanel({ onFinish }: { onFinish: () => void }): ReactElem
         )}
       </ScrollView>
       <View style={styles.buttons}>
-        <Button label={isPaused ? 'Resume' : 'Pause'} icon={isPaused ? 'play' : 'pause'} onPress={togglePause} style={styles.button} />
-        <Button label="Stop" icon="stop" variant="inverse" onPress={() => setIsConfirmingStop(true)} style={styles.button} />
+        <Button
+          label={isPaused ? 'Resume' : 'Pause'}
+          icon={isPaused ? 'play' : 'pause'}
+          onPress={togglePause}
+          style={styles.button}
+        />
+        <Button
+          label="Stop"
+          icon="stop"
+          variant="inverse"
+          onPress={() => setIsConfirmingStop(true)}
+          style={styles.button}
+        />
       </View>
       {isConfirmingStop && (
         <ConfirmSheet
@@ -77,9 +88,19 @@ export function RecorderPanel({ onFinish }: { onFinish: () => void }): ReactElem
 const useStyles = createStyleHook(({ colors }) => ({
   panel: { flexShrink: 1, gap: 0, paddingTop: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md },
-  status: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   figures: { gap: SPACING.sm },
-  checkIn: { paddingHorizontal: SPACING.md, borderRadius: RADIUS.button, backgroundColor: colors.background },
+  checkIn: {
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.background,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
   button: { flexGrow: 1, minWidth: 130 },
 }));

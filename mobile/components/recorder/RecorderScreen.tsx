@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { finishHike } from '../../lib/recording/finishHike';
 import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useFinishHike } from '../../lib/recording/useFinishHike';
 import { Screen } from '../ui/Screen';
@@ -11,7 +12,6 @@ import { IdleRecorder } from './IdleRecorder';
 import { RecorderMap } from './RecorderMap';
 import { RecorderPanel } from './RecorderPanel';
 import { RecorderWarnings } from './RecorderWarnings';
-import { finishHike } from '../../lib/recording/finishHike';
 
 export function RecorderScreen(): ReactElement {
   const isRecording = useIsRecording();
@@ -37,7 +37,10 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
         style={[
           StyleSheet.absoluteFill,
           styles.cards,
-          { paddingTop: insets.top + SPACING.sm, paddingBottom: Math.max(insets.bottom, SPACING.md) },
+          {
+            paddingTop: insets.top + SPACING.sm,
+            paddingBottom: Math.max(insets.bottom, SPACING.md),
+          },
         ]}
       >
         <GuidanceCard />

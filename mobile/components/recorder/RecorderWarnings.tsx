@@ -6,7 +6,11 @@ import { requestOrOpenSettings } from '../../lib/permissions/usePermission';
 import type { Permission } from '../../lib/platform/permission';
 import { refreshPhoneStatus } from '../../lib/recording/phoneStatus';
 import { useWarnings } from '../../lib/recording/useWarnings';
-import { isRecordingBlocked, WARNING_TEXTS, type WarningKind } from '../../lib/recording/warningText';
+import {
+  isRecordingBlocked,
+  WARNING_TEXTS,
+  type WarningKind,
+} from '../../lib/recording/warningText';
 import { type Services, useServices } from '../../lib/services';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -25,7 +29,8 @@ function getRemedy(services: Services, kind: WarningKind): Action | undefined {
   return (
     permission && {
       label: 'Settings',
-      onPress: () => void requestOrOpenSettings(services, permission).then(() => refreshPhoneStatus(services)),
+      onPress: () =>
+        void requestOrOpenSettings(services, permission).then(() => refreshPhoneStatus(services)),
     }
   );
 }
@@ -42,7 +47,13 @@ export function RecorderWarnings(): ReactElement | null {
   );
 }
 
-function WarningStack({ firstKind, warnings }: { firstKind: WarningKind; warnings: WarningKind[] }): ReactElement {
+function WarningStack({
+  firstKind,
+  warnings,
+}: {
+  firstKind: WarningKind;
+  warnings: WarningKind[];
+}): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>

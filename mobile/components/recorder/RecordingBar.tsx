@@ -28,7 +28,11 @@ function ActiveBar(): ReactElement {
   const figures = `${formatDistance(distanceM, useUnits())}  ·  ${formatStopwatch(useElapsedTimeS())}`;
   const [warningKind] = useWarnings();
   return (
-    <Touchable accessibilityHint="Opens the recorder" onPress={() => router.navigate('/recorder')} style={styles.bar}>
+    <Touchable
+      accessibilityHint="Opens the recorder"
+      onPress={() => router.navigate('/recorder')}
+      style={styles.bar}
+    >
       <View style={styles.text}>
         <View style={styles.summary}>
           <RecordingStatus />
@@ -58,5 +62,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.accentTint,
   },
   text: { flex: 1 },
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 }));

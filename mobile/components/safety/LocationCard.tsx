@@ -2,7 +2,12 @@ import { findNextSunEvent } from '@lodgepole/core/following/daylight';
 import { formatCoordinates } from '@lodgepole/core/geo/formatCoordinates';
 import type { Fix } from '@lodgepole/core/track/fix';
 import { formatElevation } from '@lodgepole/core/units/length';
-import { formatAge, formatDuration, MS_PER_MINUTE, MS_PER_SECOND } from '@lodgepole/core/units/time';
+import {
+  formatAge,
+  formatDuration,
+  MS_PER_MINUTE,
+  MS_PER_SECOND,
+} from '@lodgepole/core/units/time';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -49,11 +54,23 @@ function KnownLocation({ fix }: { fix: Fix }): ReactElement {
       <ListRow
         icon="location-outline"
         tone={isStale ? 'warning' : 'accent'}
-        title={<Text variant="cardTitle" isTabular>{formatCoordinates(fix)}</Text>}
+        title={
+          <Text variant="cardTitle" isTabular>
+            {formatCoordinates(fix)}
+          </Text>
+        }
         subtitle={`${subject}, within ${formatElevation(fix.accuracyM, units)}`}
-        control={<IconButton icon="copy-outline" accessibilityLabel="Copy coordinates" onPress={copyCoordinates} />}
+        control={
+          <IconButton
+            icon="copy-outline"
+            accessibilityLabel="Copy coordinates"
+            onPress={copyCoordinates}
+          />
+        }
       />
-      {sunEvent && <SunRow isSunset={sunEvent.kind === 'sunset'} timeMs={sunEvent.timeMs} nowMs={nowMs} />}
+      {sunEvent && (
+        <SunRow isSunset={sunEvent.kind === 'sunset'} timeMs={sunEvent.timeMs} nowMs={nowMs} />
+      )}
     </ListGroup>
   );
 }
@@ -96,7 +113,12 @@ function UnknownLocation(): ReactElement {
           tone="warning"
           title="Location access is off"
           subtitle="Allow it to see your coordinates."
-          control={<TextButton label="Allow" onPress={() => void requestOrOpenSettings(services, permission)} />}
+          control={
+            <TextButton
+              label="Allow"
+              onPress={() => void requestOrOpenSettings(services, permission)}
+            />
+          }
         />
       )}
     </ListGroup>

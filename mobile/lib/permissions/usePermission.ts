@@ -43,7 +43,10 @@ export function usePermission(permission: Permission): PermissionControl {
 }
 
 /** Shows the permission dialog, or the phone's settings where no dialog can appear. */
-export async function requestOrOpenSettings({ system }: Services, permission: Permission): Promise<void> {
+export async function requestOrOpenSettings(
+  { system }: Services,
+  permission: Permission,
+): Promise<void> {
   if ((await permission.getState()) === 'undetermined') await requestPermission(permission);
   else await system.openAppSettings();
 }

@@ -30,7 +30,8 @@ export function getGuidance(state: RecordingState, units: UnitSystem): Guidance 
   const { goal, distanceM, climbM } = getRemaining(course, position);
   const wayBackGoal = goal === 'finish' ? 'start' : 'turnaround';
   const goalName = state.wayBack ? wayBackGoal : goal;
-  if (distanceM < ARRIVAL_DISTANCE_M) return { title: `You’re at the ${goalName}`, detail: course.name };
+  if (distanceM < ARRIVAL_DISTANCE_M)
+    return { title: `You’re at the ${goalName}`, detail: course.name };
   return {
     title: `${formatProximity(distanceM, units)} to the ${goalName}`,
     detail: climbM === null ? course.name : `${formatElevation(climbM, units)} of climbing left`,

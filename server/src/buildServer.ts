@@ -14,6 +14,7 @@ import { registerEntitlementRoutes } from './entitlements/routes';
 import { registerHealthRoutes } from './health/routes';
 import type { ApiServer } from './http/apiServer';
 import { sendError } from './http/errorHandler';
+import { registerSearchRoutes } from './search/routes';
 import { registerTileRoutes } from './tiles/routes';
 
 /** Routes that accept more, such as photo uploads, set their own `bodyLimit`. */
@@ -50,6 +51,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
   registerHealthRoutes(server, dependencies);
   registerCatalogRoutes(server, dependencies);
   registerEntitlementRoutes(server, dependencies);
+  registerSearchRoutes(server, dependencies);
   registerTileRoutes(server, dependencies);
   return server;
 }

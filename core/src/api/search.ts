@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { latLonSchema } from '../geo/coordinates';
+import { bboxSchema, latLonSchema } from '../geo/coordinates';
+import { placeKindSchema } from '../places/placeKinds';
 import { latLonQuerySchema } from './queryParameters';
 import { trailSummarySchema } from './trails';
 
@@ -9,10 +10,12 @@ export const MAX_SEARCH_LENGTH = 100;
 export const placeSchema = latLonSchema.extend({
   id: z.string(),
   name: z.string(),
-  kind: z.string(),
+  kind: placeKindSchema,
   /** Two-letter postal code. */
   state: z.string().nullable(),
   elevationM: z.number().nullable(),
+  /** The extent of a park, forest or other protected area. */
+  bbox: bboxSchema.nullish(),
   /** Distance from the request's `lat` and `lon`, where it has them. */
   distanceM: z.number().optional(),
 });

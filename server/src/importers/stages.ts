@@ -1,4 +1,6 @@
 import { basemapStage } from './basemap/basemapStage';
+import { placesStage } from './places/placesStage';
+import { searchStage } from './searchStage';
 import type { ImportStage } from './stage';
 import { statesStage } from './states';
 import { contourStage } from './terrain/contourStage';
@@ -11,5 +13,7 @@ export const IMPORT_STAGES: ImportStage[] = [
   terrainStage,
   contourStage,
   basemapStage,
+  placesStage,
   trailsStage,
+  searchStage,
 ];

@@ -1,3 +1,4 @@
+import { readPlaceLabelLayer } from '../places/placeLabelLayer';
 import { createStoredLayerReader, type TileReader } from './tileReader';
 import { CONTOUR_TILESET, OPENMAPTILES_TILESET } from './tilesets';
 import { compressTile } from './vectorTile';
@@ -6,6 +7,7 @@ import { compressTile } from './vectorTile';
 const LAYER_READERS: TileReader[] = [
   createStoredLayerReader(OPENMAPTILES_TILESET),
   createStoredLayerReader(CONTOUR_TILESET),
+  readPlaceLabelLayer,
 ];
 
 /** Returns the gzipped tile with all basemap layers. */

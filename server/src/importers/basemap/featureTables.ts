@@ -1,4 +1,5 @@
 import type { TileId } from '@lodgepole/core/geo/tiles';
+import { normalizeName } from '@lodgepole/core/search/terms';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
@@ -42,6 +43,7 @@ const TRAILHEAD_RULE: TableRule = {
   },
 };
 
+const LABEL_COLUMNS = ['kind', 'name', 'normalized_name', 'elevation_m', 'geom'];
 const LABEL_RULES: TableRule[] = [
   {
     layerName: 'place',
@@ -72,7 +74,7 @@ const LAKE_RULE: TableRule = {
 function selectLabelValues(kind: string, properties: SourceProperties): CopyValue[] | null {
   const name = getFeatureName(properties);
   // tilemaker writes `ele` 0 for a peak whose elevation is not tagged.
-  return name ? [kind, name, Number(properties.ele) || null] : null;
+  return name ? [kind, name, normalizeName(name), Number(properties.ele) || null] : null;
 }
 
 export async function createFeatureTables(database: Database): Promise<void> {
@@ -82,8 +84,10 @@ export async function createFeatureTables(database: Database): Promise<void> {
     CREATE TABLE roads (class text NOT NULL, geom geometry(Geometry, 4326) NOT NULL);
     CREATE TABLE trailheads (kind text NOT NULL, name text, geom geometry(Point, 4326) NOT NULL);
     CREATE TABLE basemap_labels (
+      id integer GENERATED ALWAYS AS IDENTITY,
       kind text NOT NULL,
       name text NOT NULL,
+      normalized_name text NOT NULL,
       elevation_m real,
       geom geometry(Point, 4326) NOT NULL
     );
@@ -96,6 +100,7 @@ export async function indexFeatureTables(database: Database): Promise<void> {
     CREATE INDEX ON basemap_coverage USING gist (geom);
     CREATE INDEX ON roads USING gist (geom);
     CREATE INDEX ON trailheads USING gist (geom);
+    CREATE INDEX ON basemap_labels USING gist (geom);
     CREATE INDEX ON basemap_lakes USING gist (geom);
     ANALYZE basemap_coverage, roads, trailheads, basemap_labels, basemap_lakes;
   `.execute(database);
@@ -116,7 +121,7 @@ export async function copyFeatures(
   const lakes = iterateRows(source, source.listTiles(LAKE_ZOOM).filter(isCovered), [LAKE_RULE]);
   await copyRows(pool, 'roads', ['class', 'geom'], roads);
   await copyRows(pool, 'trailheads', ['kind', 'name', 'geom'], trailheads);
-  await copyRows(pool, 'basemap_labels', ['kind', 'name', 'elevation_m', 'geom'], labels);
+  await copyRows(pool, 'basemap_labels', LABEL_COLUMNS, labels);
   await copyRows(pool, 'basemap_lakes', ['geom'], lakes);
 }
 

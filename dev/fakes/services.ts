@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 
 import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeBattery, type FakeBattery } from './battery';
+import { createFakeBilling, type FakeBilling } from './billing';
 import type { FakeClock } from './clock';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './documentPicker';
 import { createFakeFiles, type FakeFiles } from './files';
@@ -19,6 +20,7 @@ import { createFakeSystem, type FakeSystem } from './system';
 export interface FakeServices extends Services {
   audio: FakeAudio;
   battery: FakeBattery;
+  billing: FakeBilling;
   clock: FakeClock;
   documentPicker: FakeDocumentPicker;
   files: FakeFiles;
@@ -40,10 +42,12 @@ export type HostServices = Pick<
 
 /** Used by both the tests and the browser preview, so it imports nothing from Node or the DOM. */
 export function createFakeServices(host: HostServices): FakeServices {
+  const system = createFakeSystem();
   return {
     ...host,
     audio: createFakeAudio(),
     battery: createFakeBattery(),
+    billing: createFakeBilling({ ...host, system }),
     documentPicker: createFakeDocumentPicker(),
     files: createFakeFiles(),
     haptics: { playEffect: noop },
@@ -54,6 +58,6 @@ export function createFakeServices(host: HostServices): FakeServices {
     notifications: createFakeNotifications(host.clock),
     pedometer: createFakePedometer(),
     sharing: createFakeSharing(),
-    system: createFakeSystem(),
+    system,
   };
 }

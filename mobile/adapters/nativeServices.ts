@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Services } from '../lib/services';
 import { createNativeAudio } from './audio';
 import { nativeBattery } from './battery';
+import { createServerBilling } from './billing';
 import { systemClock } from './clock';
 import { openAppDatabase } from './database';
 import { nativeDocumentPicker } from './documentPicker';
@@ -30,6 +31,7 @@ export function createNativeServices(): Services {
     apiBaseUrl,
     audio: createNativeAudio(),
     battery: nativeBattery,
+    billing: createServerBilling({ apiBaseUrl, keyValueStore: AsyncStorage, system: nativeSystem }),
     clock: systemClock,
     database: openAppDatabase(),
     documentPicker: nativeDocumentPicker,

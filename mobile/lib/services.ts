@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 
 import type { AudioService } from './platform/audio';
 import type { BatteryService } from './platform/battery';
+import type { BillingService } from './platform/billing';
 import type { Clock } from './platform/clock';
 import type { SqlDatabase } from './platform/database';
 import type { DocumentPickerService } from './platform/documentPicker';
@@ -26,6 +27,7 @@ export interface Services {
   apiBaseUrl: string;
   audio: AudioService;
   battery: BatteryService;
+  billing: BillingService;
   clock: Clock;
   database: SqlDatabase;
   documentPicker: DocumentPickerService;

@@ -7,6 +7,7 @@ import { createRoot } from 'react-dom/client';
 import type { PreviewServices } from '../previewServices';
 import type { Simulation } from '../simulation';
 import { requestStorageReset } from '../storage';
+import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
 import { HikerSection } from './HikerSection';
 import { OutputSection } from './OutputSection';
@@ -37,6 +38,7 @@ function ControlPanel({ services, simulation }: ControlPanelProps): ReactElement
         <HikerSection services={services} simulation={simulation} />
         <ClockSection services={services} />
         <OutputSection services={services} />
+        <BillingSection billing={services.billing} />
         <PhoneSection services={services} hiker={simulation.hiker} />
         <PermissionsSection services={services} />
       </div>

@@ -1,5 +1,6 @@
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 
+import { getEntitlementStore, startEntitlementSync } from '../billing/entitlementStore';
 import { getCatalogVersionStore } from '../catalog/catalogVersion';
 import { getInstallId } from '../installId/installId';
 import { syncLocationUpdates } from '../location/locationUpdates';
@@ -12,8 +13,10 @@ export const startApp = memoizeWeakly(async (services: Services): Promise<void> 
   await Promise.all([
     getSettingsStore(services).hydration,
     getCatalogVersionStore(services).hydration,
+    getEntitlementStore(services).hydration,
     getInstallId(services),
   ]);
+  startEntitlementSync(services);
   startRecordingEngine(services);
   await syncLocationUpdates(services);
 });

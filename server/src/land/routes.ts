@@ -1,0 +1,91 @@
+import {
+  landCellsQuerySchema,
+  landCellsResponseSchema,
+  landCoverageResponseSchema,
+  landListQuerySchema,
+  landListResponseSchema,
+  landPointResponseSchema,
+} from '@lodgepole/core/api/land';
+import { bboxQuerySchema, latLonQuerySchema } from '@lodgepole/core/api/queryParameters';
+import { lookUpLandWithOutline } from '@lodgepole/core/land/pointLookup';
+import { LAND_SOURCE } from '@lodgepole/core/land/tileSource';
+
+import type { ServerDependencies } from '../dependencies';
+import { requireFeature } from '../entitlements/requireFeature';
+import type { ApiServer } from '../http/apiServer';
+import { registerTileRoute } from '../tiles/routes';
+import { getLandCellReader } from './cellStore';
+import { readLandTile } from './landTile';
+import { getCoverage, listParcels } from './queries';
+
+export function registerLandRoutes(server: ApiServer, dependencies: ServerDependencies): void {
+  const { database, catalogs } = dependencies;
+  const onRequest = requireFeature(dependencies, 'landOwnership');
+
+  registerTileRoute(server, dependencies, {
+    source: LAND_SOURCE,
+    readTile: readLandTile,
+    onRequest,
+  });
+
+  server.get(
+    '/land',
+    {
+      onRequest,
+      schema: {
+        summary: 'The parcels in a bbox',
+        querystring: landListQuerySchema,
+        response: { 200: landListResponseSchema },
+      },
+    },
+    async ({ query: { bbox } }) => {
+      const catalog = await catalogs.getLive();
+      const list = await listParcels(database, catalog, bbox);
+      return { ...list, coverage: await getCoverage(database, catalog, bbox) };
+    },
+  );
+
+  server.get(
+    '/land/point',
+    {
+      onRequest,
+      schema: {
+        summary: 'The parcel and designations at a point',
+        querystring: latLonQuerySchema,
+        response: { 200: landPointResponseSchema },
+      },
+    },
+    async ({ query }) => lookUpLandWithOutline(getLandCellReader(await catalogs.getLive()), query),
+  );
+
+  server.get(
+    '/land/cells',
+    {
+      onRequest,
+      schema: {
+        summary: 'The full land geometry in a bbox, for lookups on the phone',
+        querystring: landCellsQuerySchema,
+        response: { 200: landCellsResponseSchema },
+      },
+    },
+    async ({ query }) => {
+      const readCells = getLandCellReader(await catalogs.getLive());
+      return { cells: await readCells(query.bbox) };
+    },
+  );
+
+  server.get(
+    '/land/coverage',
+    {
+      onRequest,
+      schema: {
+        summary: 'How much of a bbox has land data',
+        querystring: bboxQuerySchema,
+        response: { 200: landCoverageResponseSchema },
+      },
+    },
+    async ({ query }) => ({
+      coverage: await getCoverage(database, await catalogs.getLive(), query.bbox),
+    }),
+  );
+}

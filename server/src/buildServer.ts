@@ -14,6 +14,7 @@ import { registerEntitlementRoutes } from './entitlements/routes';
 import { registerHealthRoutes } from './health/routes';
 import type { ApiServer } from './http/apiServer';
 import { sendError } from './http/errorHandler';
+import { registerLandRoutes } from './land/routes';
 import { registerSearchRoutes } from './search/routes';
 import { registerTileRoutes } from './tiles/routes';
 
@@ -53,5 +54,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
   registerEntitlementRoutes(server, dependencies);
   registerSearchRoutes(server, dependencies);
   registerTileRoutes(server, dependencies);
+  registerLandRoutes(server, dependencies);
   return server;
 }

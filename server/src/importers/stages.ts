@@ -1,4 +1,5 @@
 import { basemapStage } from './basemap/basemapStage';
+import { landStage } from './land/landStage';
 import { placesStage } from './places/placesStage';
 import { searchStage } from './searchStage';
 import type { ImportStage } from './stage';
@@ -13,6 +14,7 @@ export const IMPORT_STAGES: ImportStage[] = [
   terrainStage,
   contourStage,
   basemapStage,
+  landStage,
   placesStage,
   trailsStage,
   searchStage,

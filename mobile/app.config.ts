@@ -28,6 +28,11 @@ const config: ExpoConfig = {
       // Without these, Android delays the check-in notification. Android 13 replaces the first.
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.USE_EXACT_ALARM',
+      'android.permission.health.WRITE_EXERCISE',
+      'android.permission.health.WRITE_EXERCISE_ROUTE',
+      'android.permission.health.WRITE_DISTANCE',
+      'android.permission.health.WRITE_STEPS',
+      'android.permission.health.WRITE_ELEVATION_GAINED',
     ],
     // Expo's project template and libraries declare these, and the app uses none of them.
     blockedPermissions: [
@@ -59,6 +64,17 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthUpdateUsageDescription:
+          'Lodgepole adds the hikes you save to Health, with their route, distance, steps and climb.',
+        NSHealthShareUsageDescription:
+          'Lodgepole checks the hikes it has added, so that none is added twice.',
+      },
+    ],
+    'react-native-health-connect',
     // Health Connect needs API level 26.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { type HealthAccess, useHealthAccess } from '../../lib/health/useHealthAccess';
 import { requestPermission } from '../../lib/permissions/usePermission';
 import { useServices } from '../../lib/services';
 import { useSetting } from '../../lib/settings/settingsStore';
 import { ListRow } from '../ui/ListRow';
-import { TextButton } from '../ui/TextButton';
 import { Toggle } from '../ui/Toggle';
+import { HealthSettingsLink } from './HealthSettingsLink';
 
 function describeAccess(access: HealthAccess | null, storeName: string): string {
   if (access === 'unavailable') return `${storeName} isn’t available on this phone`;
@@ -39,16 +38,7 @@ export function HealthSyncRow(): ReactElement {
         />
       }
     >
-      {access === 'denied' && (
-        <View style={styles.link}>
-          <TextButton
-            label={`Open ${health.storeName}`}
-            onPress={() => void health.openSettings()}
-          />
-        </View>
-      )}
+      {access === 'denied' && <HealthSettingsLink />}
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ link: { alignItems: 'flex-start' } });

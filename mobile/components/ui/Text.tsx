@@ -6,7 +6,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useTheme } from '../../lib/theme/theme';
 
 /** Headings start large, so they grow less than body text, as in both platforms' own apps. */
-const MAX_HEADING_SCALE = 1.4;
+export const MAX_HEADING_SCALE = 1.4;
 export const MAX_BODY_SCALE = 2;
 
 interface TextProps extends NativeTextProps {

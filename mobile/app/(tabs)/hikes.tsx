@@ -1,0 +1,1 @@
+export { MyHikesScreen as default } from '../../components/hikes/MyHikesScreen';

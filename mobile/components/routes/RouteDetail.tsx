@@ -1,0 +1,82 @@
+import type { PlannedRoute } from '@lodgepole/core/routes/plannedRoute';
+import { buildRouteCourse } from '@lodgepole/core/routes/routeCourse';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { buildRouteGpxPath } from '../../lib/gpx/gpxPaths';
+import { useExportGpx } from '../../lib/gpx/useExportGpx';
+import { useNameDraft } from '../../lib/naming/useNameDraft';
+import { goBack } from '../../lib/navigation/goBack';
+import { useStartHike } from '../../lib/recording/useStartHike';
+import { deleteRoute, renameRoute } from '../../lib/routes/routeActions';
+import { useServices } from '../../lib/services';
+import { ROUTE_TYPE_LABELS } from '../../lib/trails/trailLabels';
+import { NameField } from '../summary/NameField';
+import { SummaryHeader } from '../summary/SummaryHeader';
+import { ActionBar } from '../ui/ActionBar';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Screen, ScreenContent } from '../ui/Screen';
+import { RouteOverview } from './RouteOverview';
+
+export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
+  const services = useServices();
+  const exportGpx = useExportGpx();
+  const startHike = useStartHike();
+  const nameDraft = useNameDraft(route.name, (name) => renameRoute(services, route.id, name));
+  const course = useMemo(() => buildRouteCourse(route), [route]);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const { name } = nameDraft;
+
+  function handleDelete(): void {
+    setIsConfirmingDeletion(false);
+    if (deleteRoute(services, route.id)) goBack();
+  }
+
+  return (
+    <Screen>
+      <SummaryHeader overline={`Route · ${ROUTE_TYPE_LABELS[course.routeType]}`} />
+      <ScreenContent>
+        <NameField label="Route name" draft={nameDraft} />
+        <RouteOverview route={route} />
+        <ListGroup>
+          <ListRow
+            icon="share-outline"
+            title="Export GPX"
+            subtitle="Open this route in another app"
+            onPress={() => exportGpx(buildRouteGpxPath({ ...route, name }))}
+          />
+          <ListRow
+            icon="trash-outline"
+            tone="error"
+            title="Delete"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        </ListGroup>
+      </ScreenContent>
+      <ActionBar>
+        <Button
+          label="Start hike"
+          icon="navigate"
+          onPress={() => startHike({ ...course, name })}
+          style={styles.startButton}
+        />
+      </ActionBar>
+      {isConfirmingDeletion && (
+        <ConfirmSheet
+          isDestructive
+          title="Delete this route?"
+          message={`“${name}” will be removed from this phone. Hikes you recorded on it stay.`}
+          confirmLabel="Delete route"
+          cancelLabel="Keep route"
+          onConfirm={handleDelete}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ startButton: { flexGrow: 1 } });

@@ -1,0 +1,51 @@
+import { measureLine } from '@lodgepole/core/geo/measuredLine';
+import { buildRouteOverlay } from '@lodgepole/core/map/overlays/lineOverlays';
+import type { PlannedRoute } from '@lodgepole/core/routes/plannedRoute';
+import { getTypicalDurationS } from '@lodgepole/core/trails/typicalDuration';
+import { toDistanceQuantity, toElevationQuantity } from '@lodgepole/core/units/length';
+import { toDurationQuantity } from '@lodgepole/core/units/time';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { useUnits } from '../../lib/settings/settingsStore';
+import { useTheme } from '../../lib/theme/theme';
+import { ElevationProfile } from '../elevation/ElevationProfile';
+import { SummaryMap } from '../summary/SummaryMap';
+import { Card } from '../ui/Card';
+import { MetricRow } from '../ui/MetricRow';
+import { Notice } from '../ui/Notice';
+
+/** The map and the figures of a route. Scrubbing the profile moves a dot on the map. */
+export function RouteOverview({ route }: { route: PlannedRoute }): ReactElement {
+  const { geometry, distanceM, gainM, elevationProfile } = route;
+  const units = useUnits();
+  const { scheme } = useTheme();
+  const [scrubDistanceM, setScrubDistanceM] = useState<number | null>(null);
+  const line = useMemo(() => measureLine(geometry.coordinates), [geometry]);
+  const lineOverlay = useMemo(() => buildRouteOverlay(line.positions, scheme), [line, scheme]);
+  const durationS = getTypicalDurationS({ lengthM: distanceM, gainM });
+  return (
+    <>
+      <SummaryMap line={line} lineOverlay={lineOverlay} scrubDistanceM={scrubDistanceM} />
+      <Card>
+        <MetricRow
+          metrics={[
+            { label: 'Distance', ...toDistanceQuantity(distanceM, units) },
+            {
+              label: 'Gain',
+              ...(gainM === null ? { value: '–' } : toElevationQuantity(gainM, units)),
+            },
+            { label: 'Typical time', ...toDurationQuantity(durationS) },
+          ]}
+        />
+        <ElevationProfile profile={elevationProfile} onScrub={setScrubDistanceM} />
+        {gainM === null && (
+          <Notice
+            tone="neutral"
+            title="No elevations for this route"
+            message="The time assumes level ground, so allow more for any climbing."
+          />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import type { Position } from '@lodgepole/core/geo/coordinates';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MapThumbnail } from '../map/MapThumbnail';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+const THUMBNAIL_SIZE = 84;
+const NO_BREAK_SPACE = '\u00A0';
+
+interface SummaryCardProps {
+  name: string;
+  caption: string;
+  figures: string[];
+  outline: Position[][];
+  onPress: () => void;
+  /** Replaces the chevron, outside the card's own touch target. */
+  control?: ReactNode;
+}
+
+/** A hike or route in a list. */
+export function SummaryCard({
+  name,
+  caption,
+  figures,
+  outline,
+  onPress,
+  control,
+}: SummaryCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={[name, caption, ...figures].join(', ')}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <MapThumbnail positions={outline.flat()} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <View style={control !== undefined && styles.besideControl}>
+            <Text variant="footnote" color="textMuted">
+              {caption}
+            </Text>
+            <Text variant="cardTitle" numberOfLines={2}>
+              {name}
+            </Text>
+          </View>
+          <Text variant="footnote" weight="medium" color="textSecondary">
+            {figures.map((figure) => figure.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+          </Text>
+        </View>
+        {control === undefined && <Icon name="chevron-forward" size={18} color="textMuted" />}
+      </Touchable>
+      <View style={styles.control}>{control}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.control },
+  text: { flex: 1, gap: 2 },
+  besideControl: { paddingRight: SPACING.xxl },
+  control: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
+});

@@ -1,0 +1,76 @@
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
+import { getBbox } from '@lodgepole/core/geo/bbox';
+import { getPositionAlong, type MeasuredLine } from '@lodgepole/core/geo/measuredLine';
+import type { MapOverlay } from '@lodgepole/core/map/overlay';
+import { buildScrubOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TopoMap } from '../map/TopoMap';
+import { IconButton } from '../ui/IconButton';
+
+/** Leaves room for the elevation profile, so that both are in view while it is scrubbed. */
+const SCREEN_HEIGHT_FRACTION = 0.3;
+
+interface SummaryMapProps {
+  line: MeasuredLine;
+  lineOverlay: MapOverlay;
+  scrubDistanceM: number | null;
+}
+
+/** A still map of a line, with a button that opens it full screen. */
+export function SummaryMap({ line, lineOverlay, scrubDistanceM }: SummaryMapProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const height = Math.round(useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const camera = useMemo(() => ({ bbox: getBbox(line.positions) }), [line]);
+  const overlays = useMemo(() => {
+    if (scrubDistanceM === null) return [lineOverlay];
+    return [lineOverlay, buildScrubOverlay(getPositionAlong(line, scrubDistanceM))];
+  }, [line, lineOverlay, scrubDistanceM]);
+
+  return (
+    <View style={{ height }}>
+      <TopoMap
+        initialCamera={camera}
+        overlays={overlays}
+        isInteractive={false}
+        style={styles.map}
+      />
+      <View style={styles.expandButton}>
+        <IconButton
+          icon="expand-outline"
+          variant="map"
+          accessibilityLabel="Open full map"
+          onPress={() => setIsExpanded(true)}
+        />
+      </View>
+      {isExpanded && (
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          animationType="fade"
+          aria-label="Full map"
+          onRequestClose={() => setIsExpanded(false)}
+        >
+          <TopoMap initialCamera={camera} overlays={overlays} padding={insets} />
+          <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
+            <IconButton
+              icon="close"
+              variant="map"
+              accessibilityLabel="Close full map"
+              onPress={() => setIsExpanded(false)}
+            />
+          </View>
+        </Modal>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { borderRadius: RADIUS.card },
+  expandButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  closeButton: { position: 'absolute', right: SCREEN_MARGIN },
+});

@@ -1,0 +1,27 @@
+import type { Hike } from '../hikes/hike';
+import { readTrack } from '../hikes/readTrack';
+import type { Workout } from '../platform/health';
+import type { Services } from '../services';
+
+/** Keeps a route well below the 1 MB that Health Connect allows for one record. */
+export const MAX_WORKOUT_LOCATION_COUNT = 5000;
+
+export function buildWorkout(services: Services, hike: Hike): Workout {
+  const { id, name, startedAtMs, distanceM, steps, gainM } = hike;
+  // Health Connect rejects an empty interval, and a location outside the interval.
+  const endedAtMs = Math.max(hike.endedAtMs ?? startedAtMs, startedAtMs + 1);
+  const vertices = readTrack(services, id)
+    .segments.flat()
+    .filter(({ timeMs }) => timeMs >= startedAtMs && timeMs < endedAtMs);
+  const stride = Math.ceil(vertices.length / MAX_WORKOUT_LOCATION_COUNT);
+  const route = vertices
+    .filter((_vertex, index) => index % stride === 0)
+    .map(({ timeMs, lat, lon, elevationM, accuracyM }) => ({
+      timeMs,
+      lat,
+      lon,
+      accuracyM,
+      altM: elevationM,
+    }));
+  return { id, name, startedAtMs, endedAtMs, distanceM, steps, gainM, route };
+}

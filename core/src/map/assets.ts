@@ -1,4 +1,5 @@
 import type { ColorScheme } from '../design/colors';
+import type { PoiKind } from './tileSources';
 
 /** Each is a directory of glyph ranges. The names have no spaces because they are parts of URLs. */
 export const MAP_FONTS = {
@@ -7,19 +8,12 @@ export const MAP_FONTS = {
   italic: 'NotoSans-Italic',
 } as const;
 
+/** The `kind` property of a feature in `overview.geojson`. */
+export type OverviewKind =
+  'ocean' | 'foreign' | 'us' | 'lake' | 'river' | 'state_border' | 'country_border' | 'state' | 'city';
+
 export type SpriteName =
-  | 'peak'
-  | 'pass'
-  | 'town'
-  | 'trailhead'
-  | 'parking'
-  | 'campsite'
-  | 'toilets'
-  | 'water'
-  | 'shield'
-  | 'start'
-  | 'finish'
-  | 'pin';
+  PoiKind | 'peak' | 'pass' | 'falls' | 'town' | 'shield' | 'start' | 'finish' | 'pin';
 
 /** The sprite sheet holds each icon once per color scheme. */
 export function getSpriteId(name: SpriteName, scheme: ColorScheme): string {

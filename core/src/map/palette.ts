@@ -2,7 +2,9 @@ import type { ColorScheme } from '../design/colors';
 
 const LIGHT_PALETTE = {
   ground: '#F3F2E9',
-  foreignGround: '#E6E5DE',
+  distantGround: '#E3EDD3',
+  foreignGround: '#EEEDE5',
+  park: '#E1ECD1',
   forest: '#D0E4C0',
   grass: '#E4EFD5',
   wetland: '#D3E8DA',
@@ -27,8 +29,9 @@ const LIGHT_PALETTE = {
   course: '#59636E',
   label: '#2B302C',
   minorLabel: '#565E58',
-  parkLabel: '#3D6B3A',
+  stateLabel: '#5C6B58',
   halo: '#FAFAF4',
+  softHalo: 'rgba(243, 245, 232, 0.7)',
 };
 
 export type MapPalette = typeof LIGHT_PALETTE;
@@ -37,7 +40,9 @@ export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {
   light: LIGHT_PALETTE,
   dark: {
     ground: '#1D231D',
+    distantGround: '#1D2A1E',
     foreignGround: '#161A17',
+    park: '#1C281D',
     forest: '#1A2D1D',
     grass: '#212C1B',
     wetland: '#182C29',
@@ -62,7 +67,8 @@ export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {
     course: '#AEB8C2',
     label: '#E3E7E2',
     minorLabel: '#A9B2AA',
-    parkLabel: '#93C08E',
+    stateLabel: '#8FA08C',
     halo: '#10140F',
+    softHalo: 'rgba(16, 20, 15, 0.7)',
   },
 };

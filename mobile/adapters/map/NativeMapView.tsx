@@ -52,12 +52,15 @@ export function NativeMapView({
   const [initialViewState] = useState(() => toNativeCamera(initialCamera));
   // Given an object, the map would serialize it on every render.
   const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
-  const overlayIds = overlays.map(({ id }) => id);
+  const [styleLoadCount, setStyleLoadCount] = useState(0);
+  // `userInteraction` is also true for some programmatic moves, so a gesture needs a touch too.
+  const wasTouchedSinceSetCamera = useRef(false);
 
   useImperativeHandle(
     ref,
     () => ({
       setCamera(camera, durationMs) {
+        wasTouchedSinceSetCamera.current = false;
         if (durationMs === 0) cameraRef.current?.jumpTo(toNativeCamera(camera));
         else cameraRef.current?.flyTo({ ...toNativeCamera(camera), duration: durationMs });
       },
@@ -76,6 +79,23 @@ export function NativeMapView({
     [],
   );
 
+  function recordTouch(): void {
+    wasTouchedSinceSetCamera.current = true;
+  }
+
+  function handleStyleLoad(): void {
+    if (styleLoadCount === 0) onReady();
+    setStyleLoadCount(styleLoadCount + 1);
+  }
+
+  /**
+   * Layers stack in mount order, and Android restores them in hash order after a style change. So
+   * an overlay mounts again with each style, and when the overlays before it change.
+   */
+  function getOverlayKey(index: number): string {
+    return [styleLoadCount, ...overlays.slice(0, index + 1).map(({ id }) => id)].join();
+  }
+
   return (
     <MapLibreMap
       ref={mapRef}
@@ -86,9 +106,11 @@ export function NativeMapView({
       attribution={false}
       logo={false}
       compass={false}
-      onDidFinishLoadingStyle={onReady}
+      onTouchStart={recordTouch}
+ onTouchMove={recordTouch}
+      onDidFinishLoadingStyle={handleStyleLoad}
       onRegionIsChanging={({ nativeEvent }) =>
-        onCameraMove(toCamera(nativeEvent), nativeEvent.userInteraction)
+        onCameraMove(toCamera(nativeEvent), nativeEvent.userInteraction && wasTouchedSinceSetCamera.current)
       }
       onRegionDidChange={({ nativeEvent }) => onCameraIdle(toCamera(nativeEvent))}
       onPress={({ nativeEvent: { point } }) => onPress({ x: point[0], y: point[1] })}
@@ -101,8 +123,7 @@ export function NativeMapView({
         maxZoom={MAX_MAP_ZOOM}
       />
       {overlays.map((overlay, index) => (
-        // Layers stack in mount order, so an overlay remounts when those before it change.
-        <Overlay key={overlayIds.slice(0, index + 1).join()} {...overlay} />
+        <Overlay key={getOverlayKey(index)} {...overlay} />
       ))}
     </MapLibreMap>
   );

@@ -27,6 +27,8 @@ import { useMapStyle } from '../../lib/map/useMapStyle';
 import type { MapViewHandle } from '../../lib/platform/mapView';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
+import { MapControls } from './MapControls';
+import { MapFailure } from './MapFailure';
 
 const NO_OVERLAYS: MapOverlay[] = [];
 
@@ -74,7 +76,7 @@ export function TopoMap({
 }: TopoMapProps): ReactElement {
   const { MapView } = useServices().mapView;
   const styles = useStyles();
-  const mapStyle = useMapStyle();
+  const { mapStyle, hasFailed, retry } = useMapStyle();
   const viewRef = useRef<MapViewHandle>(null);
   const isGestureActive = useRef(false);
   const [controller] = useState(() => createCameraController(initialCamera));
@@ -113,6 +115,13 @@ export function TopoMap({
     if (size) onViewportChange?.(getViewport(camera, { size, padding }), { isUserGesture });
   }
 
+  function handleReady(): void {
+    if (viewRef.current) controller.attachView(viewRef.current);
+    // iOS sends no event when the camera is set to its current value.
+    const { camera } = controller.store.getState();
+    if (camera) handleCameraIdle(camera);
+  }
+
   async function reportPress(point: ScreenPoint, listener: TopoMapProps['onPress']): Promise<void> {
     const coordinate = unproject(point);
     if (!listener || !coordinate || !viewRef.current || !mapStyle) return;
@@ -140,7 +149,7 @@ export function TopoMap({
             mapStyle={mapStyle}
             overlays={overlays}
             initialCamera={camera}
-            onReady={() => viewRef.current && controller.attachView(viewRef.current)}
+            onReady={handleReady}
             onCameraMove={handleCameraMove}
             onCameraIdle={handleCameraIdle}
             onPress={(point) => void reportPress(point, onPress)}
@@ -148,6 +157,7 @@ export function TopoMap({
           />
         )}
       </View>
+      {hasFailed ? <MapFailure padding={{ top, right, bottom, left }} onRetry={retry} /> : <MapControls controller={controller} />}
     </View>
   );
 }

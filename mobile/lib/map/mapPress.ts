@@ -1,7 +1,9 @@
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import type { ScreenPoint } from '@lodgepole/core/map/camera';
 import type { MapOverlay } from '@lodgepole/core/map/overlay';
-import { findLayerIds, type MapStyle } from '@lodgepole/core/map/style/mapStyle';
+import type { MapStyle } from '@lodgepole/core/map/style/mapStyle';
+import { findBoundLayerIds } from '@lodgepole/core/map/style/tileSet';
+import { TRAIL_LAYER_ID } from '@lodgepole/core/map/style/trailLayers';
 
 import type { FeatureProperties, MapViewHandle } from '../platform/mapView';
 
@@ -40,7 +42,8 @@ export async function findPressedFeatures(
   point: ScreenPoint,
   { mapStyle, overlays }: { mapStyle: MapStyle; overlays: MapOverlay[] },
 ): Promise<PressedFeatures> {
-  const trail = await findNearestFeature(view, point, findLayerIds(mapStyle, 'trail'));
+  const trailLayerIds = findBoundLayerIds(mapStyle.layers, TRAIL_LAYER_ID);
+  const trail = await findNearestFeature(view, point, trailLayerIds);
   const overlayFeatures: PressedFeatures['overlayFeatures'] = {};
   for (const overlay of overlays) {
     const layerIds = overlay.layers.map(({ id }) => id);

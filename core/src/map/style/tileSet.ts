@@ -1,0 +1,52 @@
+import type { LayerSpecification, SourceSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import {
+  BASEMAP_SOURCE,
+  getTileUrlTemplate,
+  TERRAIN_SOURCE,
+  TERRAIN_TILE_SIZE,
+  type TileSource,
+} from '../tileSources';
+import type { TileLayer } from './styleContext';
+
+/** An MBTiles file must use `url`: MapLibre Native aborts on a missing file given as `tiles`. */
+type TileLocation = { url: string } | { tiles: string[]; minzoom: number; maxzoom: number };
+
+/** One origin of tiles: the server, or a saved region. */
+export interface TileSet {
+  id: string;
+  basemap: TileLocation;
+  terrain: TileLocation;
+}
+
+export function buildServerTileSet(apiBaseUrl: string, dataVersion: string): TileSet {
+  const locateSource = (source: TileSource): TileLocation => ({
+    tiles: [getTileUrlTemplate(apiBaseUrl, dataVersion, source)],
+    minzoom: source.minZoom,
+    maxzoom: source.maxZoom,
+  });
+  return { id: 'server', basemap: locateSource(BASEMAP_SOURCE), terrain: locateSource(TERRAIN_SOURCE) };
+}
+
+export function buildSources({ id, basemap, terrain }: TileSet): [string, SourceSpecification][] {
+  return [
+    [`basemap@${id}`, { type: 'vector', ...basemap }],
+    [`terrain@${id}`, { type: 'raster-dem', encoding: 'mapbox', tileSize: TERRAIN_TILE_SIZE, ...terrain }],
+  ];
+}
+
+/** Repeats `layers` for each tile set, as `<layer ID>@<tile set ID>`. */
+export function bindLayers(layers: TileLayer[], tileSets: TileSet[]): LayerSpecification[] {
+  return tileSets.flatMap(({ id }) =>
+    layers.map((layer) => ({
+      ...layer,
+      id: `${layer.id}@${id}`,
+      source: `${layer['source-layer'] ? 'basemap' : 'terrain'}@${id}`,
+    })),
+  );
+}
+
+/** The IDs that `bindLayers` gave to the layer `layerId`. */
+export function findBoundLayerIds(layers: LayerSpecification[], layerId: string): string[] {
+  return layers.map(({ id }) => id).filter((id) => id.startsWith(`${layerId}@`));
+}

@@ -1,0 +1,30 @@
+import { toPosition } from '@lodgepole/core/geo/coordinates';
+import { type Camera, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@lodgepole/core/map/camera';
+import type { MapStyle } from '@lodgepole/core/map/style/mapStyle';
+import { type CameraOptions, Map as MapLibreMap, type MapOptions, type StyleSpecification } from 'maplibre-gl';
+
+export function toCameraOptions({ center, zoom, bearingDeg }: Camera): CameraOptions {
+  return { center: toPosition(center), zoom, bearing: bearingDeg };
+}
+
+export function readCamera(map: MapLibreMap): Camera {
+  const { lat, lng } = map.getCenter().wrap();
+  return { center: { lat, lon: lng }, zoom: map.getZoom(), bearingDeg: map.getBearing() };
+}
+
+/** Reloads the whole style, as Android does. */
+export function loadStyle(map: MapLibreMap, mapStyle: MapStyle): void {
+  // maplibre-gl has its own copy of the style's types.
+  map.setStyle(mapStyle as StyleSpecification, { diff: false });
+}
+
+/** A map with the limits of the phone's map, and no style yet. */
+export function createBrowserMap(options: MapOptions): MapLibreMap {
+  return new MapLibreMap({
+    attributionControl: false,
+    minZoom: MIN_MAP_ZOOM,
+    maxZoom: MAX_MAP_ZOOM,
+    maxPitch: 0,
+    ...options,
+  });
+}

@@ -1,0 +1,70 @@
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import { formatCreditLine } from '@lodgepole/core/map/credits';
+import { getMetersPerPoint } from '@lodgepole/core/map/projection';
+import { getViewport } from '@lodgepole/core/map/viewport';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useCatalogVersion } from '../../lib/catalog/catalogVersion';
+import type { CameraController } from '../../lib/map/cameraController';
+import { createStyleHook } from '../../lib/theme/theme';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { Compass } from './Compass';
+import { MapCreditsSheet } from './MapCreditsSheet';
+import { ScaleBar } from './ScaleBar';
+
+/** Leaves room for a button in the opposite corner of a 360-point screen. */
+const MAX_CAPTION_WIDTH = 196;
+
+/** The compass, scale bar and credits. Only this part of a map renders while the camera moves. */
+export function MapControls({ controller }: { controller: CameraController }): ReactElement | null {
+  const styles = useStyles();
+  const { camera, size, padding } = useStore(controller.store);
+  const credits = useCatalogVersion()?.credits ?? [];
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!camera || !size) return null;
+
+  const { center, zoom, bearingDeg } = getViewport(camera, { size, padding });
+  const isRotated = Math.round(bearingDeg) % 360 !== 0;
+  return (
+    <View style={[styles.area, padding]}>
+      {isRotated && (
+        <View style={styles.compass}>
+          <Compass bearingDeg={bearingDeg} onPress={() => controller.moveCamera({ center, bearingDeg: 0 })} />
+        </View>
+      )}
+      <Touchable accessibilityHint="Shows the map credits" onPress={() => setIsSheetOpen(true)} style={styles.captionTarget}>
+        <View style={styles.caption}>
+          <ScaleBar metersPerPoint={getMetersPerPoint(center.lat, zoom)} />
+          {/* The sheet has the same credits at the hiker's text size. */}
+          <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.credits}>
+            {formatCreditLine(credits, zoom)}
+          </Text>
+        </View>
+      </Touchable>
+      {isSheetOpen && <MapCreditsSheet catalogCredits={credits} onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  area: { position: 'absolute', pointerEvents: 'box-none' },
+  compass: { position: 'absolute', top: SPACING.sm, left: SPACING.lg },
+  captionTarget: {
+    position: 'absolute',
+    left: SPACING.sm,
+    bottom: SPACING.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    maxWidth: MAX_CAPTION_WIDTH,
+    justifyContent: 'flex-end',
+  },
+  caption: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.mapCaption,
+  },
+  credits: { fontSize: 9, lineHeight: 11 },
+}));

@@ -33,7 +33,10 @@ interface City {
 
 /** `ct` is the centroid, and `gu` the country of a subunit. */
 type NaturalEarth = Topology<
-  Record<'countries' | 'subunits' | 'lakes' | 'rivers', GeometryCollection<{ ct: Position; gu: string }>>
+  Record<
+    'countries' | 'subunits' | 'lakes' | 'rivers',
+    GeometryCollection<{ ct: Position; gu: string }>
+  >
 >;
 
 const require = createRequire(import.meta.url);
@@ -57,7 +60,9 @@ function buildLand(): Feature[] {
   return [
     ...countries.map(({ id, geometry }) => buildFeature(id === 'USA' ? 'us' : 'foreign', geometry)),
     // With both outlines of the US drawn, fewer coastal trails appear to be at sea.
-    ...feature(census, census.objects.nation).features.map(({ geometry }) => buildFeature('us', geometry)),
+    ...feature(census, census.objects.nation).features.map(({ geometry }) =>
+      buildFeature('us', geometry),
+    ),
   ];
 }
 

@@ -27,7 +27,9 @@ function renderSheet(pixelRatio: number): Promise<Buffer> {
   const height = Math.ceil(sprites.length / COLUMN_COUNT) * CELL_SIZE;
   const groups = sprites.map(({ x, y, body }) => `<g transform="translate(${x} ${y})">${body}</g>`);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${groups.join('')}</svg>`;
-  return sharp(Buffer.from(svg), { density: SVG_DENSITY_DPI * pixelRatio }).png().toBuffer();
+  return sharp(Buffer.from(svg), { density: SVG_DENSITY_DPI * pixelRatio })
+    .png()
+    .toBuffer();
 }
 
 function buildIndex(pixelRatio: number): Buffer {

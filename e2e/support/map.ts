@@ -21,9 +21,15 @@ export async function waitForMapIdle(page: Page) {
 }
 
 /** The properties of what `layerId` draws, for example `trail`, `peak-label` or `track-line`. */
-export async function queryRenderedFeatures(page: Page, layerId: string): Promise<Record<string, unknown>[]> {
+export async function queryRenderedFeatures(
+  page: Page,
+  layerId: string,
+): Promise<Record<string, unknown>[]> {
   await waitForMapIdle(page);
-  return page.evaluate((id) => window.preview.services.mapView.inspector.queryRenderedFeatures(id), layerId);
+  return page.evaluate(
+    (id) => window.preview.services.mapView.inspector.queryRenderedFeatures(id),
+    layerId,
+  );
 }
 
 export async function getMapCamera(page: Page): Promise<Camera> {

@@ -10,7 +10,15 @@ export const MAP_FONTS = {
 
 /** The `kind` property of a feature in `overview.geojson`. */
 export type OverviewKind =
-  'ocean' | 'foreign' | 'us' | 'lake' | 'river' | 'state_border' | 'country_border' | 'state' | 'city';
+  | 'ocean'
+  | 'foreign'
+  | 'us'
+  | 'lake'
+  | 'river'
+  | 'state_border'
+  | 'country_border'
+  | 'state'
+  | 'city';
 
 export type SpriteName =
   PoiKind | 'peak' | 'pass' | 'falls' | 'town' | 'shield' | 'start' | 'finish' | 'pin';

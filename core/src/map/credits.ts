@@ -28,7 +28,9 @@ const SHORT_NAMES_BY_PUBLISHER = {
 
 /** The catalog's and the overview's credits for everything that the map can draw. */
 export function listMapCredits(catalogCredits: MapCredit[]): MapCredit[] {
-  return [...catalogCredits, ...OVERVIEW_CREDITS].filter(({ kind }) => MAP_CREDIT_KINDS.includes(kind));
+  return [...catalogCredits, ...OVERVIEW_CREDITS].filter(({ kind }) =>
+    MAP_CREDIT_KINDS.includes(kind),
+  );
 }
 
 /** A credit that names no known publisher is kept whole. */

@@ -1,4 +1,9 @@
-import { METERS_PER_FOOT, METERS_PER_KILOMETER, METERS_PER_MILE, type UnitSystem } from '../units/length';
+import {
+  METERS_PER_FOOT,
+  METERS_PER_KILOMETER,
+  METERS_PER_MILE,
+  type UnitSystem,
+} from '../units/length';
 import { formatNumber } from '../units/quantity';
 
 /** `longUnit` applies from `minLongCount` of it. */
@@ -24,7 +29,10 @@ function floorToRoundNumber(value: number): number {
 }
 
 /** The longest round distance that fits `MAX_SCALE_BAR_WIDTH`, and its width in points. */
-export function getScaleBar(metersPerPoint: number, units: UnitSystem): { label: string; width: number } {
+export function getScaleBar(
+  metersPerPoint: number,
+  units: UnitSystem,
+): { label: string; width: number } {
   const { shortUnit, longUnit, minLongCount } = SCALE_UNITS[units];
   const maxDistanceM = metersPerPoint * MAX_SCALE_BAR_WIDTH;
   const { name, sizeM } = maxDistanceM >= minLongCount * longUnit.sizeM ? longUnit : shortUnit;

@@ -37,7 +37,10 @@ export function BrowserMapView({ ref, ...props }: BrowserMapViewProps): ReactEle
     });
     void map.once('style.load', () => propsRef.current.onReady());
     map.on('move', ({ originalEvent }) =>
-      propsRef.current.onCameraMove(readCamera(map), Boolean(originalEvent) || map.scrollZoom.isZooming()),
+      propsRef.current.onCameraMove(
+        readCamera(map),
+        Boolean(originalEvent) || map.scrollZoom.isZooming(),
+      ),
     );
     map.on('moveend', () => propsRef.current.onCameraIdle(readCamera(map)));
     // Without a listener, each failed tile is a console error, which Expo shows over the app.
@@ -71,7 +74,10 @@ export function BrowserMapView({ ref, ...props }: BrowserMapViewProps): ReactEle
 
       async queryFeatures({ x, y }, radius, layers) {
         const features = mapRef.current?.queryRenderedFeatures(
-          [[x - radius, y - radius], [x + radius, y + radius]],
+          [
+            [x - radius, y - radius],
+            [x + radius, y + radius],
+          ],
           { layers },
         );
         return features?.map(({ properties }) => properties) ?? [];

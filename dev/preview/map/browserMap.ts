@@ -1,7 +1,12 @@
 import { toPosition } from '@lodgepole/core/geo/coordinates';
 import { type Camera, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@lodgepole/core/map/camera';
 import type { MapStyle } from '@lodgepole/core/map/style/mapStyle';
-import { type CameraOptions, Map as MapLibreMap, type MapOptions, type StyleSpecification } from 'maplibre-gl';
+import {
+  type CameraOptions,
+  Map as MapLibreMap,
+  type MapOptions,
+  type StyleSpecification,
+} from 'maplibre-gl';
 
 export function toCameraOptions({ center, zoom, bearingDeg }: Camera): CameraOptions {
   return { center: toPosition(center), zoom, bearing: bearingDeg };

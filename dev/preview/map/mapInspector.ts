@@ -34,7 +34,9 @@ export function createMapInspector(): MapInspector {
   }
 
   return {
-    isIdle: () => pendingSnapshotCount === 0 && listVisibleMaps().every((map) => isIdleByMap.get(map) && map.loaded() && !map.isMoving()),
+    isIdle: () =>
+      pendingSnapshotCount === 0 &&
+      listVisibleMaps().every((map) => isIdleByMap.get(map) && map.loaded() && !map.isMoving()),
     getVisibleMapCount: () => listVisibleMaps().length,
     getCamera: () => readCamera(getFrontMap()),
 

@@ -1,6 +1,11 @@
 import type { MapRequestHeader, MapViewService } from '@lodgepole/mobile/lib/platform/mapView';
 import { Asset } from 'expo-asset';
-import { addProtocol, type Map as MapLibreMap, type MapOptions, type RequestParameters } from 'maplibre-gl';
+import {
+  addProtocol,
+  type Map as MapLibreMap,
+  type MapOptions,
+  type RequestParameters,
+} from 'maplibre-gl';
 
 import { FAKE_FILES_SCHEME } from '../../fakes/files';
 import type { FakeServices } from '../../fakes/services';
@@ -31,7 +36,11 @@ export function createBrowserMapView({
     const bytes = files.bytesByUri.get(url);
     if (!bytes) throw new Error(`${url} does not exist`);
     const response = new Response(bytes.slice());
-    return { data: await (type === 'json' ? (response.json() as Promise<unknown>) : response.arrayBuffer()) };
+    return {
+      data: await (type === 'json'
+        ? (response.json() as Promise<unknown>)
+        : response.arrayBuffer()),
+    };
   });
 
   function transformRequest(url: string): RequestParameters {

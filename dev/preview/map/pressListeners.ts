@@ -26,7 +26,14 @@ export function addPressListeners(
 
   map.on('mousedown', startTimer);
   map.on('touchstart', startTimer);
-  for (const eventName of ['mouseup', 'mouseout', 'touchend', 'touchcancel', 'movestart', 'remove']) {
+  for (const eventName of [
+    'mouseup',
+    'mouseout',
+    'touchend',
+    'touchcancel',
+    'movestart',
+    'remove',
+  ]) {
     map.on(eventName, cancelTimer);
   }
   map.on('click', ({ point }) => {

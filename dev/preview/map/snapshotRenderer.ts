@@ -30,7 +30,10 @@ export function createSnapshotRenderer(
     const errors: Error[] = [];
     const errorSubscription = map.on('error', ({ error }: { error: Error }) => errors.push(error));
 
-    Object.assign(map.getContainer().style, { width: `${size.width}px`, height: `${size.height}px` });
+    Object.assign(map.getContainer().style, {
+      width: `${size.width}px`,
+      height: `${size.height}px`,
+    });
     map.resize().jumpTo(toCameraOptions(camera));
     if (!isEqual(mapStyle, loadedStyle)) loadStyle(map, mapStyle);
     await map.once('idle');

@@ -107,10 +107,13 @@ export function NativeMapView({
       logo={false}
       compass={false}
       onTouchStart={recordTouch}
- onTouchMove={recordTouch}
+      onTouchMove={recordTouch}
       onDidFinishLoadingStyle={handleStyleLoad}
       onRegionIsChanging={({ nativeEvent }) =>
-        onCameraMove(toCamera(nativeEvent), nativeEvent.userInteraction && wasTouchedSinceSetCamera.current)
+        onCameraMove(
+          toCamera(nativeEvent),
+          nativeEvent.userInteraction && wasTouchedSinceSetCamera.current,
+        )
       }
       onRegionDidChange={({ nativeEvent }) => onCameraIdle(toCamera(nativeEvent))}
       onPress={({ nativeEvent: { point } }) => onPress({ x: point[0], y: point[1] })}

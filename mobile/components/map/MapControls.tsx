@@ -32,19 +32,33 @@ export function MapControls({ controller }: { controller: CameraController }): R
     <View style={[styles.area, padding]}>
       {isRotated && (
         <View style={styles.compass}>
-          <Compass bearingDeg={bearingDeg} onPress={() => controller.moveCamera({ center, bearingDeg: 0 })} />
+          <Compass
+            bearingDeg={bearingDeg}
+            onPress={() => controller.moveCamera({ center, bearingDeg: 0 })}
+          />
         </View>
       )}
-      <Touchable accessibilityHint="Shows the map credits" onPress={() => setIsSheetOpen(true)} style={styles.captionTarget}>
+      <Touchable
+        accessibilityHint="Shows the map credits"
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.captionTarget}
+      >
         <View style={styles.caption}>
           <ScaleBar metersPerPoint={getMetersPerPoint(center.lat, zoom)} />
           {/* The sheet has the same credits at the hiker's text size. */}
-          <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.credits}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            allowFontScaling={false}
+            style={styles.credits}
+          >
             {formatCreditLine(credits, zoom)}
           </Text>
         </View>
       </Touchable>
-      {isSheetOpen && <MapCreditsSheet catalogCredits={credits} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <MapCreditsSheet catalogCredits={credits} onClose={() => setIsSheetOpen(false)} />
+      )}
     </View>
   );
 }

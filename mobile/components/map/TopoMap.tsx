@@ -157,7 +157,11 @@ export function TopoMap({
           />
         )}
       </View>
-      {hasFailed ? <MapFailure padding={{ top, right, bottom, left }} onRetry={retry} /> : <MapControls controller={controller} />}
+      {hasFailed ? (
+        <MapFailure padding={{ top, right, bottom, left }} onRetry={retry} />
+      ) : (
+        <MapControls controller={controller} />
+      )}
     </View>
   );
 }

@@ -30,7 +30,11 @@ export function useMapStyle(): MapStyleState {
   const { scheme } = useTheme();
   const units = useUnits();
   const tileSets = useTileSets();
-  const { data: assetsUrl, isLoadingError, refetch } = useQuery({
+  const {
+    data: assetsUrl,
+    isLoadingError,
+    refetch,
+  } = useQuery({
     queryKey: ['mapAssets'],
     queryFn: () => installMapAssets(files, ASSET_BUNDLE),
     staleTime: 'static',

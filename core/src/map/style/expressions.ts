@@ -18,7 +18,10 @@ export function isOneOf(property: string, values: string[]): ExpressionSpecifica
   return ['match', ['get', property], values, true, false];
 }
 
-export function buildTextPaint(color: string, palette: MapPalette): SymbolLayerSpecification['paint'] {
+export function buildTextPaint(
+  color: string,
+  palette: MapPalette,
+): SymbolLayerSpecification['paint'] {
   return {
     'text-color': color,
     'text-halo-color': palette.halo,
@@ -28,11 +31,21 @@ export function buildTextPaint(color: string, palette: MapPalette): SymbolLayerS
 }
 
 /** Green in distant views, which have no land cover, and neutral once forests are drawn. */
-export function getGroundColor(palette: MapPalette, closeColor: string | ExpressionSpecification = palette.ground): ExpressionSpecification {
+export function getGroundColor(
+  palette: MapPalette,
+  closeColor: string | ExpressionSpecification = palette.ground,
+): ExpressionSpecification {
   return interpolateByZoom([7, palette.distantGround], [9, closeColor]);
 }
 
 /** `elevation` is in feet or meters, according to `units`. */
-export function formatElevationText(elevation: ExpressionSpecification, units: UnitSystem): ExpressionSpecification {
-  return ['concat', ['number-format', ['round', elevation], { locale: 'en-US' }], units === 'imperial' ? ' ft' : ' m'];
+export function formatElevationText(
+  elevation: ExpressionSpecification,
+  units: UnitSystem,
+): ExpressionSpecification {
+  return [
+    'concat',
+    ['number-format', ['round', elevation], { locale: 'en-US' }],
+    units === 'imperial' ? ' ft' : ' m',
+  ];
 }

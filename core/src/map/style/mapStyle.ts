@@ -65,7 +65,11 @@ function buildLabelLayers(context: StyleContext): TileLayer[] {
 }
 
 /** Each tile set after the first starts with opaque ground, so translucent layers never add up. */
-function stackTileSets(layers: TileLayer[], tileSets: TileSet[], context: StyleContext): MapStyle['layers'] {
+function stackTileSets(
+  layers: TileLayer[],
+  tileSets: TileSet[],
+  context: StyleContext,
+): MapStyle['layers'] {
   return [
     ...bindLayers(layers, tileSets.slice(0, 1)),
     ...bindLayers([buildTerrainGroundLayer(context), ...layers], tileSets.slice(1)),
@@ -83,9 +87,17 @@ export function buildMapStyle({ scheme, units, tileSets, assetsUrl }: MapStyleOp
       ...Object.fromEntries(tileSets.flatMap(buildSources)),
     },
     layers: [
-      { id: 'ground', type: 'background', paint: { 'background-color': getGroundColor(context.palette) } },
+      {
+        id: 'ground',
+        type: 'background',
+        paint: { 'background-color': getGroundColor(context.palette) },
+      },
       ...buildOverviewGroundLayers(context),
-      ...stackTileSets([...buildLandscapeLayers(context), ...buildTrailLayers(context)], tileSets, context),
+      ...stackTileSets(
+        [...buildLandscapeLayers(context), ...buildTrailLayers(context)],
+        tileSets,
+        context,
+      ),
       ...buildOverviewBorderLayers(context),
       { id: LABEL_ANCHOR_LAYER_ID, type: 'background', layout: { visibility: 'none' } },
       // The copies of a label in overlapping tile sets collide, so only one is drawn.
@@ -101,6 +113,9 @@ export function buildThumbnailStyle({ scheme, units, tileSets }: ThumbnailStyleO
   return {
     version: 8,
     sources: Object.fromEntries(tileSets.flatMap(buildSources)),
-    layers: bindLayers([buildTerrainGroundLayer(context), ...buildLandscapeLayers(context)], tileSets),
+    layers: bindLayers(
+      [buildTerrainGroundLayer(context), ...buildLandscapeLayers(context)],
+      tileSets,
+    ),
   };
 }

@@ -11,14 +11,26 @@ export const OVERVIEW_SOURCE_ID = 'overview';
 export const MAX_OVERVIEW_DETAIL_ZOOM = 10;
 const MIN_LARGE_CITY_POPULATION = 250_000;
 
-function selectKind(kind: OverviewKind): { id: string; source: string; filter: FilterSpecification } {
-  return { id: `overview-${kind}`, source: OVERVIEW_SOURCE_ID, filter: ['==', ['get', 'kind'], kind] };
+function selectKind(kind: OverviewKind): {
+  id: string;
+  source: string;
+  filter: FilterSpecification;
+} {
+  return {
+    id: `overview-${kind}`,
+    source: OVERVIEW_SOURCE_ID,
+    filter: ['==', ['get', 'kind'], kind],
+  };
 }
 
 /** Land and water, which the detailed basemap covers where it exists. */
 export function buildOverviewGroundLayers({ palette }: StyleContext): LayerSpecification[] {
   return [
-    { ...selectKind('ocean'), type: 'fill', paint: { 'fill-color': palette.water, 'fill-antialias': false } },
+    {
+      ...selectKind('ocean'),
+      type: 'fill',
+      paint: { 'fill-color': palette.water, 'fill-antialias': false },
+    },
     { ...selectKind('foreign'), type: 'fill', paint: { 'fill-color': palette.foreignGround } },
     { ...selectKind('us'), type: 'fill', paint: { 'fill-color': getGroundColor(palette) } },
     {
@@ -29,7 +41,10 @@ export function buildOverviewGroundLayers({ palette }: StyleContext): LayerSpeci
       paint: {
         'line-color': palette.stream,
         'line-width': interpolateByZoom([2, 0.4], [8, 1.5]),
-        'line-opacity': interpolateByZoom([MAX_OVERVIEW_DETAIL_ZOOM - 1, 0.8], [MAX_OVERVIEW_DETAIL_ZOOM, 0]),
+        'line-opacity': interpolateByZoom(
+          [MAX_OVERVIEW_DETAIL_ZOOM - 1, 0.8],
+          [MAX_OVERVIEW_DETAIL_ZOOM, 0],
+        ),
       },
     },
     { ...selectKind('lake'), type: 'fill', paint: { 'fill-color': palette.water } },
@@ -37,7 +52,10 @@ export function buildOverviewGroundLayers({ palette }: StyleContext): LayerSpeci
 }
 
 export function buildOverviewBorderLayers({ palette }: StyleContext): LayerSpecification[] {
-  const opacity = interpolateByZoom([MAX_OVERVIEW_DETAIL_ZOOM - 1, 0.85], [MAX_OVERVIEW_DETAIL_ZOOM, 0]);
+  const opacity = interpolateByZoom(
+    [MAX_OVERVIEW_DETAIL_ZOOM - 1, 0.85],
+    [MAX_OVERVIEW_DETAIL_ZOOM, 0],
+  );
   const paint = { 'line-color': palette.boundary, 'line-opacity': opacity };
   return [
     {

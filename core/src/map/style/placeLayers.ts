@@ -52,14 +52,21 @@ function buildSummitText({ units, palette }: StyleContext): ExpressionSpecificat
     ['get', 'name'],
     {},
     ['case', ['has', 'elevation_m'], ['concat', '\n', elevationText], ''],
-    { 'font-scale': 0.86, 'text-font': ['literal', [MAP_FONTS.regular]], 'text-color': palette.minorLabel },
+    {
+      'font-scale': 0.86,
+      'text-font': ['literal', [MAP_FONTS.regular]],
+      'text-color': palette.minorLabel,
+    },
   ];
 }
 
 export function buildPlaceLabelLayers(context: StyleContext): TileLayer[] {
   const { palette, scheme } = context;
 
-  function buildLayer(kind: PlaceLabelProperties['kind'], layout: SymbolLayer['layout']): SymbolLayer {
+  function buildLayer(
+    kind: PlaceLabelProperties['kind'],
+    layout: SymbolLayer['layout'],
+  ): SymbolLayer {
     const isWater = kind === 'lake' || kind === 'falls';
     return {
       id: `${kind}-label`,

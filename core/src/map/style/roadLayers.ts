@@ -47,7 +47,10 @@ export function buildRoadLayers({ palette }: StyleContext): TileLayer[] {
       type: 'fill',
       'source-layer': BASEMAP_LAYERS.building,
       minzoom: 13.5,
-      paint: { 'fill-color': palette.building, 'fill-opacity': interpolateByZoom([13.5, 0], [14.5, 1]) },
+      paint: {
+        'fill-color': palette.building,
+        'fill-opacity': interpolateByZoom([13.5, 0], [14.5, 1]),
+      },
     },
     {
       id: 'railway',
@@ -55,7 +58,10 @@ export function buildRoadLayers({ palette }: StyleContext): TileLayer[] {
       'source-layer': BASEMAP_LAYERS.transportation,
       minzoom: 10,
       filter: isOneOf('class', ['rail']),
-      paint: { 'line-color': palette.boundary, 'line-width': interpolateByZoom([10, 0.6], [16, 1.8]) },
+      paint: {
+        'line-color': palette.boundary,
+        'line-width': interpolateByZoom([10, 0.6], [16, 1.8]),
+      },
     },
     {
       // Two dashed lines, the topographic symbol for an unpaved road.
@@ -72,7 +78,11 @@ export function buildRoadLayers({ palette }: StyleContext): TileLayer[] {
       },
     },
     ...ROAD_GROUPS.map((group) =>
-      buildRoadStroke(group, 'casing', group.id === 'highway' ? palette.highwayCasing : palette.roadCasing),
+      buildRoadStroke(
+        group,
+        'casing',
+        group.id === 'highway' ? palette.highwayCasing : palette.roadCasing,
+      ),
     ),
     ...ROAD_GROUPS.map((group) =>
       buildRoadStroke(group, 'fill', group.id === 'highway' ? palette.highway : palette.road),
@@ -102,7 +112,12 @@ export function buildRoadLabelLayers({ palette, scheme }: StyleContext): TileLay
       type: 'symbol',
       'source-layer': BASEMAP_LAYERS.transportationName,
       minzoom: 8,
-      filter: ['all', isOneOf('class', HIGHWAY_CLASSES), ['>', refLength, 0], ['<=', refLength, MAX_SHIELD_LENGTH]],
+      filter: [
+        'all',
+        isOneOf('class', HIGHWAY_CLASSES),
+        ['>', refLength, 0],
+        ['<=', refLength, MAX_SHIELD_LENGTH],
+      ],
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 420,

@@ -2,7 +2,12 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import { MAP_FONTS } from '../assets';
 import { BASEMAP_LAYERS, BASEMAP_SOURCE, MIN_CONTOUR_ZOOM } from '../tileSources';
-import { buildTextPaint, formatElevationText, getGroundColor, interpolateByZoom } from './expressions';
+import {
+  buildTextPaint,
+  formatElevationText,
+  getGroundColor,
+  interpolateByZoom,
+} from './expressions';
 import type { StyleContext, TileLayer } from './styleContext';
 
 const IS_INDEX_CONTOUR: ExpressionSpecification = ['==', ['get', 'is_index'], true];
@@ -14,7 +19,15 @@ export function buildTerrainGroundLayer({ palette }: StyleContext): TileLayer {
     type: 'color-relief',
     minzoom: BASEMAP_SOURCE.minZoom,
     paint: {
-      'color-relief-color': ['interpolate', ['linear'], ['elevation'], 0, 'rgba(0, 0, 0, 0)', 1, palette.ground],
+      'color-relief-color': [
+        'interpolate',
+        ['linear'],
+        ['elevation'],
+        0,
+        'rgba(0, 0, 0, 0)',
+        1,
+        palette.ground,
+      ],
     },
   };
 }
@@ -86,7 +99,12 @@ export function buildHillshadeLayer({ palette, scheme }: StyleContext): TileLaye
 }
 
 export function buildContourLayer({ palette, units }: StyleContext): TileLayer {
-  const chooseByIndex = (index: number, other: number): ExpressionSpecification => ['case', IS_INDEX_CONTOUR, index, other];
+  const chooseByIndex = (index: number, other: number): ExpressionSpecification => [
+    'case',
+    IS_INDEX_CONTOUR,
+    index,
+    other,
+  ];
   return {
     id: 'contour',
     type: 'line',
@@ -97,7 +115,10 @@ export function buildContourLayer({ palette, units }: StyleContext): TileLayer {
     paint: {
       'line-color': palette.contour,
       'line-width': interpolateByZoom([11, chooseByIndex(0.8, 0.5)], [16, chooseByIndex(1.3, 0.7)]),
-      'line-opacity': interpolateByZoom([11, chooseByIndex(0.36, 0.2)], [14, chooseByIndex(0.55, 0.32)]),
+      'line-opacity': interpolateByZoom(
+        [11, chooseByIndex(0.36, 0.2)],
+        [14, chooseByIndex(0.55, 0.32)],
+      ),
     },
   };
 }
@@ -118,6 +139,9 @@ export function buildContourLabelLayer({ palette, units }: StyleContext): TileLa
       'text-max-angle': 30,
       'text-padding': 12,
     },
-    paint: { ...buildTextPaint(palette.contourLabel, palette), 'text-halo-color': palette.softHalo },
+    paint: {
+      ...buildTextPaint(palette.contourLabel, palette),
+      'text-halo-color': palette.softHalo,
+    },
   };
 }

@@ -25,13 +25,20 @@ export function buildServerTileSet(apiBaseUrl: string, dataVersion: string): Til
     minzoom: source.minZoom,
     maxzoom: source.maxZoom,
   });
-  return { id: 'server', basemap: locateSource(BASEMAP_SOURCE), terrain: locateSource(TERRAIN_SOURCE) };
+  return {
+    id: 'server',
+    basemap: locateSource(BASEMAP_SOURCE),
+    terrain: locateSource(TERRAIN_SOURCE),
+  };
 }
 
 export function buildSources({ id, basemap, terrain }: TileSet): [string, SourceSpecification][] {
   return [
     [`basemap@${id}`, { type: 'vector', ...basemap }],
-    [`terrain@${id}`, { type: 'raster-dem', encoding: 'mapbox', tileSize: TERRAIN_TILE_SIZE, ...terrain }],
+    [
+      `terrain@${id}`,
+      { type: 'raster-dem', encoding: 'mapbox', tileSize: TERRAIN_TILE_SIZE, ...terrain },
+    ],
   ];
 }
 

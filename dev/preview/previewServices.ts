@@ -4,12 +4,15 @@ import { createPreviewClock } from './clock';
 import { API_BASE_URL } from './config';
 import { type BrowserDatabase, openBrowserDatabase } from './database';
 import { pickBrowserDocument } from './documentPicker';
+import type { MapInspector } from './map/mapInspector';
+import { createBrowserMapView, fetchBundledAsset } from './map/mapServices';
 import { listPermissions } from './permissions';
 import { downloadFile } from './sharing';
 import { createLocalKeyValueStore, persistPhoneState } from './storage';
 
 export interface PreviewServices extends FakeServices {
   database: BrowserDatabase;
+  mapView: FakeServices['mapView'] & { inspector: MapInspector };
 }
 
 export async function createPreviewServices(): Promise<PreviewServices> {
@@ -30,6 +33,8 @@ export async function createPreviewServices(): Promise<PreviewServices> {
   return {
     ...fakes,
     database,
+    files: { ...fakes.files, readBundledAsset: fetchBundledAsset },
+    mapView: { ...fakes.mapView, ...createBrowserMapView(fakes) },
     sharing: { ...fakes.sharing, shareFile: downloadFile },
     documentPicker: { ...fakes.documentPicker, pickDocument: pickBrowserDocument },
   };

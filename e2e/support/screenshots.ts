@@ -4,6 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test as appTest } from './fixtures';
+import { waitForMapIdle } from './map';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const LARGE_PHONE_INSETS = { top: 54, bottom: 34 };
@@ -29,6 +30,7 @@ export const test = appTest.extend<{ capture: (name: string, page?: Page) => Pro
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
     await use(async (name, page = appPage) => {
+      await waitForMapIdle(page);
       await page.waitForTimeout(SETTLE_DURATION_MS);
       await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
       expect.soft(await listSeriousViolations(page), `accessibility of ${name}`).toEqual([]);

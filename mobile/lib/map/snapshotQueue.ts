@@ -16,14 +16,10 @@ export async function enqueueSnapshot(
 ): Promise<string> {
   const mutex = getMutex(mapView);
   await mutex.acquire();
-  const timeoutController = new AbortController();
   try {
     if (signal.aborted) throw new Error('signal was aborted before the snapshot started');
-    return await withTimeout(() => mapView.createSnapshot(request), SNAPSHOT_TIMEOUT_MS, {
-      signal: timeoutController.signal,
-    });
+    return await withTimeout(() => mapView.createSnapshot(request), SNAPSHOT_TIMEOUT_MS);
   } finally {
-    timeoutController.abort();
     mutex.release();
   }
 }

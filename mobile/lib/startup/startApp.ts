@@ -4,6 +4,7 @@ import { getEntitlementStore, startEntitlementSync } from '../billing/entitlemen
 import { getCatalogVersionStore } from '../catalog/catalogVersion';
 import { getInstallId } from '../installId/installId';
 import { syncLocationUpdates } from '../location/locationUpdates';
+import { authorizeTileRequests } from '../map/tileAuthorization';
 import { startRecordingEngine } from '../recording/recordingEngine';
 import type { Services } from '../services';
 import { getSettingsStore } from '../settings/settingsStore';
@@ -15,6 +16,7 @@ export const startApp = memoizeWeakly(async (services: Services): Promise<void> 
     getCatalogVersionStore(services).hydration,
     getEntitlementStore(services).hydration,
     getInstallId(services),
+    authorizeTileRequests(services),
   ]);
   startEntitlementSync(services);
   startRecordingEngine(services);

@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.lodgepole.hiking';
+/** The accent color. Expo evaluates this file alone, so it cannot import the design tokens. */
+const BRAND_COLOR = '#AD5A33';
 
 const LOCATION_USAGE = 'Lodgepole shows where you are on the map and records your hikes.';
 const BACKGROUND_LOCATION_USAGE =
@@ -15,6 +17,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/brand/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -34,6 +37,11 @@ const config: ExpoConfig = {
       'android.permission.health.WRITE_STEPS',
       'android.permission.health.WRITE_ELEVATION_GAINED',
     ],
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/adaptive-icon.png',
+      monochromeImage: './assets/brand/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
     // Expo's project template and libraries declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -44,6 +52,10 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    [
+      'expo-splash-screen',
+      { image: './assets/brand/splash.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
+    ],
     '@maplibre/maplibre-react-native',
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -58,7 +70,14 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: MOTION_USAGE }],
-    ['expo-notifications', { sounds: ['./assets/sounds/check_in_alarm.wav'] }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/brand/notification-icon.png',
+        color: BRAND_COLOR,
+        sounds: ['./assets/sounds/check_in_alarm.wav'],
+      },
+    ],
     // Background playback would add a lock-screen media service, which an alarm does not use.
     [
       'expo-audio',

@@ -10,6 +10,11 @@ declare module '*.jpg' {
   export default assetId;
 }
 
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module '*.wav' {
   const assetId: number;
   export default assetId;

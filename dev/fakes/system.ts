@@ -22,6 +22,7 @@ export function createFakeSystem(): FakeSystem {
 
   return {
     store,
+    appVersion: '1.0.0-dev',
     openUrl,
     openAppSettings: () => openUrl('app-settings:'),
     createUuid: () => crypto.randomUUID(),

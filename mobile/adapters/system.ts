@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { AppState } from 'react-native';
@@ -6,6 +7,7 @@ import { AppState } from 'react-native';
 import type { SystemService } from '../lib/platform/system';
 
 export const nativeSystem: SystemService = {
+  appVersion: Constants.expoConfig?.version ?? '',
   createUuid: randomUUID,
   openAppSettings: openSettings,
 

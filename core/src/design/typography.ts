@@ -10,6 +10,7 @@ const { heading, regular, bold } = FONT_FAMILIES;
 
 export const TEXT_STYLES = {
   display: { fontFamily: heading, fontSize: 56, lineHeight: 60 },
+  heroTitle: { fontFamily: heading, fontSize: 42, lineHeight: 44 },
   pageTitle: { fontFamily: heading, fontSize: 36, lineHeight: 38 },
   sheetTitle: { fontFamily: heading, fontSize: 28, lineHeight: 31 },
   metric: { fontFamily: heading, fontSize: 26, lineHeight: 28 },

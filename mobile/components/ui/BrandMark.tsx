@@ -9,7 +9,10 @@ import { useTheme } from '../../lib/theme/theme';
 export function BrandMark({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={{ width: size, borderRadius: size / 4, backgroundColor: colors.accent }}>
+    <View
+      aria-hidden
+      style={{ width: size, borderRadius: size / 4, backgroundColor: colors.accent }}
+    >
       <Svg width={size} height={size} viewBox={getPineViewBox(0.72)}>
         <Path d={PINE_PATH} fill={colors.onAccent} />
       </Svg>

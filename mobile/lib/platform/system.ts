@@ -1,4 +1,5 @@
 export interface SystemService {
+  appVersion: string;
   createUuid(): string;
   copyText(text: string): Promise<void>;
   openUrl(url: string): Promise<void>;

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+export function PrivacySection(): ReactElement {
+  return (
+    <Section title="Privacy">
+      <ListGroup>
+        <ListRow
+          icon="phone-portrait-outline"
+          tone="neutral"
+          title="No account, no ads"
+          subtitle="Your hikes and routes are stored on this phone."
+        />
+        <ListRow
+          icon="cloud-outline"
+          tone="neutral"
+          title="What we receive"
+          subtitle="Your searches, the locations you look up (including your own) and anything you choose to send. They come with a random ID, not your name."
+        />
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { HealthSyncRow } from '../health/HealthSyncRow';
+import { StackHeader } from '../navigation/StackHeader';
+import { ListGroup } from '../ui/ListGroup';
+import { Screen, ScreenContent } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { AppVersion } from './AppVersion';
+import { CreditsSection } from './CreditsSection';
+import { Disclaimer } from './Disclaimer';
+import { AppearanceSection, UnitsSection } from './DisplaySections';
+import { PrivacySection } from './PrivacySection';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="Settings" />
+      <ScreenContent>
+        <UnitsSection />
+        <AppearanceSection />
+        <Section title="Recording">
+          <ListGroup>
+            <HealthSyncRow />
+          </ListGroup>
+        </Section>
+        <PrivacySection />
+        <Section title="Disclaimer">
+          <Disclaimer />
+        </Section>
+        <CreditsSection />
+        <AppVersion />
+      </ScreenContent>
+    </Screen>
+  );
+}

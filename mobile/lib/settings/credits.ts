@@ -1,0 +1,42 @@
+import type { Credit } from '@lodgepole/core/api/version';
+
+export interface CreditGroup {
+  title: string;
+  credits: Pick<Credit, 'credit' | 'license'>[];
+}
+
+/** In the order shown. */
+const GROUP_TITLES: Record<Credit['kind'], string> = {
+  basemap: 'Map',
+  trails: 'Trails',
+  elevation: 'Elevation',
+  places: 'Place names',
+  land: 'Land ownership',
+  photos: 'Photos',
+  alerts: 'Alerts',
+};
+
+/** What ships inside the app, whichever server it talks to. */
+export const BUNDLED_CREDIT_GROUPS: CreditGroup[] = [
+  {
+    title: 'US overview map',
+    credits: [
+      { credit: 'U.S. Census Bureau', license: 'US public domain' },
+      { credit: 'Natural Earth', license: 'Public domain' },
+      { credit: 'GeoNames', license: 'CC BY 4.0' },
+    ],
+  },
+  {
+    title: 'Fonts and icons',
+    credits: [
+      { credit: 'Barlow Condensed, Inter and Noto Sans', license: 'SIL Open Font License 1.1' },
+      { credit: 'Ionicons', license: 'MIT License' },
+    ],
+  },
+];
+
+export function groupCredits(credits: Credit[]): CreditGroup[] {
+  return Object.entries(GROUP_TITLES)
+    .map(([kind, title]) => ({ title, credits: credits.filter((credit) => credit.kind === kind) }))
+    .filter((group) => group.credits.length > 0);
+}

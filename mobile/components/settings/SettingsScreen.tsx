@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CheckInRow } from '../checkIn/CheckInRow';
 import { HealthSyncRow } from '../health/HealthSyncRow';
 import { StackHeader } from '../navigation/StackHeader';
 import { ListGroup } from '../ui/ListGroup';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
         <AppearanceSection />
         <Section title="Recording">
           <ListGroup>
+            <CheckInRow />
             <HealthSyncRow />
           </ListGroup>
         </Section>

@@ -1,4 +1,5 @@
 import type { Credit } from '@lodgepole/core/api/version';
+import { OVERVIEW_CREDITS } from '@lodgepole/core/map/credits';
 
 export interface CreditGroup {
   title: string;
@@ -18,14 +19,7 @@ const GROUP_TITLES: Record<Credit['kind'], string> = {
 
 /** What ships inside the app, whichever server it talks to. */
 export const BUNDLED_CREDIT_GROUPS: CreditGroup[] = [
-  {
-    title: 'US overview map',
-    credits: [
-      { credit: 'U.S. Census Bureau', license: 'US public domain' },
-      { credit: 'Natural Earth', license: 'Public domain' },
-      { credit: 'GeoNames', license: 'CC BY 4.0' },
-    ],
-  },
+  { title: 'US overview map', credits: OVERVIEW_CREDITS },
   {
     title: 'Fonts and icons',
     credits: [

@@ -1,6 +1,7 @@
 import { waitForShutdownSignal } from '@lodgepole/server/commands/shutdownSignal';
 import { commandEnvironmentSchema, portSchema, readEnvironment } from '@lodgepole/server/config';
 import { startListening } from '@lodgepole/server/http/apiServer';
+import { startJobWorker } from '@lodgepole/server/jobs/worker';
 import { Command } from 'commander';
 
 import { type DataSource, selectDataSource } from '../catalog/dataSource';
@@ -56,9 +57,11 @@ export async function runDevStack(config: DevConfig, stack: DevStack): Promise<v
   async function serveApi(): Promise<void> {
     const [devServer] = await Promise.all([openDevServer(config), stack.waitForApp?.()]);
     await startListening(devServer.server, stack.host, config.apiPort);
+    const jobWorker = await startJobWorker(devServer.dependencies);
     console.log(stack.readyMessage);
     await Promise.race([waitForShutdownSignal(), metroExit]);
     metroController.abort();
+    await jobWorker.stop();
     await devServer.close();
   }
 

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
@@ -24,9 +25,8 @@ export function connectDatabase(
   });
   // Without listeners, a connection that the server drops would end the process. The pool
   // replaces the connection, and a query in flight rejects on its own.
-  pool.on('error', logConnectionError);
-  pool.on('acquire', (client) => client.on('error', logConnectionError));
-  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  pool.on('error', noop);
 
   const database = new Kysely<unknown>({
     dialect: new PostgresDialect({ pool }),

@@ -1,10 +1,12 @@
 import path from 'node:path';
 
 import { noop } from 'es-toolkit';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
 
 import { getErrorCode } from '../errors';
+import { jobLogger } from '../jobs/logger';
 import { getDatabaseName, replaceDatabaseName } from './localDatabase';
 import { explainSetupError, SQL_STATE } from './setupErrors';
 
@@ -75,6 +77,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
         log: noop,
       }),
     );
+    await migrateJobQueue({ connectionString: databaseUrl, logger: jobLogger });
   } catch (error) {
     throw explainSetupError(error, databaseUrl);
   }

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Credit } from '@lodgepole/core/api/version';
 import { uniqBy } from 'es-toolkit';
-import { glob } from 'tinyglobby';
+import { escapePath, glob } from 'tinyglobby';
 import { z } from 'zod';
 
 import { getErrorMessage, OperatorError } from '../errors';
@@ -87,7 +87,7 @@ async function readJson(filePath: string): Promise<unknown> {
 }
 
 async function resolveDataset(entry: ManifestEntry, dataDirectory: string): Promise<Dataset> {
-  const matches = await glob(entry.path, {
+  const matches = await glob([entry.path, escapePath(entry.path)], {
     cwd: dataDirectory,
     absolute: true,
     // A file geodatabase is a directory.

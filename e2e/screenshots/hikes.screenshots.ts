@@ -1,0 +1,112 @@
+import { serializeGpx } from '@lodgepole/core/gpx/serializeGpx';
+import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
+import { buildStoredHike } from '@lodgepole/dev/fakes/storedHike';
+import { buildTrailGpxPath } from '@lodgepole/mobile/lib/gpx/gpxPaths';
+import type { Hike } from '@lodgepole/mobile/lib/hikes/hike';
+
+import type { App } from '../support/fixtures';
+import { importGpxFile, insertHikes } from '../support/hikes';
+import { test } from '../support/screenshots';
+
+const LONG_NAME = 'Captain Josephine Abernathy Memorial Wildflower Meadows Trail';
+
+/** The clock only moves forward, so the season on screen is next year's. */
+const YEAR = new Date().getFullYear() + 1;
+
+const SEASON = [
+  ['Mount Kestrel', `${YEAR}-07-18`],
+  ['Osprey Lake Loop', `${YEAR}-07-12`],
+  [LONG_NAME, `${YEAR}-07-04`],
+  ['Mirror Lake', `${YEAR}-06-20`],
+  ['Granite Creek', `${YEAR}-06-06`],
+  ['Foothills', `${YEAR}-05-15`],
+  ['Kestrel River', `${YEAR}-04-11`],
+  ['Aspen Meadow Loop', `${YEAR}-03-21`],
+  ['Mirror Lake', `${YEAR - 1}-09-12`],
+];
+
+async function buildTrailHike(app: App, name: string, overrides: Partial<Hike>) {
+  const trail = await app.findTrail(name);
+  const path = { positions: getHikePositions(trail), elevationProfile: trail.elevationProfile };
+  return buildStoredHike({ name, ...overrides }, path);
+}
+
+test('my hikes', async ({ app, page, capture }) => {
+  await app.open('/hikes');
+  await page.getByText('No hikes yet.').waitFor();
+  await capture('hikes-empty');
+
+  const hikes = SEASON.map(([name, date]) =>
+    buildTrailHike(app, name, { startedAtMs: Date.parse(`${date}T14:02Z`), healthSynced: true }),
+  );
+  await insertHikes(page, await Promise.all(hikes));
+  await app.advanceClock(Date.parse(`${YEAR}-07-20`) - Date.now());
+  await app.restart('/hikes');
+  await page.getByText('Mount Kestrel').waitFor();
+  await capture('hikes-list');
+
+  await page.getByRole('button', { name: `Options for ${LONG_NAME}` }).click();
+  await capture('hikes-options');
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await capture('hikes-rename');
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByText('Osprey Lake Loop').click();
+  await capture('hike-saved');
+  await page.getByRole('button', { name: 'Open full map' }).click();
+  await capture('hike-full-map');
+  await page.getByRole('button', { name: 'Close full map' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await capture('hike-delete');
+});
+
+test('hike summary', async ({ app, page, capture }) => {
+  await app.open('/plan', { permissions: { health: 'denied' } });
+  await insertHikes(page, [
+    await buildTrailHike(app, 'Mount Kestrel', { state: 'finished', areStepsEstimated: true }),
+    buildStoredHike({ name: 'False start' }, { positions: [], elevationProfile: [] }),
+  ]);
+  await page.getByRole('tab', { name: 'Hikes' }).click();
+  await page.getByText('Not saved yet').waitFor();
+  await capture('hikes-unsaved');
+
+  await page.getByText('Mount Kestrel').click();
+  await page.getByRole('slider').waitFor();
+  await capture('hike-summary');
+  await page.getByRole('slider').click({ position: { x: 90, y: 40 } });
+  await capture('hike-summary-scrubbed');
+  await page.getByRole('textbox').fill(LONG_NAME);
+  await capture('hike-summary-naming');
+  await page.getByRole('button', { name: 'Save hike' }).click();
+  await page.getByText('Hike saved').waitFor({ state: 'hidden' });
+  await capture('hike-health-denied');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByText('False start').click();
+  await capture('hike-no-track');
+});
+
+test('plan and routes', async ({ app, page, capture }) => {
+  await app.open('/plan');
+  await page.getByText('No routes yet').waitFor();
+  await capture('plan-empty');
+  await importGpxFile(page, 'trip.kml', '<kml/>');
+  await page.getByText('Couldn’t import this file').waitFor();
+  await capture('plan-import-error');
+
+  const loop = buildTrailGpxPath(await app.findTrail('Osprey Lake Loop'));
+  const creek = buildTrailGpxPath(await app.findTrail('Granite Creek'));
+  const twoDayPath = { ...loop, name: 'Weekend', segments: [...loop.segments, ...creek.segments] };
+  const flatGpx = serializeGpx({ ...creek, name: LONG_NAME }).replace(/<ele>[^<]*<\/ele>/g, '');
+  await importGpxFile(page, 'flat.gpx', flatGpx);
+  await page.getByText('Route imported').waitFor();
+  await importGpxFile(page, 'weekend.gpx', serializeGpx(twoDayPath));
+  await page.getByText('2 routes imported').waitFor();
+  await capture('plan-routes');
+
+  await page.getByText('Weekend (part 1)').click();
+  await capture('route');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText(LONG_NAME).click();
+  await capture('route-no-elevations');
+});

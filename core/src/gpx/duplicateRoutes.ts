@@ -2,6 +2,7 @@ import CheapRuler from 'cheap-ruler';
 import Flatbush from 'flatbush';
 
 import { toPosition } from '../geo/coordinates';
+import { sampleEvenly } from '../sampleEvenly';
 import type { GpxPath, GpxPoint } from './gpxPath';
 
 /** Planners put a route's waypoints where they were tapped, a little off the snapped track. */
@@ -50,9 +51,7 @@ export function removeDuplicateRoutes(paths: GpxPath[]): GpxPath[] {
   const index = buildEdgeIndex(edges);
   return paths.filter(({ kind, segments }) => {
     if (kind === 'trk') return true;
-    const points = segments.flat();
-    const stride = Math.ceil(points.length / MAX_SAMPLE_COUNT);
-    const samples = points.filter((_point, pointIndex) => pointIndex % stride === 0);
+    const samples = sampleEvenly(segments.flat(), MAX_SAMPLE_COUNT);
     return !samples.every((point) => isNearEdge(point, edges, index));
   });
 }

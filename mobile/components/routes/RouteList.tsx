@@ -33,7 +33,7 @@ export const RouteList = memo(function RouteList({
             gainM !== null && formatElevation(gainM, units),
             formatDuration(getTypicalDurationS({ lengthM: distanceM, gainM })),
           ])}
-          outline={[outline]}
+          outline={outline}
           onPress={() => router.push(`/routes/${id}`)}
         />
       ))}

@@ -38,7 +38,7 @@ export function SummaryCard({
         onPress={onPress}
         style={styles.content}
       >
-        <MapThumbnail positions={outline.flat()} style={styles.thumbnail} />
+        <MapThumbnail segments={outline} style={styles.thumbnail} />
         <View style={styles.text}>
           <View style={control !== undefined && styles.besideControl}>
             <Text variant="footnote" color="textMuted">

@@ -1,3 +1,5 @@
+import { sampleEvenly } from '@lodgepole/core/sampleEvenly';
+
 import type { Hike } from '../hikes/hike';
 import { readTrack } from '../hikes/readTrack';
 import type { Workout } from '../platform/health';
@@ -13,15 +15,14 @@ export function buildWorkout(services: Services, hike: Hike): Workout {
   const vertices = readTrack(services, id)
     .segments.flat()
     .filter(({ timeMs }) => timeMs >= startedAtMs && timeMs < endedAtMs);
-  const stride = Math.ceil(vertices.length / MAX_WORKOUT_LOCATION_COUNT);
-  const route = vertices
-    .filter((_vertex, index) => index % stride === 0)
-    .map(({ timeMs, lat, lon, elevationM, accuracyM }) => ({
+  const route = sampleEvenly(vertices, MAX_WORKOUT_LOCATION_COUNT).map(
+    ({ timeMs, lat, lon, elevationM, accuracyM }) => ({
       timeMs,
       lat,
       lon,
       accuracyM,
       altM: elevationM,
-    }));
+    }),
+  );
   return { id, name, startedAtMs, endedAtMs, distanceM, steps, gainM, route };
 }

@@ -13,7 +13,8 @@ const OUTLINE_EDGE_COUNT = 100;
 /** What a list shows of a route. */
 export interface RouteSummary extends Pick<PlannedRoute, 'id' | 'name' | 'distanceM' | 'gainM'> {
   savedAtMs: number;
-  outline: Position[];
+  /** One segment, in the shape of `Hike.outline`. */
+  outline: Position[][];
 }
 
 type JsonColumns<Entity, Key extends keyof Entity> = Omit<Entity, Key> & Record<Key, string>;
@@ -40,7 +41,7 @@ export function writeRoute(services: Services, route: PlannedRoute, savedAtMs: n
       route.distanceM,
       route.gainM,
       JSON.stringify(route.stops),
-      JSON.stringify(buildOutline(route.geometry)),
+      JSON.stringify([buildOutline(route.geometry)]),
       JSON.stringify(route.geometry),
       JSON.stringify(route.elevationProfile),
     ],
@@ -54,7 +55,7 @@ export function readRouteSummaries(services: Services): RouteSummary[] {
      FROM routes
      ORDER BY saved_at_ms DESC, rowid`,
   );
-  return rows.map((row) => ({ ...row, outline: JSON.parse(row.outline) as Position[] }));
+  return rows.map((row) => ({ ...row, outline: JSON.parse(row.outline) as Position[][] }));
 }
 
 export function readRoute(services: Services, routeId: string): PlannedRoute | null {

@@ -1,4 +1,5 @@
 import { PLACE_LABEL_KINDS } from '@lodgepole/core/map/tileSources';
+import type { PlaceKind } from '@lodgepole/core/places/placeKinds';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
@@ -6,6 +7,9 @@ import type { Database } from '../../database/connection';
 /** A basemap label is a GNIS place within about 5 km by name, or about 100 m by kind. */
 const SAME_NAME_DISTANCE_DEG = 0.05;
 const SAME_KIND_DISTANCE_DEG = 0.001;
+
+/** The landforms of GNIS that OpenStreetMap tags as peaks. */
+const PEAK_KINDS: PlaceKind[] = ['rock', 'ridge', 'cliff', 'crater'];
 
 /** A name that only OpenStreetMap has is unofficial, and ranks below GNIS's peaks and lakes. */
 const UNOFFICIAL_NAME_PROMINENCE = 0.2;
@@ -40,26 +44,27 @@ export async function mergeBasemapLabels(database: Database): Promise<void> {
       SELECT
         places.id AS place_id,
         labels.id AS label_id,
+        labels.kind AS label_kind,
         labels.elevation_m,
         ST_Distance(labels.geom, places.geom) AS distance_deg
       FROM source_places AS places
       JOIN basemap_labels AS labels
         ON ST_DWithin(labels.geom, places.geom, ${SAME_NAME_DISTANCE_DEG})
-      WHERE places.kind = ANY(${PLACE_LABEL_KINDS})
-        AND labels.kind = places.kind
+      WHERE places.kind = ANY(${[...PLACE_LABEL_KINDS, ...PEAK_KINDS]})
+        AND labels.kind = CASE WHEN places.kind = ANY(${PEAK_KINDS}) THEN 'peak' ELSE places.kind END
         AND (
           labels.normalized_name = places.normalized_name
           OR ST_Distance(labels.geom, places.geom) < ${SAME_KIND_DISTANCE_DEG}
         )
     ),
     nearest_matches AS (
-      SELECT DISTINCT ON (place_id) place_id, elevation_m FROM matches ORDER BY place_id, distance_deg
+      SELECT DISTINCT ON (place_id) * FROM matches ORDER BY place_id, distance_deg
     ),
     updated_places AS (
       UPDATE source_places
-      SET tagged_elevation_m = elevation_m
+      SET kind = label_kind, tagged_elevation_m = elevation_m
       FROM nearest_matches
-      WHERE id = place_id AND elevation_m IS NOT NULL
+      WHERE id = place_id
     )
     INSERT INTO source_places
     SELECT DISTINCT ON (normalized_name, ST_SnapToGrid(geom, ${sql.lit(SAME_NAME_DISTANCE_DEG)}))
@@ -91,7 +96,7 @@ export async function createPlaces(database: Database): Promise<number> {
       geom geometry(Point, 4326) NOT NULL
     )
   `.execute(database);
-  const placeCount = await insertPoints(database);
+  const placeCount = (await insertPoints(database)) + (await insertAreas(database));
   await sql`
     DROP TABLE source_places, sampled_elevations;
     ALTER TABLE places ADD PRIMARY KEY (id);
@@ -137,6 +142,29 @@ async function insertPoints(database: Database): Promise<number> {
       ),
       geom
     FROM measured_places
+  `.execute(database);
+  return Number(numAffectedRows);
+}
+
+async function insertAreas(database: Database): Promise<number> {
+  const { numAffectedRows } = await sql`
+    INSERT INTO places (id, name, kind, state, prominence, bbox, geom)
+    SELECT
+      'area-' || id,
+      name,
+      kind,
+      (SELECT code FROM states ORDER BY states.geom <-> center LIMIT 1),
+      -- An area of 1 km² has 0.3, and one of 10,000 km² 0.85.
+      CASE
+        WHEN name ~ 'National Park( and Preserve)?$' THEN 1
+        ELSE least(0.9, 0.25 + 0.15 * log(1 + area_m2 / 1e6))
+      END,
+      -- The box of an area that crosses the antimeridian would span the world.
+      CASE WHEN ST_XMax(geom) - ST_XMin(geom) < 180 THEN
+        jsonb_build_array(ST_XMin(geom), ST_YMin(geom), ST_XMax(geom), ST_YMax(geom))
+      END,
+      center
+    FROM named_areas, ST_PointOnSurface(geom) AS center
   `.execute(database);
   return Number(numAffectedRows);
 }

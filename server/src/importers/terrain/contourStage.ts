@@ -11,7 +11,7 @@ import { createTerrainWindowReader } from './terrainTiles';
 /** Traces each contour tile from the terrain tile of the same address. */
 export const contourStage: ImportStage = {
   title: 'Contours',
-  version: 1,
+  version: 2,
   async run({ catalog, progress }) {
     const terrain = TERRAIN_TILESET.getReader(catalog);
     const readElevations = createTerrainWindowReader(terrain, 'elevationsM');

@@ -5,12 +5,13 @@ import {
   TERRAIN_TILE_SIZE,
 } from '@lodgepole/core/map/tileSources';
 import { METERS_PER_FOOT, type UnitSystem } from '@lodgepole/core/units/length';
-import { chunk } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import maplibreContour from 'maplibre-contour';
 import simplify from 'simplify-js';
 
 import { GEOMETRY_TYPE, type TileFeature } from '../../tiles/vectorTile';
-import { expandWindow, type Raster } from './raster';
+import { averageToCorners, decimateIfSmooth, type Grid } from './contourGrid';
+import { expandWindow } from './raster';
 import { getTileWindow, type TerrainWindowReader } from './terrainTiles';
 
 export const CONTOUR_EXTENT = 4096;
@@ -27,7 +28,8 @@ const LINES_PER_INDEX_LINE = 5;
 const METERS_PER_UNIT: Record<UnitSystem, number> = { imperial: METERS_PER_FOOT, metric: 1 };
 
 /** Lines run this many terrain pixels past the tile's edge, so that they join without a gap. */
-const BUFFER_PIXEL_COUNT = 1;
+const BUFFER_PIXEL_COUNT = 2;
+const BUFFER_SIZE = BUFFER_PIXEL_COUNT * UNITS_PER_PIXEL;
 
 /** In tile units, of which 8 make a screen pixel. The last zoom is also shown enlarged. */
 const TOLERANCE = 4;
@@ -48,9 +50,10 @@ export function buildContours(tile: TileId, readElevations: TerrainWindowReader)
   const tolerance = tile.z === BASEMAP_SOURCE.maxZoom ? MAX_ZOOM_TOLERANCE : TOLERANCE;
   const window = expandWindow(getTileWindow(tile), BUFFER_PIXEL_COUNT + 1);
   const corners = averageToCorners(readElevations(tile.z, window));
+  const grid = decimateIfSmooth(corners, tolerance / UNITS_PER_PIXEL);
 
   return (['imperial', 'metric'] as const).flatMap((units) => {
-    const isolines = traceIsolines(corners, METERS_PER_UNIT[units], intervals[units]);
+    const isolines = traceIsolines(grid, METERS_PER_UNIT[units], intervals[units]);
     return Object.entries(isolines).flatMap(([level, flatLines]) => {
       const elevation = Number(level);
       const isIndex = elevation % (intervals[units] * LINES_PER_INDEX_LINE) === 0;
@@ -65,23 +68,9 @@ export function buildContours(tile: TileId, readElevations: TerrainWindowReader)
   });
 }
 
-/** Isolines are traced between pixel corners, which unlike centers lie on the tile's edge. */
-function averageToCorners({ left, top, width, height, values }: Raster): Raster {
-  const corners = new Float32Array((width - 1) * (height - 1));
-  for (let row = 0; row < height - 1; row++) {
-    for (let column = 0; column < width - 1; column++) {
-      const index = row * width + column;
-      const upperSum = (values[index] ?? NaN) + (values[index + 1] ?? NaN);
-      const lowerSum = (values[index + width] ?? NaN) + (values[index + width + 1] ?? NaN);
-      corners[row * (width - 1) + column] = (upperSum + lowerSum) / 4;
-    }
-  }
-  return { left: left + 1, top: top + 1, width: width - 1, height: height - 1, values: corners };
-}
-
 /** Returns lines as `[x0, y0, x1, y1, ...]` from the corner of the buffer, by elevation. */
 function traceIsolines(
-  { width, height, values }: Raster,
+  { width, height, values }: Grid,
   metersPerUnit: number,
   interval: number,
 ): Record<number, number[][]> {
@@ -90,12 +79,19 @@ function traceIsolines(
     height,
     (column, row) => (values[row * width + column] ?? NaN) / metersPerUnit,
   );
-  return maplibreContour.generateIsolines(interval, heightTile, (width - 1) * UNITS_PER_PIXEL, 0);
+  return maplibreContour.generateIsolines(
+    interval,
+    heightTile,
+    CONTOUR_EXTENT + 2 * BUFFER_SIZE,
+    0,
+  );
 }
 
 function toTilePoints(flatLine: number[]): TilePoint[] {
-  const offset = BUFFER_PIXEL_COUNT * UNITS_PER_PIXEL;
-  return chunk(flatLine, 2).map(([x = 0, y = 0]) => ({ x: x - offset, y: y - offset }));
+  return range(0, flatLine.length, 2).map((index) => ({
+    x: (flatLine[index] ?? 0) - BUFFER_SIZE,
+    y: (flatLine[index + 1] ?? 0) - BUFFER_SIZE,
+  }));
 }
 
 function isTinyRing(points: TilePoint[]): boolean {

@@ -8,7 +8,7 @@ import { renderMosaic } from './mosaic';
 import { copyOverlap, createRaster, type Raster } from './raster';
 import { getTileWindow } from './terrainTiles';
 
-interface RenderedTile {
+interface PyramidTile {
   tile: TileId;
   elevationsM: Float32Array;
 }
@@ -21,7 +21,7 @@ export async function* renderPyramid(
   files: DemFile[],
   bbox: Bbox | null,
   tile: TileId,
-): AsyncGenerator<RenderedTile, Float32Array | null> {
+): AsyncGenerator<PyramidTile, Float32Array | null> {
   const area = bbox ? intersectBboxes(getTileBbox(tile), bbox) : getTileBbox(tile);
   if (!area || !files.some((file) => intersectBboxes(file.bbox, area))) return null;
 

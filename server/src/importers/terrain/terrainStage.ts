@@ -1,19 +1,17 @@
 import { ROOT_TILE, type TileId } from '@lodgepole/core/geo/tiles';
-import { decodeTerrainTile } from '@lodgepole/core/terrain/terrainRgb';
 import { formatNumber } from '@lodgepole/core/units/quantity';
-import { sortBy } from 'es-toolkit';
 
 import type { MbtilesWriter } from '../../tiles/mbtiles';
 import { TERRAIN_TILESET } from '../../tiles/tilesets';
 import { type ImportContext, type ImportStage, readDatasetFiles, toDatasetError } from '../stage';
 import { createBlockCache, type DemFile, openDemFile } from './demFile';
-import { fillSurface } from './fillSurface';
+import { fillEdgeTiles } from './fillEdgeTiles';
 import { renderPyramid } from './pyramid';
-import { createTerrainWindowReader, encodeTerrainTile } from './terrainTiles';
+import { type RenderedTile, writeTerrainTiles } from './terrainTiles';
 
 export const terrainStage: ImportStage = {
   title: 'Terrain',
-  version: 1,
+  version: 2,
   async run(context) {
     const blockCache = createBlockCache();
     const files: DemFile[] = [];
@@ -47,20 +45,17 @@ async function writeTiles(
 ): Promise<number> {
   const edgeTiles: TileId[] = [];
   let tileCount = 0;
-  for await (const { tile, elevationsM } of renderPyramid(files, bbox, ROOT_TILE)) {
-    writer.writeTile(tile, await encodeTerrainTile({ elevationsM, surfaceM: elevationsM }));
-    if (elevationsM.includes(NaN)) edgeTiles.push(tile);
-    progress.setStatus(`${formatNumber(++tileCount)} tiles`);
+
+  async function* renderTiles(): AsyncGenerator<RenderedTile> {
+    for await (const { tile, elevationsM } of renderPyramid(files, bbox, ROOT_TILE)) {
+      if (elevationsM.includes(NaN)) edgeTiles.push(tile);
+      progress.setStatus(`${formatNumber(++tileCount)} tiles`);
+      yield { tile, elevationsM, surfaceM: elevationsM };
+    }
   }
 
+  await writeTerrainTiles(writer, renderTiles());
   progress.setStatus('smoothing the edge of the data');
-  const readSurface = createTerrainWindowReader(writer, 'surfaceM');
-  for (const tile of sortBy(edgeTiles, ['z'])) {
-    const png = writer.readTile(tile);
-    if (!png) continue;
-    const { elevationsM } = decodeTerrainTile(png);
-    const surfaceM = fillSurface(tile, elevationsM, readSurface);
-    writer.writeTile(tile, await encodeTerrainTile({ elevationsM, surfaceM }));
-  }
+  await fillEdgeTiles(writer, edgeTiles);
   return tileCount;
 }

@@ -9,7 +9,7 @@ import {
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 
-import type { MbtilesReader } from '../../tiles/mbtiles';
+import type { MbtilesReader, MbtilesWriter } from '../../tiles/mbtiles';
 import { copyOverlap, createRaster, iterateBlocks, type PixelWindow, type Raster } from './raster';
 
 /** 64 MB: three columns of tiles across 3 degrees of latitude, as a scan by column needs. */
@@ -18,7 +18,24 @@ const MAX_CACHED_TILE_COUNT = 256;
 /** Reads a window of the pixel grid that all terrain tiles of zoom `z` form together. */
 export type TerrainWindowReader = (z: number, window: PixelWindow) => Raster;
 
-export function encodeTerrainTile(tile: TerrainTile): Promise<Buffer> {
+export interface RenderedTile extends TerrainTile {
+  tile: TileId;
+}
+
+/** Renders the next tile while sharp compresses the previous one on another thread. */
+export async function writeTerrainTiles(
+  writer: MbtilesWriter,
+  renderedTiles: AsyncIterable<RenderedTile> | Iterable<RenderedTile>,
+): Promise<void> {
+  let pending: { tile: TileId; png: Promise<Buffer> } | undefined;
+  for await (const rendered of renderedTiles) {
+    if (pending) writer.writeTile(pending.tile, await pending.png);
+    pending = { tile: rendered.tile, png: encodeTerrainTile(rendered) };
+  }
+  if (pending) writer.writeTile(pending.tile, await pending.png);
+}
+
+function encodeTerrainTile(tile: TerrainTile): Promise<Buffer> {
   const size = { width: TERRAIN_TILE_SIZE, height: TERRAIN_TILE_SIZE };
   return sharp(encodeTerrainPixels(tile), { raw: { ...size, channels: RGB_CHANNEL_COUNT } })
     .png({ adaptiveFiltering: true })

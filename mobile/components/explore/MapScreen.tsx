@@ -1,28 +1,41 @@
-import { SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { IconButton } from '../ui/IconButton';
-import { Screen } from '../ui/Screen';
-import { MapSearchBar } from './MapSearchBar';
+import { useUserLocation } from '../../lib/location/useUserLocation';
+import { useTrailCards } from '../../lib/trails/useTrailCards';
+import { ExploreMap } from './ExploreMap';
+import { LocateButton } from './LocateButton';
+import { MapControls } from './MapControls';
+import { DEFAULT_SHEET_HEIGHT, NearbySheet } from './NearbySheet';
+import { RecordButton } from './RecordButton';
 
 export function MapScreen(): ReactElement {
+  const cards = useTrailCards();
+  const userLocation = useUserLocation();
+  const sheetTop = useSharedValue(useSafeAreaFrame().height);
+  const [paddingTop, setPaddingTop] = useState(0);
+  const [paddingBottom, setPaddingBottom] = useState(DEFAULT_SHEET_HEIGHT);
   return (
-    <Screen>
-      <View style={styles.topBar}>
-        <MapSearchBar />
-        <IconButton
-          icon="settings-outline"
-          variant="map"
-          accessibilityLabel="Settings"
-          onPress={() => router.push('/settings')}
-        />
-      </View>
-    </Screen>
+    <View style={styles.screen}>
+      <ExploreMap
+        cards={cards}
+        userLocation={userLocation}
+        padding={{ top: paddingTop, bottom: paddingBottom }}
+      />
+      <MapControls onCoveredHeightChange={setPaddingTop}>
+        <LocateButton userLocation={userLocation} />
+      </MapControls>
+      <RecordButton sheetTop={sheetTop} />
+      <NearbySheet
+        cards={cards}
+        userLocation={userLocation}
+        animatedTop={sheetTop}
+        onCoveredHeightChange={setPaddingBottom}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  topBar: { flexDirection: 'row', gap: SPACING.sm, padding: SCREEN_MARGIN },
-});
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

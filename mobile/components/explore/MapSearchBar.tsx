@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '../../lib/theme/theme';
+import { useExplore } from '../../lib/trails/exploreStore';
+import { SEARCH_PROMPT } from '../search/SearchField';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -13,9 +15,14 @@ const MAX_LABEL_SCALE = 1.4;
 
 export function MapSearchBar(): ReactElement {
   const styles = useStyles();
+  const { place, clearPlace } = useExplore();
   return (
     <View style={styles.bar}>
-      <Touchable onPress={() => router.push('/search')} style={styles.field}>
+      <Touchable
+        aria-label={place ? `Search: ${place.name}` : SEARCH_PROMPT}
+        onPress={() => router.push('/search')}
+        style={styles.field}
+      >
         <Icon name="search-outline" color="onAccent" />
         <Text
           color="onAccent"
@@ -23,9 +30,14 @@ export function MapSearchBar(): ReactElement {
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
           style={styles.label}
         >
-          Search trails, towns, peaks
+          {place?.name ?? SEARCH_PROMPT}
         </Text>
       </Touchable>
+      {place && (
+        <Touchable aria-label="Remove pin" onPress={clearPlace} style={styles.clearButton}>
+          <Icon name="close-circle" color="onAccent" />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -35,6 +47,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     flex: 1,
     flexDirection: 'row',
     borderRadius: RADIUS.pill,
+    outlineWidth: 1,
+    outlineOffset: -1,
+    outlineStyle: 'solid',
+    outlineColor: colors.mapControlBorder,
     backgroundColor: colors.mapControl,
     boxShadow: FLOATING_SHADOW,
   },
@@ -47,4 +63,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
   },
   label: { flex: 1 },
+  clearButton: { width: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -14,7 +14,7 @@ const BASE_FRACTION = 0.12;
 /** Grid intervals in feet or meters. */
 const GRID_STEPS = [50, 100, 200, 250, 500, 1000, 2000, 2500, 5000];
 const MAX_GRID_STEP = 10_000;
-const MAX_GRID_LINE_COUNT = 3;
+const MAX_GRID_LINE_COUNT = 4;
 
 export interface ProfileChart {
   /** At most about `2 * MAX_BUCKET_COUNT` points, with both ends and every extreme kept. */

@@ -1,4 +1,9 @@
 import type { Difficulty, RouteType, TrailSummary } from '@lodgepole/core/api/trails';
+import { STATE_NAMES_BY_CODE } from '@lodgepole/core/geo/states';
+import { getTypicalDurationS } from '@lodgepole/core/trails/typicalDuration';
+import { formatDistance, formatElevation, type UnitSystem } from '@lodgepole/core/units/length';
+import { formatDuration } from '@lodgepole/core/units/time';
+import { compact } from 'es-toolkit';
 
 export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
   easy: 'Easy',
@@ -13,6 +18,8 @@ export const ROUTE_TYPE_LABELS: Record<RouteType, string> = {
   point_to_point: 'Point to point',
 };
 
+type TrailFigures = Pick<TrailSummary, 'lengthM' | 'gainM'>;
+
 export function formatDifficulty({
   difficulty,
   gainM,
@@ -21,4 +28,30 @@ export function formatDifficulty({
   // Without `gainM` the difficulty is a minimum, unless it is already the highest.
   const isMinimum = gainM === null && difficulty !== 'expert';
   return isMinimum ? `At least ${difficulty}` : DIFFICULTY_LABELS[difficulty];
+}
+
+/** `Desolation Wilderness, CA`, or undefined where neither is known. */
+export function formatTrailArea({
+  areaName,
+  state,
+}: Pick<TrailSummary, 'areaName' | 'state'>): string | undefined {
+  if (areaName !== null) return compact([areaName, state]).join(', ');
+  return state === null ? undefined : STATE_NAMES_BY_CODE[state];
+}
+
+/** `9.2 mi · 3,150 ft`, or the length alone where `gainM` is null. */
+export function formatLengthAndGain({ lengthM, gainM }: TrailFigures, units: UnitSystem): string {
+  const length = formatDistance(lengthM, units);
+  return gainM === null ? length : `${length} · ${formatElevation(gainM, units)}`;
+}
+
+/** `6 h 10 min`, with a plus sign where `gainM` is null and the time is a lower bound. */
+export function formatTypicalDuration(trail: TrailFigures): string {
+  const duration = formatDuration(getTypicalDurationS(trail));
+  return trail.gainM === null ? `${duration}+` : duration;
+}
+
+/** `Via A, B and C`. `viaNames` must not be empty. */
+export function formatVia(viaNames: string[]): string {
+  return `Via ${compact([viaNames.slice(0, -1).join(', '), viaNames.at(-1)]).join(' and ')}`;
 }

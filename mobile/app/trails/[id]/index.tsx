@@ -1,0 +1,1 @@
+export { TrailDetailScreen as default } from '../../../components/trails/TrailDetailScreen';

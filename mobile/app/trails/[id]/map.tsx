@@ -1,0 +1,1 @@
+export { TrailMapScreen as default } from '../../../components/trails/TrailMapScreen';

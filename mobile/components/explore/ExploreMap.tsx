@@ -1,0 +1,70 @@
+import type { MapPadding } from '@lodgepole/core/map/camera';
+import { buildTrailOverlay } from '@lodgepole/core/map/overlays/lineOverlays';
+import { buildPinOverlay, buildUserOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
+import type { Fix } from '@lodgepole/core/track/fix';
+import { compact } from 'es-toolkit';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+
+import type { MapPress } from '../../lib/map/mapPress';
+import { useServices } from '../../lib/services';
+import { useTheme } from '../../lib/theme/theme';
+import { useExplore } from '../../lib/trails/exploreStore';
+import { useTrail } from '../../lib/trails/trailQueries';
+import { usePublishSelectedTrail } from '../../lib/trails/usePublishSelectedTrail';
+import type { TrailCards } from '../../lib/trails/useTrailCards';
+import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
+
+interface ExploreMapProps {
+  cards: TrailCards;
+  userLocation: Fix | null;
+  padding: Partial<MapPadding>;
+}
+
+export function ExploreMap({ cards, userLocation, padding }: ExploreMapProps): ReactElement {
+  const { trails, selectedTrail } = cards;
+  const { scheme } = useTheme();
+  const { haptics } = useServices();
+  const { cameraTarget, place, openAtLocation, frameOpeningTrail, selectLine, followViewport } =
+    useExplore();
+  const mapRef = useRef<TopoMapHandle>(null);
+  // A card's line is simplified. The detail has the full line, and then opens without a wait.
+  const highlightedTrail = useTrail(selectedTrail?.id ?? null).data ?? selectedTrail;
+  usePublishSelectedTrail(highlightedTrail);
+
+  useEffect(() => mapRef.current?.moveCamera(cameraTarget), [cameraTarget]);
+
+  useEffect(() => {
+    if (userLocation) openAtLocation(userLocation);
+  }, [openAtLocation, userLocation]);
+
+  useEffect(() => {
+    if (selectedTrail) frameOpeningTrail(selectedTrail);
+  }, [frameOpeningTrail, selectedTrail]);
+
+  const trailOverlay = useMemo(
+    () => highlightedTrail && buildTrailOverlay(highlightedTrail, scheme),
+    [highlightedTrail, scheme],
+  );
+  const pinOverlay = useMemo(() => place && buildPinOverlay(place, scheme), [place, scheme]);
+  const userOverlay = useMemo(() => userLocation && buildUserOverlay(userLocation), [userLocation]);
+
+  function handlePress({ trailId }: MapPress): void {
+    if (trailId === null) return;
+    haptics.playEffect('selection');
+    selectLine(trailId, { hasCard: trails.some(({ id }) => id === trailId) });
+  }
+
+  return (
+    <TopoMap
+      ref={mapRef}
+      initialCamera={cameraTarget}
+      overlays={compact([trailOverlay, userOverlay, pinOverlay])}
+      padding={padding}
+      accessibilityLabel={selectedTrail ? `Map showing ${selectedTrail.name}` : undefined}
+      onPress={handlePress}
+      onViewportChange={(viewport, { isUserGesture }) => {
+        if (isUserGesture) followViewport(viewport, selectedTrail);
+      }}
+    />
+  );
+}

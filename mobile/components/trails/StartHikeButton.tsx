@@ -1,0 +1,33 @@
+import type { TrailDetail } from '@lodgepole/core/api/trails';
+import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsRecording } from '../../lib/recording/recordingStore';
+import { useStartHike } from '../../lib/recording/useStartHike';
+import { Button } from '../ui/Button';
+
+/** During a recording it leads back to the Recorder, and leaves that hike as it is. */
+export function StartHikeButton({ trail }: { trail: TrailDetail }): ReactElement {
+  const startHike = useStartHike();
+  const isRecording = useIsRecording();
+  const { id: trailId, name, elevationProfile, routeType } = trail;
+  return (
+    <Button
+      label={isRecording ? 'Back to your hike' : 'Start hike here'}
+      icon={isRecording ? 'radio-button-on' : 'play'}
+      onPress={() =>
+        startHike({
+          name,
+          trailId,
+          positions: getHikePositions(trail),
+          elevationProfile,
+          routeType,
+        })
+      }
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 2 } });

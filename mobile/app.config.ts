@@ -9,96 +9,103 @@ const BACKGROUND_LOCATION_USAGE =
   'Lodgepole keeps recording your hike and runs your safety check-in while the screen is off.';
 const MOTION_USAGE = 'Lodgepole counts your steps while you record a hike.';
 
-const config: ExpoConfig = {
-  name: 'Lodgepole',
-  slug: 'lodgepole',
-  version: '1.0.0',
-  scheme: 'lodgepole',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  icon: './assets/brand/icon.png',
-  ios: {
-    bundleIdentifier: APPLICATION_ID,
-    config: { usesNonExemptEncryption: false },
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    // The check-in alarm plays while the screen is off.
-    infoPlist: { UIBackgroundModes: ['audio'] },
-  },
-  android: {
-    package: APPLICATION_ID,
-    permissions: [
-      // Without these, Android delays the check-in notification. Android 13 replaces the first.
-      'android.permission.SCHEDULE_EXACT_ALARM',
-      'android.permission.USE_EXACT_ALARM',
-      'android.permission.health.WRITE_EXERCISE',
-      'android.permission.health.WRITE_EXERCISE_ROUTE',
-      'android.permission.health.WRITE_DISTANCE',
-      'android.permission.health.WRITE_STEPS',
-      'android.permission.health.WRITE_ELEVATION_GAINED',
-    ],
-    adaptiveIcon: {
-      foregroundImage: './assets/brand/adaptive-icon.png',
-      monochromeImage: './assets/brand/adaptive-icon.png',
-      backgroundColor: BRAND_COLOR,
+/** `assetDirectory` is the path to mobile/assets from the Expo project that is being built. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  return {
+    name: 'Lodgepole',
+    slug: 'lodgepole',
+    version: '1.0.0',
+    scheme: 'lodgepole',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/brand/icon.png`,
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+      // The check-in alarm plays while the screen is off.
+      infoPlist: { UIBackgroundModes: ['audio'] },
     },
-    // Expo's project template and libraries declare these, and the app uses none of them.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
-  },
-  plugins: [
-    'expo-router',
-    'expo-sqlite',
-    [
-      'expo-splash-screen',
-      { image: './assets/brand/splash.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
-    ],
-    '@maplibre/maplibre-react-native',
-    ['expo-secure-store', { faceIDPermission: false }],
-    [
-      'expo-location',
-      {
-        locationWhenInUsePermission: LOCATION_USAGE,
-        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
-        locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
-        motionUsagePermission: MOTION_USAGE,
-        isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+    android: {
+      package: APPLICATION_ID,
+      permissions: [
+        // Without these, Android delays the check-in notification. Android 13 replaces the first.
+        'android.permission.SCHEDULE_EXACT_ALARM',
+        'android.permission.USE_EXACT_ALARM',
+        'android.permission.health.WRITE_EXERCISE',
+        'android.permission.health.WRITE_EXERCISE_ROUTE',
+        'android.permission.health.WRITE_DISTANCE',
+        'android.permission.health.WRITE_STEPS',
+        'android.permission.health.WRITE_ELEVATION_GAINED',
+      ],
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/brand/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/brand/adaptive-icon.png`,
+        backgroundColor: BRAND_COLOR,
       },
+      // Expo's project template and libraries declare these, and the app uses none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    plugins: [
+      'expo-router',
+      'expo-sqlite',
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/brand/splash.png`,
+          imageWidth: 200,
+          backgroundColor: BRAND_COLOR,
+        },
+      ],
+      '@maplibre/maplibre-react-native',
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_USAGE,
+          locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
+          locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
+          motionUsagePermission: MOTION_USAGE,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidBackgroundLocationEnabled: true,
+        },
+      ],
+      ['expo-sensors', { motionPermission: MOTION_USAGE }],
+      [
+        'expo-notifications',
+        {
+          icon: `${assetDirectory}/brand/notification-icon.png`,
+          color: BRAND_COLOR,
+          sounds: [`${assetDirectory}/sounds/check_in_alarm.wav`],
+        },
+      ],
+      // Background playback would add a lock-screen media service, which an alarm does not use.
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      [
+        '@kingstinct/react-native-healthkit',
+        {
+          background: false,
+          NSHealthUpdateUsageDescription:
+            'Lodgepole adds the hikes you save to Health, with their route, distance, steps and climb.',
+          NSHealthShareUsageDescription:
+            'Lodgepole checks the hikes it has added, so that none is added twice.',
+        },
+      ],
+      'react-native-health-connect',
+      // Health Connect needs API level 26.
+      ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ],
-    ['expo-sensors', { motionPermission: MOTION_USAGE }],
-    [
-      'expo-notifications',
-      {
-        icon: './assets/brand/notification-icon.png',
-        color: BRAND_COLOR,
-        sounds: ['./assets/sounds/check_in_alarm.wav'],
-      },
-    ],
-    // Background playback would add a lock-screen media service, which an alarm does not use.
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
-    [
-      '@kingstinct/react-native-healthkit',
-      {
-        background: false,
-        NSHealthUpdateUsageDescription:
-          'Lodgepole adds the hikes you save to Health, with their route, distance, steps and climb.',
-        NSHealthShareUsageDescription:
-          'Lodgepole checks the hikes it has added, so that none is added twice.',
-      },
-    ],
-    'react-native-health-connect',
-    // Health Connect needs API level 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
-  ],
-  extra: { apiBaseUrl: getApiBaseUrl() },
-};
+    extra: { apiBaseUrl: getApiBaseUrl() },
+  };
+}
 
 function getApiBaseUrl(): string {
   const apiBaseUrl = String(process.env.API_BASE_URL);
@@ -108,4 +115,4 @@ function getApiBaseUrl(): string {
   return apiBaseUrl.replace(/\/$/, '');
 }
 
-export default config;
+export default createAppConfig('./assets');

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SubscriptionCard } from '../billing/SubscriptionCard';
 import { CheckInRow } from '../checkIn/CheckInRow';
 import { HealthSyncRow } from '../health/HealthSyncRow';
 import { StackHeader } from '../navigation/StackHeader';
@@ -10,6 +11,7 @@ import { AppVersion } from './AppVersion';
 import { CreditsSection } from './CreditsSection';
 import { Disclaimer } from './Disclaimer';
 import { AppearanceSection, UnitsSection } from './DisplaySections';
+import { InstallIdSection } from './InstallIdSection';
 import { PrivacySection } from './PrivacySection';
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +19,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <StackHeader title="Settings" />
       <ScreenContent>
+        <SubscriptionCard />
         <UnitsSection />
         <AppearanceSection />
         <Section title="Recording">
@@ -26,6 +29,7 @@ export function SettingsScreen(): ReactElement {
           </ListGroup>
         </Section>
         <PrivacySection />
+        <InstallIdSection />
         <Section title="Disclaimer">
           <Disclaimer />
         </Section>

@@ -13,11 +13,16 @@ import {
 } from './landRecord';
 import { normalizeUnitName } from './unitName';
 
+/** Some exports write the description of a code in its place. */
 const ACCESS_BY_CODE: Partial<Record<string, LandAccess>> = {
   OA: 'public',
+  'OPEN ACCESS': 'public',
   RA: 'restricted',
+  'RESTRICTED ACCESS': 'restricted',
   XA: 'closed',
+  CLOSED: 'closed',
 };
+const UNSTATED_ACCESS_CODES = new Set(['', 'UK', 'UNKNOWN']);
 
 /** The agency code for a record that gives only `Own_Type` or `Mang_Type`. */
 const AGENCY_BY_TYPE: Partial<Record<string, string>> = {
@@ -67,6 +72,11 @@ function findAgency(code: string, type: string): string | null {
   return isKnownAgency(code) ? code : (AGENCY_BY_TYPE[type] ?? null);
 }
 
+/** An unrecognized value may state a restriction, so it must not fall back to an open default. */
+function parseAccess(code: string): LandAccess | null {
+  return UNSTATED_ACCESS_CODES.has(code) ? null : (ACCESS_BY_CODE[code] ?? 'unknown');
+}
+
 function parseFields(properties: Properties): PadusFields {
   const ownerCode = getFieldCode(properties, 'own_name');
   const ownerType = getFieldCode(properties, 'own_type');
@@ -86,7 +96,7 @@ function parseFields(properties: Properties): PadusFields {
     manager,
     managerName: hasLocalManager ? normalizeUnitName(getFieldText(properties, 'loc_mang')) : null,
     name: normalizeUnitName(getFieldText(properties, 'unit_nm')),
-    statedAccess: ACCESS_BY_CODE[getFieldCode(properties, 'pub_access', 'access')] ?? null,
+    statedAccess: parseAccess(getFieldCode(properties, 'pub_access', 'access')),
   };
 }
 

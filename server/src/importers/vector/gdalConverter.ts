@@ -11,17 +11,26 @@ const datasetInfoSchema = z.object({
   layers: z.array(z.object({ name: z.string(), geometryFields: z.array(z.unknown()) })),
 });
 
+/** A message starts with its severity, and can continue over several lines. */
+const MESSAGE_START_PATTERN = /^(ERROR|Warning)\b/;
+
 /** GDAL logs some read errors, such as a truncated record, and still reports success. */
-const errorMessages: string[] = [];
+const firstErrorLines: string[] = [];
+let isInFirstError = false;
+
+function recordLogLine(line: string): void {
+  if (MESSAGE_START_PATTERN.test(line)) {
+    isInFirstError = line.startsWith('ERROR') && firstErrorLines.length === 0;
+  }
+  if (isInFirstError) firstErrorLines.push(line);
+}
 
 async function convertLayers({
   filePath,
   bbox,
   outputDirectory,
 }: ConversionRequest): Promise<void> {
-  const gdal = await loadGdal(outputDirectory, (message) => {
-    if (message.startsWith('ERROR')) errorMessages.push(message);
-  });
+  const gdal = await loadGdal(outputDirectory, recordLogLine);
   const fileSystems = /\.gz$/i.test(filePath) ? ['vsigzip'] : [];
   const [dataset] = (await gdal.open(path.resolve(filePath), [], fileSystems)).datasets;
   if (!dataset) throw new Error('no dataset found');
@@ -46,9 +55,9 @@ async function convertLayers({
 try {
   await convertLayers(JSON.parse(process.argv[2] ?? '') as ConversionRequest);
 } catch (error) {
-  errorMessages.push(getErrorMessage(error));
+  recordLogLine(`ERROR: ${getErrorMessage(error)}`);
 }
-if (errorMessages.length > 0) {
-  console.error(errorMessages[0]);
+if (firstErrorLines.length > 0) {
+  console.error(firstErrorLines.join(' '));
   process.exitCode = 1;
 }

@@ -67,7 +67,7 @@ export async function buildParcels(database: Database): Promise<number> {
           ELSE area_m2
         END
       ),
-      ARRAY[ST_XMin(box), ST_YMin(box), ST_XMax(box), ST_YMax(box)],
+      ARRAY[ST_XMin(box), ST_YMin(box), ST_XMax(box), ST_YMax(box)]::numeric(9, 6)[],
       source
     FROM resolved
     JOIN land_records ON land_records.id = record_id,

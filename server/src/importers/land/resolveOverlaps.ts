@@ -16,7 +16,8 @@ const MIN_CELL_SIZE = 2 ** 9;
 /** Few enough for a phone to scan on every location fix. */
 const MAX_CELL_VERTEX_COUNT = 600;
 
-const GRID_SIZE_DEG = 1 / UNITS_PER_DEGREE;
+/** About 0.2 m. A polygon with a smaller mean width is an artifact of rounded coordinates. */
+const MIN_MEAN_WIDTH_DEG = 0.000002;
 
 /** The south-west corner in microdegrees. */
 interface RootCell {
@@ -93,10 +94,7 @@ function defineLeaves({ west, south }: RootCell, bbox: Bbox): RawBuilder<unknown
       WHERE NOT parent.is_leaf
     ),
     leaves AS MATERIALIZED (
-      SELECT
-        ARRAY[west, south, size] AS cell,
-        record_id,
-        ST_ReducePrecision(ST_Union(geom), ${GRID_SIZE_DEG}) AS geom
+      SELECT ARRAY[west, south, size] AS cell, record_id, ST_Union(geom) AS geom
       FROM fragments
       WHERE is_leaf
       GROUP BY west, south, size, record_id
@@ -131,10 +129,7 @@ const CLAIMS = sql`
     SELECT
       own.cell, own.record_id, own.parcel_id || '-' || stricter.access, stricter.access,
       own.priority, stricter.restriction_rank,
-      ST_Union(
-        ST_CollectionExtract(ST_Intersection(own.geom, stricter.geom, ${GRID_SIZE_DEG}), 3),
-        ${GRID_SIZE_DEG}::float8
-      )
+      ST_Union(ST_CollectionExtract(ST_Intersection(own.geom, stricter.geom), 3))
     FROM record_claims AS own
     JOIN record_claims AS stricter
       ON stricter.cell = own.cell
@@ -150,23 +145,25 @@ const CLAIMS = sql`
 
 /** Defines `remainders`: each claim without the claims that precede it. */
 const REMAINDERS = sql`
-  preceding_claims AS (
-    SELECT claim.cell, claim.priority, claim.access, ST_Union(other.geom) AS geom
-    FROM claims AS claim
-    JOIN claims AS other
-      ON other.cell = claim.cell
-      AND (other.priority, -other.restriction_rank) < (claim.priority, -claim.restriction_rank)
-      AND other.geom && claim.geom
-    GROUP BY claim.cell, claim.priority, claim.access
-  ),
-  remainders AS (
+  ordered_claims AS (
     SELECT
-      claims.cell, record_id, parcel_id, claims.access,
-      coalesce(ST_Difference(claims.geom, preceding_claims.geom, ${GRID_SIZE_DEG}), claims.geom) AS geom
+      *,
+      array_agg(geom) OVER (
+        PARTITION BY cell
+        ORDER BY priority, restriction_rank DESC
+        ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+      ) AS preceding_geoms
     FROM claims
-    LEFT JOIN preceding_claims
-      ON preceding_claims.priority = claims.priority
-      AND preceding_claims.access IS NOT DISTINCT FROM claims.access
+  ),
+  remainders AS MATERIALIZED (
+    SELECT
+      cell, record_id, parcel_id, access,
+      coalesce(ST_Difference(claim.geom, taken.geom), claim.geom) AS geom
+    FROM
+      ordered_claims AS claim,
+      LATERAL (
+        SELECT ST_Union(other) AS geom FROM unnest(preceding_geoms) AS other WHERE other && claim.geom
+      ) AS taken
   )
 `;
 
@@ -183,8 +180,7 @@ async function resolveRootCell(database: Database, root: RootCell, bbox: Bbox): 
     INSERT INTO land_pieces (cell, record_id, parcel_id, access, geom)
     SELECT cell, record_id, parcel_id, access, ST_Collect(part.geom)
     FROM remainders, ST_Dump(ST_CollectionExtract(remainders.geom, 3)) AS part
-    -- A part whose mean width is under two grid steps is a rounding artifact.
-    WHERE ST_Area(part.geom) > ST_Perimeter(part.geom) * ${GRID_SIZE_DEG}
+    WHERE 2 * ST_Area(part.geom) > ST_Perimeter(part.geom) * ${MIN_MEAN_WIDTH_DEG}
     GROUP BY cell, record_id, parcel_id, access
   `.execute(database);
 }

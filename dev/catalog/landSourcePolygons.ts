@@ -11,7 +11,9 @@ import { sql } from 'kysely';
 const RANDOM_SEED = 1;
 
 async function* readRows(datasets: Dataset[]): AsyncGenerator<CopyValue[]> {
-  for (const { id, filePaths } of datasets.filter(({ format }) => LAND_DATASET_FORMATS.includes(format))) {
+  for (const { id, filePaths } of datasets.filter(({ format }) =>
+    LAND_DATASET_FORMATS.includes(format),
+  )) {
     for (const filePath of filePaths) {
       for await (const { properties, geometry } of readVectorFeatures(filePath)) {
         yield [id, JSON.stringify(properties), JSON.stringify(geometry)];
@@ -25,7 +27,10 @@ export async function dropSourcePolygons(database: Database): Promise<void> {
 }
 
 /** Loads the land datasets unchanged into `source_polygons`: the reference for tests and benchmarks. */
-export async function loadSourcePolygons({ database, pool }: ServerDependencies, datasets: Dataset[]): Promise<void> {
+export async function loadSourcePolygons(
+  { database, pool }: ServerDependencies,
+  datasets: Dataset[],
+): Promise<void> {
   await dropSourcePolygons(database);
   await sql`
     CREATE UNLOGGED TABLE source_polygons (
@@ -42,7 +47,12 @@ export async function loadSourcePolygons({ database, pool }: ServerDependencies,
 }
 
 /** Uniformly distributed, and the same on every run. */
-export async function listRandomPointsInState(database: Database, catalog: Catalog, stateCode: string, pointCount: number): Promise<LatLon[]> {
+export async function listRandomPointsInState(
+  database: Database,
+  catalog: Catalog,
+  stateCode: string,
+  pointCount: number,
+): Promise<LatLon[]> {
   const { rows } = await sql<LatLon>`
     SELECT ST_Y(point.geom) AS lat, ST_X(point.geom) AS lon
     FROM

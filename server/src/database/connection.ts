@@ -21,6 +21,8 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // The high cost estimates of PostGIS calls trigger JIT compilation that outlasts the query.
+    options: '-c jit=off',
     ...poolConfig,
   });
   // Without listeners, a connection that the server drops would end the process. The pool

@@ -13,10 +13,13 @@ const CELLS = buildCells([
   [1600, 2000, WATERSHED],
 ]);
 
-const walkEast = (startM: number, endM: number) => range(startM, endM, 7).map((eastM) => toPoint(eastM));
+const walkEast = (startM: number, endM: number) =>
+  range(startM, endM, 7).map((eastM) => toPoint(eastM));
 
 /** 5 km northward, winding from 10 m inside the ranch to 190 m away from it. */
-const BOUNDARY_WALK = range(5000, 10_000, 7).map((northM) => toPoint(910 + 100 * Math.sin(northM / 80), northM));
+const BOUNDARY_WALK = range(5000, 10_000, 7).map((northM) =>
+  toPoint(910 + 100 * Math.sin(northM / 80), northM),
+);
 
 /** Stores the state as JSON between fixes, as the location task does. */
 function collectWarnings(points: LatLon[], accuracyM = 8) {
@@ -31,7 +34,9 @@ function collectWarnings(points: LatLon[], accuracyM = 8) {
 
 describe('advanceEntryWarning', () => {
   it('warns about 100 m before private land', () => {
-    expect(collectWarnings(walkEast(500, 990))).toEqual([{ access: 'private', parcel: RANCH, distanceM: expect.closeTo(94, 0) }]);
+    expect(collectWarnings(walkEast(500, 990))).toEqual([
+      { access: 'private', parcel: RANCH, distanceM: expect.closeTo(94, 0) },
+    ]);
   });
 
   it('warns once on a walk through several private parcels', () => {
@@ -75,7 +80,10 @@ describe('advanceEntryWarning', () => {
 
 describe('describeEntryWarning', () => {
   it('names the closed unit and its distance', () => {
-    const wording = describeEntryWarning({ access: 'closed', parcel: WATERSHED, distanceM: 92 }, 'imperial');
+    const wording = describeEntryWarning(
+      { access: 'closed', parcel: WATERSHED, distanceM: 92 },
+      'imperial',
+    );
 
     expect(wording.detail).toContain('Test Watershed begins about 300 ft from you.');
   });

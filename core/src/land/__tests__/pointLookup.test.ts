@@ -7,7 +7,10 @@ import { buildCells, createCellReader, FOREST, RANCH, toPoint } from './testCell
 
 describe('lookUpLand', () => {
   it('measures to the real boundary, across cell borders', async () => {
-    const readCells = createCellReader([[0, 3500, FOREST], [3500, 4000, RANCH]]);
+    const readCells = createCellReader([
+      [0, 3500, FOREST],
+      [3500, 4000, RANCH],
+    ]);
 
     const land = await lookUpLand(readCells, toPoint(990));
 
@@ -21,7 +24,11 @@ describe('lookUpLand', () => {
   });
 
   it('sees no boundary between two records of one unit', async () => {
-    const readCells = createCellReader([[0, 500, FOREST], [500, 900, { ...FOREST, id: 'forest-east' }], [900, 1000, null]]);
+    const readCells = createCellReader([
+      [0, 500, FOREST],
+      [500, 900, { ...FOREST, id: 'forest-east' }],
+      [900, 1000, null],
+    ]);
 
     const land = await lookUpLand(readCells, toPoint(400));
 
@@ -29,15 +36,25 @@ describe('lookUpLand', () => {
   });
 
   it('reports no distance beyond MAX_BOUNDARY_DISTANCE_M', async () => {
-    const readCells = createCellReader([[0, 8200, FOREST], [8200, 9000, RANCH]]);
+    const readCells = createCellReader([
+      [0, 8200, FOREST],
+      [8200, 9000, RANCH],
+    ]);
 
     const land = await lookUpLand(readCells, toPoint(100));
 
     expect(land.boundaryDistanceM).toBeNull();
   });
 
-  it.each([[600, 'no_record'], [900, 'no_data'], [5000, 'no_data']])('gives the point at %i m the status %s', async (eastM, status) => {
-    const readCells = createCellReader([[0, 500, FOREST], [500, 800, null]]);
+  it.each([
+    [600, 'no_record'],
+    [900, 'no_data'],
+    [5000, 'no_data'],
+  ])('gives the point at %i m the status %s', async (eastM, status) => {
+    const readCells = createCellReader([
+      [0, 500, FOREST],
+      [500, 800, null],
+    ]);
 
     const land = await lookUpLand(readCells, toPoint(eastM));
 
@@ -45,7 +62,10 @@ describe('lookUpLand', () => {
   });
 
   it('assigns a rounding gap to the nearest piece', async () => {
-    const readCells = createCellReader([[0, 500, FOREST], [500.6, 1000, RANCH]]);
+    const readCells = createCellReader([
+      [0, 500, FOREST],
+      [500.6, 1000, RANCH],
+    ]);
 
     const land = await lookUpLand(readCells, toPoint(500.45));
 
@@ -54,8 +74,14 @@ describe('lookUpLand', () => {
 });
 
 describe('findCurrentLand', () => {
-  it.each([[15, false], [25, true]])('20 m from a boundary with accuracyM %i, isNearBoundary is %s', (accuracyM, expected) => {
-    const cells = buildCells([[0, 500, FOREST], [500, 1000, RANCH]]);
+  it.each([
+    [15, false],
+    [25, true],
+  ])('20 m from a boundary with accuracyM %i, isNearBoundary is %s', (accuracyM, expected) => {
+    const cells = buildCells([
+      [0, 500, FOREST],
+      [500, 1000, RANCH],
+    ]);
 
     const land = findCurrentLand(cells, { ...toPoint(480), accuracyM });
 
@@ -65,7 +91,9 @@ describe('findCurrentLand', () => {
 
 describe('getNeighborhoodBbox', () => {
   it('stays the same within a grid square', () => {
-    expect(getNeighborhoodBbox({ lat: 38.921, lon: -120.061 })).toEqual(getNeighborhoodBbox({ lat: 38.939, lon: -120.079 }));
+    expect(getNeighborhoodBbox({ lat: 38.921, lon: -120.061 })).toEqual(
+      getNeighborhoodBbox({ lat: 38.939, lon: -120.079 }),
+    );
   });
 
   it('reaches 500 m beyond a point at the edge of its square in northern Alaska', () => {

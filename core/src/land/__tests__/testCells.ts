@@ -12,7 +12,8 @@ const CELL_HEIGHT_M = 20_000;
 /** A north-south strip between two eastings. A null parcel is land without a record. */
 export type Strip = [westM: number, eastM: number, parcel: LandParcel | null];
 
-const toUnits = (distanceM: number) => Math.round((distanceM / METERS_PER_DEGREE) * UNITS_PER_DEGREE);
+const toUnits = (distanceM: number) =>
+  Math.round((distanceM / METERS_PER_DEGREE) * UNITS_PER_DEGREE);
 const toDegrees = (distanceM: number) => toUnits(distanceM) / UNITS_PER_DEGREE;
 
 export function toPoint(eastM: number, northM = 10_000): LatLon {
@@ -38,9 +39,26 @@ export function buildParcel(overrides: Partial<LandParcel> = {}): LandParcel {
 }
 
 export const FOREST = buildParcel();
-export const PARK = buildParcel({ id: 'park', name: 'Test State Park', owner: 'SPR', ownerClass: 'state' });
-export const WATERSHED = buildParcel({ id: 'watershed', name: 'Test Watershed', owner: 'RWD', ownerClass: 'local', access: 'closed' });
-export const RANCH = buildParcel({ id: 'ranch', name: null, owner: 'PVT', ownerClass: 'private', access: 'private' });
+export const PARK = buildParcel({
+  id: 'park',
+  name: 'Test State Park',
+  owner: 'SPR',
+  ownerClass: 'state',
+});
+export const WATERSHED = buildParcel({
+  id: 'watershed',
+  name: 'Test Watershed',
+  owner: 'RWD',
+  ownerClass: 'local',
+  access: 'closed',
+});
+export const RANCH = buildParcel({
+  id: 'ranch',
+  name: null,
+  owner: 'PVT',
+  ownerClass: 'private',
+  access: 'private',
+});
 
 /** Cuts the strips into cells 1 km wide, as the import does. */
 export function buildCells(strips: Strip[]): LandCell[] {
@@ -54,7 +72,12 @@ export function buildCells(strips: Strip[]): LandCell[] {
       const ring = [left, 0, right, 0, right, top, left, top, left, 0];
       return left < right ? { parcel, rings: [ring] } : [];
     });
-    return { id, bbox: [toDegrees(cellWestM), 0, toDegrees(cellEastM), toDegrees(CELL_HEIGHT_M)], pieces, designations: [] };
+    return {
+      id,
+      bbox: [toDegrees(cellWestM), 0, toDegrees(cellEastM), toDegrees(CELL_HEIGHT_M)],
+      pieces,
+      designations: [],
+    };
   });
 }
 

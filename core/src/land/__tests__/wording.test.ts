@@ -6,16 +6,29 @@ import { listGuidance } from '../guidance';
 import { describeAccess, getDesignationTitle, getManagerName, getParcelTitle } from '../wording';
 import { buildParcel, FOREST, RANCH, WATERSHED } from './testCells';
 
-const FOREST_BOUNDARY: LandDesignation = { kind: 'proclamation', name: 'Pike National Forest', manager: 'USFS' };
-const WILDERNESS: LandDesignation = { kind: 'wilderness', name: 'Lost Creek Wilderness', manager: 'USFS' };
+const FOREST_BOUNDARY: LandDesignation = {
+  kind: 'proclamation',
+  name: 'Pike National Forest',
+  manager: 'USFS',
+};
+const WILDERNESS: LandDesignation = {
+  kind: 'wilderness',
+  name: 'Lost Creek Wilderness',
+  manager: 'USFS',
+};
 
 describe('land wording', () => {
-  it.each([[false, 'Open to the public'], [true, 'Generally open']])('describes public access with isAccessInferred %s as "%s"', (isAccessInferred, expected) => {
+  it.each([
+    [false, 'Open to the public'],
+    [true, 'Generally open'],
+  ])('describes public access with isAccessInferred %s as "%s"', (isAccessInferred, expected) => {
     expect(describeAccess(buildParcel({ isAccessInferred })).headline).toBe(expected);
   });
 
   it('titles a nameless parcel after the boundary of its own agency', () => {
-    expect(getParcelTitle(buildParcel({ name: null }), [FOREST_BOUNDARY])).toBe('Pike National Forest');
+    expect(getParcelTitle(buildParcel({ name: null }), [FOREST_BOUNDARY])).toBe(
+      'Pike National Forest',
+    );
   });
 
   it('never titles an inholding after the forest around it', () => {
@@ -35,12 +48,18 @@ describe('land wording', () => {
   });
 
   it('gives no advice for a visit to closed Forest Service land', () => {
-    expect(listGuidance(buildParcel({ access: 'closed' }), [WILDERNESS]).join()).not.toMatch(/allow/);
+    expect(listGuidance(buildParcel({ access: 'closed' }), [WILDERNESS]).join()).not.toMatch(
+      /allow/,
+    );
   });
 
   it.each([
     ["You're on Forest Service land", 'parcel', FOREST],
-    ["You're on private land", 'parcel', buildParcel({ access: 'private', isAccessDisputed: true })],
+    [
+      "You're on private land",
+      'parcel',
+      buildParcel({ access: 'private', isAccessDisputed: true }),
+    ],
     ["You're on closed local government land", 'parcel', WATERSHED],
     ['No public record: may be private', 'no_record', null],
     ['No land data for this area', 'no_data', null],

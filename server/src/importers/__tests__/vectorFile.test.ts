@@ -43,7 +43,8 @@ async function readFeatures(fileName: string, bbox?: Bbox) {
 async function readMembers(subdirectory: string, prefix = '') {
   const members: Record<string, Uint8Array> = {};
   for (const fileName of await readdir(path.join(directory, subdirectory))) {
-    if (fileName.startsWith(prefix)) members[fileName] = await readFile(path.join(directory, subdirectory, fileName));
+    if (fileName.startsWith(prefix))
+      members[fileName] = await readFile(path.join(directory, subdirectory, fileName));
   }
   return members;
 }
@@ -52,8 +53,14 @@ async function readMembers(subdirectory: string, prefix = '') {
 async function writeBinaryFixtures() {
   await mkdir(path.join(directory, 'layers'));
   await writeFixture('layers/points.csv', 'WKT,Unit_Nm\n"POINT (0 0)",Origin\n');
-  await writeFixture('layers/circles.csv', 'WKT,Unit_Nm\n"CURVEPOLYGON (CIRCULARSTRING (0 9e5, 1e3 901e3, 2e3 9e5, 1e3 899e3, 0 9e5))",Circle\n');
-  const layers = [['points', 'wkbPoint'], ['circles', 'wkbCurvePolygon']].map(
+  await writeFixture(
+    'layers/circles.csv',
+    'WKT,Unit_Nm\n"CURVEPOLYGON (CIRCULARSTRING (0 9e5, 1e3 901e3, 2e3 9e5, 1e3 899e3, 0 9e5))",Circle\n',
+  );
+  const layers = [
+    ['points', 'wkbPoint'],
+    ['circles', 'wkbCurvePolygon'],
+  ].map(
     ([name, type]) => `
       <OGRVRTLayer name="${name}">
         <SrcDataSource relativeToVRT="1">${name}.csv</SrcDataSource>
@@ -68,7 +75,10 @@ async function writeBinaryFixtures() {
     await gdal.ogr2ogr(dataset, ['-f', 'OpenFileGDB'], 'land');
     await gdal.ogr2ogr(dataset, ['-f', 'ESRI Shapefile', 'points'], 'points');
   }
-  await writeFixture('land.gdb.zip', zipSync({ download: { 'land.gdb': await readMembers('land.gdb') } }));
+  await writeFixture(
+    'land.gdb.zip',
+    zipSync({ download: { 'land.gdb': await readMembers('land.gdb') } }),
+  );
   await writeFixture('shapefile.zip', zipSync(await readMembers('.', 'points.')));
 }
 
@@ -84,7 +94,10 @@ describe('readVectorFeatures on GeoJSON', () => {
     ['minified.geojson', COLLECTION_TEXT],
     ['gzipped.geojson.gz', gzipSync(COLLECTION_TEXT)],
     ['BOM_CRLF.JSON', `\uFEFF${JSON.stringify(COLLECTION, null, 2).replaceAll('\n', '\r\n')}`],
-    ['foreign-members.geojson', JSON.stringify({ meta: { a: {} }, ...COLLECTION, links: [{}, {}] })],
+    [
+      'foreign-members.geojson',
+      JSON.stringify({ meta: { a: {} }, ...COLLECTION, links: [{}, {}] }),
+    ],
   ])('reads %s with lower-cased property names', async (fileName, content) => {
     const features = await readFeatures(await writeFixture(fileName, content));
 
@@ -92,7 +105,10 @@ describe('readVectorFeatures on GeoJSON', () => {
   });
 
   it('reprojects from a legacy crs member, even one after the features', async () => {
-    const feature = { ...FEATURE, geometry: { type: 'Point', coordinates: [-13358338.895, 4721671.573] } };
+    const feature = {
+      ...FEATURE,
+      geometry: { type: 'Point', coordinates: [-13358338.895, 4721671.573] },
+    };
     const crs = { type: 'name', properties: { name: 'EPSG:3857' } };
     const content = gzipSync(JSON.stringify({ ...COLLECTION, features: [feature], crs }));
 
@@ -116,7 +132,9 @@ describe('readVectorFeatures on GeoJSON', () => {
     ['error-response.geojson', '{"error":{"code":500}}', /not a GeoJSON FeatureCollection/],
     ['undeclared-crs.geojson', COLLECTION_TEXT.replaceAll('-96', '479883'), /CRS/],
   ])('rejects %s', async (fileName, content, expectedMessage) => {
-    await expect(readFeatures(await writeFixture(fileName, content))).rejects.toThrow(expectedMessage);
+    await expect(readFeatures(await writeFixture(fileName, content))).rejects.toThrow(
+      expectedMessage,
+    );
   });
 });
 
@@ -124,7 +142,9 @@ describe('createFeatureSplitter', () => {
   it('gives the same features wherever the chunks end', () => {
     const splitter = createFeatureSplitter();
 
-    const featureTexts = [...COLLECTION_TEXT].flatMap((character) => splitter.splitChunk(character));
+    const featureTexts = [...COLLECTION_TEXT].flatMap((character) =>
+      splitter.splitChunk(character),
+    );
 
     expect(featureTexts).toEqual([JSON.stringify(FEATURE), JSON.stringify(FEATURE)]);
   });
@@ -132,13 +152,18 @@ describe('createFeatureSplitter', () => {
 
 describe('readVectorFeatures on binary formats', () => {
   it('reads a zipped shapefile in another projection', async () => {
-    expect(await readFeatures('shapefile.zip')).toMatchObject([{ properties: { unit_nm: 'Origin' }, geometry: FEATURE.geometry }]);
+    expect(await readFeatures('shapefile.zip')).toMatchObject([
+      { properties: { unit_nm: 'Origin' }, geometry: FEATURE.geometry },
+    ]);
   });
 
   it.each(['land.gpkg', 'land.gdb.zip'])('reads every layer of %s', async (fileName) => {
     const features = await readFeatures(fileName);
 
-    expect(features.map(({ properties }) => properties.unit_nm).sort()).toEqual(['Circle', 'Origin']);
+    expect(features.map(({ properties }) => properties.unit_nm).sort()).toEqual([
+      'Circle',
+      'Origin',
+    ]);
   });
 
   it('turns the curves of a file geodatabase into many short edges', async () => {
@@ -158,12 +183,16 @@ describe('readVectorFeatures on binary formats', () => {
     const shapes = await readFile(path.join(directory, 'points.shp'));
     const archive = zipSync({ ...members, 'points.shp': shapes.subarray(0, -8) });
 
-    await expect(readFeatures(await writeFixture('cut-shapes.zip', archive))).rejects.toThrow(/incomplete/);
+    await expect(readFeatures(await writeFixture('cut-shapes.zip', archive))).rejects.toThrow(
+      /incomplete/,
+    );
   });
 
   it('rejects a shapefile without its projection', async () => {
     const archive = zipSync(omit(await readMembers('.', 'points.'), ['points.prj']));
 
-    await expect(readFeatures(await writeFixture('no-prj.zip', archive))).rejects.toThrow(/coordinate system/);
+    await expect(readFeatures(await writeFixture('no-prj.zip', archive))).rejects.toThrow(
+      /coordinate system/,
+    );
   });
 });

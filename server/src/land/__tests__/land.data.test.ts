@@ -6,7 +6,11 @@ import { getTileAt, getTileBbox, type TileId } from '@lodgepole/core/geo/tiles';
 import { lookUpLand } from '@lodgepole/core/land/pointLookup';
 import { LAND_LAYERS } from '@lodgepole/core/land/tileSource';
 import { getRealDataDirectory } from '@lodgepole/dev/catalog/dataSource';
-import { dropSourcePolygons, listRandomPointsInState, loadSourcePolygons } from '@lodgepole/dev/catalog/landSourcePolygons';
+import {
+  dropSourcePolygons,
+  listRandomPointsInState,
+  loadSourcePolygons,
+} from '@lodgepole/dev/catalog/landSourcePolygons';
 import { openRealCatalog } from '@lodgepole/dev/catalog/realCatalog';
 import type { DevServer } from '@lodgepole/dev/server/openDevServer';
 import { windowed } from 'es-toolkit';
@@ -35,12 +39,16 @@ async function queryRows<Row>(query: RawBuilder<Row>) {
 }
 
 function queryPoints(query: RawBuilder<unknown>) {
-  return queryRows(sql<LatLon>`SELECT ST_Y(geom) AS lat, ST_X(geom) AS lon FROM (${query}) AS point`);
+  return queryRows(
+    sql<LatLon>`SELECT ST_Y(geom) AS lat, ST_X(geom) AS lon FROM (${query}) AS point`,
+  );
 }
 
 function lookUpPoints(points: LatLon[]) {
   const readCells = getLandCellReader(realServer.catalog);
-  return Promise.all(points.map(async (point) => ({ point, ...(await lookUpLand(readCells, point)) })));
+  return Promise.all(
+    points.map(async (point) => ({ point, ...(await lookUpLand(readCells, point)) })),
+  );
 }
 
 /** The midpoint of each edge of private land that the tile draws within its own bounds. */
@@ -57,7 +65,10 @@ beforeAll(async () => {
   realServer = await openRealCatalog();
   client = await createLandClient(realServer);
   const datasets = await readManifest(getRealDataDirectory());
-  await loadSourcePolygons(realServer.dependencies, datasets.filter(({ id }) => /yose|padus-ca|colorado/.test(id)));
+  await loadSourcePolygons(
+    realServer.dependencies,
+    datasets.filter(({ id }) => /yose|padus-ca|colorado/.test(id)),
+  );
 });
 
 afterAll(async () => {
@@ -80,13 +91,15 @@ describe('California', () => {
     expect(answers.filter(({ parcel }) => parcel?.access !== 'private')).toEqual([]);
   });
 
-  it.each([5, 8, 10, 11, 14])('fills no private tract around Wawona as public at z%i', async (z) => {
-    const features = await client.listTileFeatures(getTileAt(WAWONA_LOT, z), LAND_LAYERS.parcel);
-    const publicPolygons = features
-      .filter(({ properties }) => properties?.access === 'public')
-      .flatMap(({ geometry }) => listPolygons(geometry));
+  it.each([5, 8, 10, 11, 14])(
+    'fills no private tract around Wawona as public at z%i',
+    async (z) => {
+      const features = await client.listTileFeatures(getTileAt(WAWONA_LOT, z), LAND_LAYERS.parcel);
+      const publicPolygons = features
+        .filter(({ properties }) => properties?.access === 'public')
+        .flatMap(({ geometry }) => listPolygons(geometry));
 
-    const coveredPoints = await queryPoints(sql`
+      const coveredPoints = await queryPoints(sql`
       WITH fills AS MATERIALIZED (
         SELECT ST_GeomFromGeoJSON(polygon) AS geom
         FROM json_array_elements(${JSON.stringify(publicPolygons)}) AS polygon
@@ -95,9 +108,10 @@ describe('California', () => {
       SELECT tracts.geom FROM fills JOIN tracts ON ST_Intersects(fills.geom, tracts.geom)
     `);
 
-    expect(publicPolygons).not.toEqual([]);
-    expect(coveredPoints).toEqual([]);
-  });
+      expect(publicPolygons).not.toEqual([]);
+      expect(coveredPoints).toEqual([]);
+    },
+  );
 
   it('has no public land where a closed record overlaps an open one', async () => {
     const points = await queryPoints(sql`
@@ -135,19 +149,27 @@ describe('Colorado', () => {
   it('has an owner at random points', async () => {
     const { dependencies, catalog } = realServer;
 
-    const answers = await lookUpPoints(await listRandomPointsInState(dependencies.database, catalog, 'CO', 1000));
+    const answers = await lookUpPoints(
+      await listRandomPointsInState(dependencies.database, catalog, 'CO', 1000),
+    );
 
     // The state outline is generalized, so a few points fall just outside the dataset.
     expect(answers.filter(({ parcel }) => parcel).length).toBeGreaterThan(990);
   });
 
-  it.each([[8, 100], [10, 25], [12, 3]])('draws private edges at z%i only within %i m of a real boundary', async (z, maxDistanceM) => {
+  it.each([
+    [8, 100],
+    [10, 25],
+    [12, 3],
+  ])('draws private edges at z%i only within %i m of a real boundary', async (z, maxDistanceM) => {
     const midpoints = await listPrivateEdgeMidpoints(getTileAt({ lat: 38.9, lon: -105.6 }, z));
 
     const answers = await lookUpPoints(midpoints);
 
     expect(answers).not.toEqual([]);
-    expect(answers.filter(({ boundaryDistanceM }) => (boundaryDistanceM ?? Infinity) > maxDistanceM)).toEqual([]);
+    expect(
+      answers.filter(({ boundaryDistanceM }) => (boundaryDistanceM ?? Infinity) > maxDistanceM),
+    ).toEqual([]);
   });
 });
 
@@ -158,6 +180,8 @@ describe('overview tiles', () => {
     const tiles = reader.listTiles(z).flatMap((tile) => reader.readTile(tile) ?? []);
 
     expect(tiles).not.toEqual([]);
-    expect(Math.max(...tiles.map((data) => gunzipSync(data).length))).toBeLessThanOrEqual(MAX_LAND_TILE_BYTES);
+    expect(Math.max(...tiles.map((data) => gunzipSync(data).length))).toBeLessThanOrEqual(
+      MAX_LAND_TILE_BYTES,
+    );
   });
 });

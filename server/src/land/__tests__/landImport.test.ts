@@ -4,7 +4,19 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestServer, type TestServer } from '../../__tests__/support/testServer';
 import type { Catalog } from '../../catalog/catalog';
 import { createLandClient, type LandClient } from './support/landClient';
-import { buildFeature, buildRectangle, buildRing, CLOSED_FIELDS, FOREST_FIELDS, PARK_FIELDS, PRIVATE_FIELDS, toBbox, toGeoJson, toPoint, WILDERNESS_FIELDS } from './support/landFixtures';
+import {
+  buildFeature,
+  buildRectangle,
+  buildRing,
+  CLOSED_FIELDS,
+  FOREST_FIELDS,
+  PARK_FIELDS,
+  PRIVATE_FIELDS,
+  toBbox,
+  toGeoJson,
+  toPoint,
+  WILDERNESS_FIELDS,
+} from './support/landFixtures';
 
 const TRACTS = [
   buildFeature({ STATUS: 'FED', ESTATE: 'FEE' }, buildRectangle(20, 0, 21, 2)),
@@ -19,8 +31,14 @@ const FIRST_PADUS = [
   buildFeature(CLOSED_FIELDS, buildRectangle(7, 0, 18, 8)),
   buildFeature({ ...PRIVATE_FIELDS, Category: 'Easement' }, buildRectangle(4, 4, 5, 5)),
   buildFeature(PARK_FIELDS, buildRectangle(0, 10, 8, 12)),
-  buildFeature({ Category: 'Fee', Own_Name: 'NPS', Pub_Access: 'OA' }, buildRectangle(22, 0, 24, 2)),
-  buildFeature({ Category: 'Proclamation', Mang_Name: 'NPS', Unit_Nm: 'TEST NATIONAL PARK' }, buildRectangle(20, 0, 24, 2)),
+  buildFeature(
+    { Category: 'Fee', Own_Name: 'NPS', Pub_Access: 'OA' },
+    buildRectangle(22, 0, 24, 2),
+  ),
+  buildFeature(
+    { Category: 'Proclamation', Mang_Name: 'NPS', Unit_Nm: 'TEST NATIONAL PARK' },
+    buildRectangle(20, 0, 24, 2),
+  ),
 ];
 
 const SECOND_PADUS = [
@@ -30,9 +48,18 @@ const SECOND_PADUS = [
 
 const MALFORMED_PADUS = [
   // A self-intersecting, unclosed ring with a hole in its western half.
-  buildFeature({ Own_Name: 'BLM' }, buildRing([0, 20], [8, 28], [8, 20], [0, 28]), buildRectangle(1, 23, 2, 25)),
+  buildFeature(
+    { Own_Name: 'BLM' },
+    buildRing([0, 20], [8, 28], [8, 20], [0, 28]),
+    buildRectangle(1, 23, 2, 25),
+  ),
   buildFeature({ Own_Name: 'BLM' }, buildRing([10, 20], [11, 20], [12, 20])),
-  buildFeature({ Own_Name: 'FWS' }, [[179.9, 51], [-179.9, 51], [-179.9, 51.1], [179.9, 51.1]]),
+  buildFeature({ Own_Name: 'FWS' }, [
+    [179.9, 51],
+    [-179.9, 51],
+    [-179.9, 51.1],
+    [179.9, 51.1],
+  ]),
   { type: 'Feature', properties: { Own_Name: 'BLM' }, geometry: null },
 ];
 
@@ -40,7 +67,10 @@ const SMA = [
   {
     type: 'Feature',
     properties: { ADMIN_AGEN: 'PVT' },
-    geometry: { type: 'MultiPolygon', coordinates: [[buildRectangle(6, 11, 8, 13)], [buildRectangle(10, 11, 11, 12)]] },
+    geometry: {
+      type: 'MultiPolygon',
+      coordinates: [[buildRectangle(6, 11, 8, 13)], [buildRectangle(10, 11, 11, 12)]],
+    },
   },
 ];
 
@@ -102,7 +132,11 @@ describe('an import of overlapping land datasets', () => {
     expect(await client.lookUpPoint(toPoint(1.5, 24))).toMatchObject({ status: 'no_record' });
   });
 
-  it.each([[179.95, 'parcel'], [-179.95, 'parcel'], [-150, 'no_data']])('splits a polygon at the antimeridian: longitude %d has status %s', async (lon, status) => {
+  it.each([
+    [179.95, 'parcel'],
+    [-179.95, 'parcel'],
+    [-150, 'no_data'],
+  ])('splits a polygon at the antimeridian: longitude %d has status %s', async (lon, status) => {
     expect(await client.lookUpPoint({ lat: 51.05, lon })).toMatchObject({ status });
   });
 
@@ -153,7 +187,10 @@ describe('an import of overlapping land datasets', () => {
 
 describe('a land import', () => {
   it('has no data beyond its bbox, where an inholding may not have been read', async () => {
-    const features = [buildFeature(FOREST_FIELDS, buildRectangle(0, 0, 8, 8)), buildFeature(PRIVATE_FIELDS, buildRectangle(6, 6, 7, 7))];
+    const features = [
+      buildFeature(FOREST_FIELDS, buildRectangle(0, 0, 8, 8)),
+      buildFeature(PRIVATE_FIELDS, buildRectangle(6, 6, 7, 7)),
+    ];
     const dataset = await testServer.writeDataset('padus', 'land.json', toGeoJson(features));
 
     await testServer.importDatasets([dataset], toBbox(0, 0, 4, 4));

@@ -7,7 +7,11 @@ import { loadSourcePolygons } from '@lodgepole/dev/catalog/landSourcePolygons';
 import { type RawBuilder, sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
-import { buildDataset, createTestServer, type TestServer } from '../../__tests__/support/testServer';
+import {
+  buildDataset,
+  createTestServer,
+  type TestServer,
+} from '../../__tests__/support/testServer';
 import type { Catalog } from '../../catalog/catalog';
 import { getLandCellReader } from '../cellStore';
 
@@ -21,7 +25,9 @@ async function listAccessValues(condition: RawBuilder<unknown>) {
     FROM source_polygons, ST_PointOnSurface(ST_MakeValid(geom)) AS point
     WHERE ${condition}
   `.execute(testServer.dependencies.database);
-  const answers = await Promise.all(rows.map((point) => lookUpLand(getLandCellReader(catalog), point)));
+  const answers = await Promise.all(
+    rows.map((point) => lookUpLand(getLandCellReader(catalog), point)),
+  );
   return new Set(answers.map(({ parcel }) => parcel?.access ?? null));
 }
 
@@ -51,12 +57,16 @@ describe('PAD-US for Missouri', () => {
   });
 
   it('makes every easement with a private owner private', async () => {
-    const accessValues = await listAccessValues(sql`properties @> '{"category": "Easement", "own_type": "PVT"}'`);
+    const accessValues = await listAccessValues(
+      sql`properties @> '{"category": "Easement", "own_type": "PVT"}'`,
+    );
 
     expect(accessValues).toEqual(new Set(['private']));
   });
 
   it('closes every military area', async () => {
-    expect(await listAccessValues(sql`properties ->> 'des_tp' = 'MIL'`)).toEqual(new Set(['closed']));
+    expect(await listAccessValues(sql`properties ->> 'des_tp' = 'MIL'`)).toEqual(
+      new Set(['closed']),
+    );
   });
 });

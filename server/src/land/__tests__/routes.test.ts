@@ -8,7 +8,18 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestServer, type TestServer } from '../../__tests__/support/testServer';
 import { MAX_LISTED_PARCEL_COUNT } from '../queries';
 import { createLandClient, type LandClient } from './support/landClient';
-import { buildCircle, buildFeature, buildRectangle, FOREST_FIELDS, PARK_FIELDS, PRIVATE_FIELDS, toBbox, toGeoJson, toPoint, WILDERNESS_FIELDS } from './support/landFixtures';
+import {
+  buildCircle,
+  buildFeature,
+  buildRectangle,
+  FOREST_FIELDS,
+  PARK_FIELDS,
+  PRIVATE_FIELDS,
+  toBbox,
+  toGeoJson,
+  toPoint,
+  WILDERNESS_FIELDS,
+} from './support/landFixtures';
 
 /** The center of a private lot of about 20 m by 20 m, inside the forest. */
 const LOT_CENTER = toPoint(1.01, 1.01);
@@ -19,7 +30,9 @@ const FEATURES = [
   buildFeature(PRIVATE_FIELDS, buildRectangle(1, 1, 1.02, 1.02)),
   buildFeature(WILDERNESS_FIELDS, buildRectangle(-2, -2, 0, 0)),
   buildFeature(PARK_FIELDS, buildRectangle(5, 0, 6, 1)),
-  ...range(MAX_LISTED_PARCEL_COUNT + 1).map((index) => buildFeature(PRIVATE_FIELDS, buildRectangle(index / 20, 20, index / 20 + 0.02, 20.02))),
+  ...range(MAX_LISTED_PARCEL_COUNT + 1).map((index) =>
+    buildFeature(PRIVATE_FIELDS, buildRectangle(index / 20, 20, index / 20 + 0.02, 20.02)),
+  ),
 ];
 
 let testServer: TestServer;
@@ -27,26 +40,47 @@ let client: LandClient;
 
 beforeAll(async () => {
   testServer = await createTestServer();
-  await testServer.importDatasets([await testServer.writeDataset('padus', 'land.json', toGeoJson(FEATURES))]);
+  await testServer.importDatasets([
+    await testServer.writeDataset('padus', 'land.json', toGeoJson(FEATURES)),
+  ]);
   client = await createLandClient(testServer);
 });
 
 afterAll(() => testServer.close());
 
 describe('the land routes', () => {
-  it.each(['/land?bbox=0,0,1,1', '/land/point?lat=39&lon=-120', '/land/cells?bbox=0,0,0.1,0.1', '/land/coverage?bbox=0,0,1,1', '/tiles/1/land/5/5/12'])('answer %s with 403 on the free tier', async (url) => {
+  it.each([
+    '/land?bbox=0,0,1,1',
+    '/land/point?lat=39&lon=-120',
+    '/land/cells?bbox=0,0,0.1,0.1',
+    '/land/coverage?bbox=0,0,1,1',
+    '/tiles/1/land/5/5/12',
+  ])('answer %s with 403 on the free tier', async (url) => {
     const response = await testServer.server.inject({ url });
 
     expect(response.statusCode).toBe(403);
   });
 
-  it.each(['/land', '/land?bbox=1,2,3', '/land?bbox=a,b,c,d', '/land?bbox=-119,39,-120,40', '/land?bbox=-125,25,-66,49', '/land/cells?bbox=-121,38,-120,39', '/land/point?lat=91&lon=0', '/land/point?lat=&lon='])('answer %s with 400', async (url) => {
+  it.each([
+    '/land',
+    '/land?bbox=1,2,3',
+    '/land?bbox=a,b,c,d',
+    '/land?bbox=-119,39,-120,40',
+    '/land?bbox=-125,25,-66,49',
+    '/land/cells?bbox=-121,38,-120,39',
+    '/land/point?lat=91&lon=0',
+    '/land/point?lat=&lon=',
+  ])('answer %s with 400', async (url) => {
     const response = await client.sendRequest(url);
 
     expect(response.statusCode).toBe(400);
   });
 
-  it.each(['/land?bbox=-120,39,-120,39', '/land/point?lat=90&lon=180', '/land/coverage?bbox=-180,-90,180,90'])('answer the extreme request %s', async (url) => {
+  it.each([
+    '/land?bbox=-120,39,-120,39',
+    '/land/point?lat=90&lon=180',
+    '/land/coverage?bbox=-180,-90,180,90',
+  ])('answer the extreme request %s', async (url) => {
     const response = await client.sendRequest(url);
 
     expect(response.statusCode).toBe(200);
@@ -57,7 +91,15 @@ describe('GET /land/point', () => {
   it('describes the parcel, its source and the designations', async () => {
     expect(await client.lookUpPoint(toPoint(-1, -1))).toMatchObject({
       status: 'parcel',
-      parcel: { id: 'pad-1', name: 'Test National Forest', owner: 'USFS', manager: 'USFS', access: 'public', isAccessInferred: true, source: { credit: 'Test data', publishedAt: '2026' } },
+      parcel: {
+        id: 'pad-1',
+        name: 'Test National Forest',
+        owner: 'USFS',
+        manager: 'USFS',
+        access: 'public',
+        isAccessInferred: true,
+        source: { credit: 'Test data', publishedAt: '2026' },
+      },
       designations: [{ name: 'Test Wilderness' }],
     });
   });
@@ -72,29 +114,46 @@ describe('GET /land/point', () => {
     const { outline } = await client.lookUpPoint(LOT_CENTER);
 
     expect(outline?.isTruncated).toBe(false);
-    expect(outline?.geometry.coordinates.flat()).toEqual(expect.arrayContaining([[-119.99, 39.01], [-119.9898, 39.0102]]));
+    expect(outline?.geometry.coordinates.flat()).toEqual(
+      expect.arrayContaining([
+        [-119.99, 39.01],
+        [-119.9898, 39.0102],
+      ]),
+    );
   });
 
   it('truncates the outline of a detailed parcel', async () => {
     const { outline } = await client.lookUpPoint(toPoint(0, 0));
 
     expect(outline?.isTruncated).toBe(true);
-    expect(outline?.geometry.coordinates.flat().length).toBeLessThanOrEqual(MAX_OUTLINE_VERTEX_COUNT);
+    expect(outline?.geometry.coordinates.flat().length).toBeLessThanOrEqual(
+      MAX_OUTLINE_VERTEX_COUNT,
+    );
   });
 
-  it.each([[4, 'no_record'], [300, 'no_data']])('gives the empty point at x = %i the status %s', async (x, status) => {
-    expect(await client.lookUpPoint(toPoint(x, 0))).toMatchObject({ status, parcel: null, outline: null });
+  it.each([
+    [4, 'no_record'],
+    [300, 'no_data'],
+  ])('gives the empty point at x = %i the status %s', async (x, status) => {
+    expect(await client.lookUpPoint(toPoint(x, 0))).toMatchObject({
+      status,
+      parcel: null,
+      outline: null,
+    });
   });
 });
 
 describe('GET /land/cells', () => {
-  it.each([LOT_CENTER, toPoint(-1, -1), toPoint(4, 0)])('lets a phone compute the same answer as the server at %o', async (point) => {
-    const cells = await client.listCells(toBbox(-20, -20, 20, 20));
+  it.each([LOT_CENTER, toPoint(-1, -1), toPoint(4, 0)])(
+    'lets a phone compute the same answer as the server at %o',
+    async (point) => {
+      const cells = await client.listCells(toBbox(-20, -20, 20, 20));
 
-    const offlineAnswer = await lookUpLandWithOutline(async () => cells, point);
+      const offlineAnswer = await lookUpLandWithOutline(async () => cells, point);
 
-    expect(offlineAnswer).toEqual(await client.lookUpPoint(point));
-  });
+      expect(offlineAnswer).toEqual(await client.lookUpPoint(point));
+    },
+  );
 });
 
 describe('GET /land', () => {
@@ -117,7 +176,11 @@ describe('GET /land', () => {
 });
 
 describe('GET /land/coverage', () => {
-  it.each([['full', toBbox(0, 0, 5, 5)], ['partial', toBbox(0, 0, 300, 5)], ['none', toBbox(300, 0, 305, 5)]])('reports %s coverage', async (coverage, bbox) => {
+  it.each([
+    ['full', toBbox(0, 0, 5, 5)],
+    ['partial', toBbox(0, 0, 300, 5)],
+    ['none', toBbox(300, 0, 305, 5)],
+  ])('reports %s coverage', async (coverage, bbox) => {
     const response = await client.sendRequest(`/land/coverage?bbox=${bbox.join()}`);
 
     expect(response.json()).toEqual({ coverage });
@@ -130,7 +193,9 @@ describe('land tiles', () => {
   it.each([6, 9, 11, 14])('fill the forest at z%i', async (z) => {
     const fills = await client.listFillsAt(toPoint(-1, -1), z, LAND_LAYERS.parcel);
 
-    expect(fills).toEqual([expect.objectContaining({ owner_class: 'forest_service', access: 'public' })]);
+    expect(fills).toEqual([
+      expect.objectContaining({ owner_class: 'forest_service', access: 'public' }),
+    ]);
   });
 
   it.each(zooms)('never fill a small private lot as public at z%i', async (z) => {
@@ -142,7 +207,9 @@ describe('land tiles', () => {
   it.each([8, 10, 12])('draw a parcel of many cells as one polygon at z%i', async (z) => {
     const features = await client.listTileFeatures(getTileAt(LOT_CENTER, z), LAND_LAYERS.parcel);
 
-    expect(features.filter(({ properties }) => properties?.id === 'pad-1')).toMatchObject([{ geometry: { type: 'Polygon' } }]);
+    expect(features.filter(({ properties }) => properties?.id === 'pad-1')).toMatchObject([
+      { geometry: { type: 'Polygon' } },
+    ]);
   });
 
   it.each([
@@ -154,8 +221,13 @@ describe('land tiles', () => {
     expect(features.map(({ properties }) => properties)).toContainEqual(expectedProperties);
   });
 
-  it.each([[4, 0], [300, 1]])('cover the empty point at x = %i with %i no_data polygons', async (x, expectedCount) => {
-    expect(await client.listFillsAt(toPoint(x, 0), 8, LAND_LAYERS.noData)).toHaveLength(expectedCount);
+  it.each([
+    [4, 0],
+    [300, 1],
+  ])('cover the empty point at x = %i with %i no_data polygons', async (x, expectedCount) => {
+    expect(await client.listFillsAt(toPoint(x, 0), 8, LAND_LAYERS.noData)).toHaveLength(
+      expectedCount,
+    );
   });
 
   it('are kept out of shared caches', async () => {

@@ -36,7 +36,12 @@ describe('PADUS_FORMAT', () => {
   });
 
   it.each(['Fee', 'Easement'])('makes an open %s with a private owner private', (category) => {
-    const record = PADUS_FORMAT.parseRecord({ category, own_type: 'PVT', mang_name: 'USFS', pub_access: 'OA' });
+    const record = PADUS_FORMAT.parseRecord({
+      category,
+      own_type: 'PVT',
+      mang_name: 'USFS',
+      pub_access: 'OA',
+    });
 
     expect(record).toMatchObject({ ownership: { owner: 'PVT', access: 'private' } });
   });
@@ -54,8 +59,15 @@ describe('PADUS_FORMAT', () => {
     expect(record).toEqual({ designation: expect.objectContaining({ kind }) });
   });
 
-  it.each([['MIL', 'military', 'closed'], ['TRIBL', 'tribal', 'restricted']])('gives a %s boundary the class %s, and never opens it', (type, ownerClass, access) => {
-    const record = PADUS_FORMAT.parseRecord({ category: 'Proclamation', des_tp: type, pub_access: 'OA' });
+  it.each([
+    ['MIL', 'military', 'closed'],
+    ['TRIBL', 'tribal', 'restricted'],
+  ])('gives a %s boundary the class %s, and never opens it', (type, ownerClass, access) => {
+    const record = PADUS_FORMAT.parseRecord({
+      category: 'Proclamation',
+      des_tp: type,
+      pub_access: 'OA',
+    });
 
     expect(record).toMatchObject({ ownership: { ownerClass, access } });
   });
@@ -76,7 +88,15 @@ describe('PADUS_FORMAT', () => {
   ])('keeps no free text of a %s record whose Own_Type is %s', (category, ownerType) => {
     const name = 'Jane Doe';
 
-    const record = PADUS_FORMAT.parseRecord({ category, own_type: ownerType, own_name: name, mang_type: 'NGO', mang_name: name, unit_nm: name, loc_mang: name });
+    const record = PADUS_FORMAT.parseRecord({
+      category,
+      own_type: ownerType,
+      own_name: name,
+      mang_type: 'NGO',
+      mang_name: name,
+      unit_nm: name,
+      loc_mang: name,
+    });
 
     expect(JSON.stringify(record)).not.toMatch(/jane/i);
   });
@@ -93,7 +113,9 @@ describe('BLM_SMA_FORMAT', () => {
     ['PVT', 'private', 'private'],
     ['UND', 'unknown', 'unknown'],
   ])('reads agency %s as %s land with %s access', (agency, ownerClass, access) => {
-    expect(BLM_SMA_FORMAT.parseRecord({ admin_agen: agency })).toMatchObject({ ownership: { ownerClass, access } });
+    expect(BLM_SMA_FORMAT.parseRecord({ admin_agen: agency })).toMatchObject({
+      ownership: { ownerClass, access },
+    });
   });
 });
 
@@ -105,7 +127,9 @@ describe('NPS_TRACTS_FORMAT', () => {
     ['PRIV', 'EASEM', 'PVT', 'private'],
     ['PUB', 'FEE', 'PUB', 'unknown'],
   ])('reads STATUS %s with ESTATE %s as owner %s', (status, estate, owner, access) => {
-    expect(NPS_TRACTS_FORMAT.parseRecord({ status, estate })).toMatchObject({ ownership: { owner, access } });
+    expect(NPS_TRACTS_FORMAT.parseRecord({ status, estate })).toMatchObject({
+      ownership: { owner, access },
+    });
   });
 });
 

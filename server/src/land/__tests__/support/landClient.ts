@@ -15,7 +15,13 @@ import { decodeVectorTile, listLayerFeatures } from '../../../tiles/vectorTile';
 export type LandClient = Awaited<ReturnType<typeof createLandClient>>;
 
 /** Calls the land routes as an install on the Pro tier. */
-export async function createLandClient({ server, dependencies }: { server: ApiServer; dependencies: ServerDependencies }) {
+export async function createLandClient({
+  server,
+  dependencies,
+}: {
+  server: ApiServer;
+  dependencies: ServerDependencies;
+}) {
   const headers = await createInstallHeaders(dependencies, 'pro');
   const sendRequest = (url: string) => server.inject({ url, headers });
 
@@ -32,7 +38,9 @@ export async function createLandClient({ server, dependencies }: { server: ApiSe
     listTileFeatures,
 
     async lookUpPoint({ lat, lon }: LatLon) {
-      return landPointResponseSchema.parse((await sendRequest(`/land/point?lat=${lat}&lon=${lon}`)).json());
+      return landPointResponseSchema.parse(
+        (await sendRequest(`/land/point?lat=${lat}&lon=${lon}`)).json(),
+      );
     },
 
     async listParcels(bbox: Bbox) {
@@ -40,7 +48,9 @@ export async function createLandClient({ server, dependencies }: { server: ApiSe
     },
 
     async listCells(bbox: Bbox) {
-      return landCellsResponseSchema.parse((await sendRequest(`/land/cells?bbox=${bbox.join()}`)).json()).cells;
+      return landCellsResponseSchema.parse(
+        (await sendRequest(`/land/cells?bbox=${bbox.join()}`)).json(),
+      ).cells;
     },
 
     /** The properties of the polygons that a tile of zoom `z` draws at `point`. */

@@ -1,11 +1,32 @@
 import type { Bbox, LatLon, Position } from '@lodgepole/core/geo/coordinates';
 import { range } from 'es-toolkit';
 
-export const FOREST_FIELDS = { Category: 'Fee', Own_Name: 'USFS', Mang_Name: 'USFS', Unit_Nm: 'Test National Forest' };
-export const PARK_FIELDS = { Category: 'Fee', Own_Name: 'SPR', Unit_Nm: 'Test State Park', Pub_Access: 'OA' };
-export const CLOSED_FIELDS = { Category: 'Fee', Own_Name: 'RWD', Unit_Nm: 'Test Watershed', Pub_Access: 'XA' };
+export const FOREST_FIELDS = {
+  Category: 'Fee',
+  Own_Name: 'USFS',
+  Mang_Name: 'USFS',
+  Unit_Nm: 'Test National Forest',
+};
+export const PARK_FIELDS = {
+  Category: 'Fee',
+  Own_Name: 'SPR',
+  Unit_Nm: 'Test State Park',
+  Pub_Access: 'OA',
+};
+export const CLOSED_FIELDS = {
+  Category: 'Fee',
+  Own_Name: 'RWD',
+  Unit_Nm: 'Test Watershed',
+  Pub_Access: 'XA',
+};
 export const PRIVATE_FIELDS = { Category: 'Fee', Own_Name: 'PVT', Unit_Nm: 'Jane Doe Ranch' };
-export const WILDERNESS_FIELDS = { Category: 'Designation', Own_Name: 'DESG', Des_Tp: 'WA', Unit_Nm: 'Test Wilderness', Pub_Access: 'OA' };
+export const WILDERNESS_FIELDS = {
+  Category: 'Designation',
+  Own_Name: 'DESG',
+  Des_Tp: 'WA',
+  Unit_Nm: 'Test Wilderness',
+  Pub_Access: 'OA',
+};
 
 /** Fixtures use hundredths of a degree from 120° W, 39° N: 864 m east and 1,112 m north. */
 export function toPoint(x: number, y: number): LatLon {
@@ -23,7 +44,13 @@ export function toBbox(minX: number, minY: number, maxX: number, maxY: number): 
 
 export function buildRectangle(minX: number, minY: number, maxX: number, maxY: number): Position[] {
   const [west, south, east, north] = toBbox(minX, minY, maxX, maxY);
-  return [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
 }
 
 /** An unclosed ring. */

@@ -6,7 +6,13 @@ import type {
   MapViewProps,
   MapViewService,
 } from '@lodgepole/mobile/lib/platform/mapView';
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import {
+  createElement,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+} from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 interface MapViewState {
@@ -33,7 +39,7 @@ export function createFakeMapView(): FakeMapView {
     snapshotRequests: [],
   }));
 
-  function MapView(props: MapViewProps): null {
+  function MapView(props: MapViewProps): ReactElement {
     const { ref, onReady, onCameraIdle } = props;
     useImperativeHandle(ref, () => ({
       setCamera(camera) {
@@ -46,7 +52,8 @@ export function createFakeMapView(): FakeMapView {
     const reportReady = useEffectEvent(onReady);
     useEffect(() => store.setState({ props }), [props]);
     useEffect(() => void reportReady(), []);
-    return null;
+    // A host element by name, because Vitest also loads this file and cannot import react-native.
+    return createElement('View', { testID: 'map-view' });
   }
 
   return {

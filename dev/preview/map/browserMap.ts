@@ -8,6 +8,8 @@ import {
   type StyleSpecification,
 } from 'maplibre-gl';
 
+const IDLE_CHECK_INTERVAL_MS = 250;
+
 export function toCameraOptions({ center, zoom, bearingDeg }: Camera): CameraOptions {
   return { center: toPosition(center), zoom, bearing: bearingDeg };
 }
@@ -23,13 +25,26 @@ export function loadStyle(map: MapLibreMap, mapStyle: MapStyle): void {
   map.setStyle(mapStyle as StyleSpecification, { diff: false });
 }
 
+/** maplibre-gl fires `idle` only after a frame, and draws none when its last tile is missing. */
+function ensureIdleEvent(map: MapLibreMap): void {
+  let isIdle = true;
+  map.on('render', () => (isIdle = false));
+  map.on('idle', () => (isIdle = true));
+  const timer = window.setInterval(() => {
+    if (!isIdle && map.areTilesLoaded()) map.triggerRepaint();
+  }, IDLE_CHECK_INTERVAL_MS);
+  map.on('remove', () => window.clearInterval(timer));
+}
+
 /** A map with the limits of the phone's map, and no style yet. */
 export function createBrowserMap(options: MapOptions): MapLibreMap {
-  return new MapLibreMap({
+  const map = new MapLibreMap({
     attributionControl: false,
     minZoom: MIN_MAP_ZOOM,
     maxZoom: MAX_MAP_ZOOM,
     maxPitch: 0,
     ...options,
   });
+  ensureIdleEvent(map);
+  return map;
 }

@@ -7,4 +7,5 @@ export async function layOutMaps() {
   for (const map of await screen.findAllByTestId('topo-map')) {
     await fireEventAsync(map, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...MAP_SIZE } } });
   }
+  await screen.findAllByTestId('map-view');
 }

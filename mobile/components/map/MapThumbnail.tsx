@@ -55,6 +55,7 @@ function ThumbnailContent({
       {snapshotUri !== null && (
         <Image
           source={{ uri: snapshotUri }}
+          testID="map-snapshot"
           accessibilityLabel=""
           transition={DURATION_MS.normal}
           style={StyleSheet.absoluteFill}

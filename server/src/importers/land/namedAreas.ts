@@ -37,12 +37,12 @@ export async function buildNamedAreas(database: Database): Promise<void> {
     ),
     parts AS (
       SELECT
-        id, name, kind, is_boundary,
+        record_id AS id, name, kind, is_boundary,
         ST_Simplify(ST_Collect(geom), ${TOLERANCE_DEG}, true) AS geom
       FROM named_records
-      JOIN land_polygons ON record_id = id
+      JOIN land_polygons ON record_id = named_records.id
       WHERE kind IS NOT NULL
-      GROUP BY id, name, kind, is_boundary
+      GROUP BY record_id, name, kind, is_boundary
     ),
     clustered_parts AS (
       SELECT

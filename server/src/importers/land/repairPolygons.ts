@@ -50,6 +50,38 @@ async function repairInvalidPolygons(database: Database): Promise<RepairCounts[]
   return rows;
 }
 
+/** Some converters write a hole as a polygon of its own, which would fill in an inholding. */
+async function subtractNestedPolygons(database: Database): Promise<void> {
+  await sql`
+    WITH candidates AS MATERIALIZED (
+      SELECT shell.id AS shell_id, shell.geom AS shell_geom, hole.id AS hole_id, hole.geom
+      FROM land_polygons AS shell
+      JOIN land_records ON land_records.id = shell.record_id
+      JOIN land_polygons AS hole
+        ON hole.record_id = shell.record_id
+        AND hole.envelope @ shell.envelope
+        AND NOT hole.envelope ~= shell.envelope
+      WHERE ownership IS NOT NULL AND NOT is_merged
+      -- In this order ST_Contains indexes each shell once.
+      ORDER BY shell.id
+    ),
+    holes AS (
+      SELECT * FROM candidates WHERE ST_Contains(shell_geom, ST_PointOnSurface(geom))
+    ),
+    deleted AS (
+      DELETE FROM land_polygons
+      WHERE id IN (SELECT shell_id FROM holes UNION SELECT hole_id FROM holes)
+      RETURNING id, record_id, geom
+    )
+    INSERT INTO land_polygons (record_id, geom)
+    SELECT record_id, (ST_Dump(ST_Difference(deleted.geom, ST_Union(holes.geom)))).geom
+    FROM deleted
+    JOIN holes ON shell_id = deleted.id
+    WHERE deleted.id NOT IN (SELECT hole_id FROM holes)
+    GROUP BY record_id, deleted.geom
+  `.execute(database);
+}
+
 async function mergeAdjacentPolygons(database: Database): Promise<void> {
   await sql`
     WITH parts AS (
@@ -83,18 +115,19 @@ export async function repairPolygons({
     if (collapsedCount > 0)
       progress.reportWarning(`${id}: skipped ${collapsedCount} polygon(s) without area`);
   }
+  await sql`
+    CREATE INDEX ON land_polygons USING gist (envelope);
+    CREATE INDEX ON land_polygons (record_id);
+    ANALYZE land_polygons (id, record_id, envelope), land_records;
+  `.execute(database);
+  await subtractNestedPolygons(database);
   await mergeAdjacentPolygons(database);
   await sql`
-    CREATE INDEX ON land_polygons USING gist (geom);
-    CREATE INDEX ON land_polygons (record_id);
-    ANALYZE land_polygons;
-
     UPDATE land_records
     SET area_m2 = (
       SELECT sum(ST_Area(geom::geography))
       FROM land_polygons
       WHERE record_id = land_records.id
-    );
-    ANALYZE land_records;
+    )
   `.execute(database);
 }

@@ -69,7 +69,7 @@ function defineLeaves({ west, south }: RootCell, bbox: Bbox): RawBuilder<unknown
       ) AS square(west, south, size)
     ),
     polygons AS (
-      SELECT record_id, geom FROM land_polygons WHERE geom && (SELECT envelope FROM root)
+      SELECT record_id, geom FROM land_polygons WHERE envelope && (SELECT envelope FROM root)
       UNION ALL
       SELECT NULL, geom FROM land_coverage WHERE geom && (SELECT envelope FROM root)
     ),

@@ -18,8 +18,10 @@ export async function createLandTables(database: Database): Promise<void> {
       area_m2 float8
     );
     CREATE UNLOGGED TABLE land_polygons (
+      id serial PRIMARY KEY,
       record_id integer NOT NULL,
-      geom geometry(Polygon, 4326) NOT NULL
+      geom geometry(Polygon, 4326) NOT NULL,
+      envelope geometry GENERATED ALWAYS AS (ST_Envelope(geom)) STORED
     );
     ALTER TABLE land_polygons ALTER geom SET STORAGE EXTERNAL;
     CREATE UNLOGGED TABLE land_designation_pieces (

@@ -47,6 +47,14 @@ const SECOND_PADUS = [
 ];
 
 const MALFORMED_PADUS = [
+  {
+    type: 'Feature',
+    properties: { Own_Name: 'BLM' },
+    geometry: {
+      type: 'MultiPolygon',
+      coordinates: [[buildRectangle(20, 20, 28, 28)], [buildRectangle(22, 22, 24, 24)]],
+    },
+  },
   // A self-intersecting, unclosed ring with a hole in its western half.
   buildFeature(
     { Own_Name: 'BLM' },
@@ -107,6 +115,7 @@ describe('an import of overlapping land datasets', () => {
     ['an open park beside a later closed record', 4, 10.5, 'SPR', 'public'],
     ['an open park under the catch-all of a later agency map', 7, 11.5, 'SPR', 'public'],
     ['the rest of a later record', 1, 12.5, 'CITY', 'unknown'],
+    ['the land around a nested polygon', 21, 21, 'BLM', 'public'],
     ['the far half of a self-intersecting polygon', 7, 24, 'BLM', 'public'],
   ])('resolves %s', async (_title, x, y, owner, access) => {
     const { parcel } = await client.lookUpPoint(toPoint(x, y));
@@ -126,6 +135,10 @@ describe('an import of overlapping land datasets', () => {
       parcel: null,
       designations: [{ kind: 'wilderness', name: 'Test Wilderness' }],
     });
+  });
+
+  it('reads a polygon inside another of the same record as a hole', async () => {
+    expect(await client.lookUpPoint(toPoint(23, 23))).toMatchObject({ status: 'no_record' });
   });
 
   it('keeps the hole of a repaired polygon', async () => {

@@ -1,14 +1,13 @@
 import { MARKUP_NAME } from '@lodgepole/core/gpx/__tests__/support/gpxFixtures';
 import { parseGpx } from '@lodgepole/core/gpx/parseGpx';
 import { serializeGpx } from '@lodgepole/core/gpx/serializeGpx';
-import { buildStoredHike } from '@lodgepole/dev/fakes/storedHike';
-import { buildTrailGpxPath } from '@lodgepole/mobile/lib/gpx/gpxPaths';
 import type { Hike } from '@lodgepole/mobile/lib/hikes/hike';
 import type { Page } from '@playwright/test';
 import { DOMParser } from '@xmldom/xmldom';
 
+import { buildStoredHike } from '../dev/fakes/storedHike';
 import { expect, test } from './support/fixtures';
-import { exportGpxFile, importGpxFile, insertHikes } from './support/hikes';
+import { buildWalkedGpxPath, exportGpxFile, importGpxFile, insertHikes } from './support/hikes';
 
 async function openMyHikesWith(page: Page, overrides: Partial<Hike> = {}) {
   const storedHike = buildStoredHike(overrides);
@@ -84,7 +83,7 @@ test('a name typed on the summary survives a restart', async ({ app, page }) => 
 test.describe('an imported GPX file', () => {
   test.beforeEach(async ({ app, page }) => {
     await app.open('/plan');
-    const path = buildTrailGpxPath(await app.findTrail('Mirror Lake'));
+    const path = buildWalkedGpxPath(await app.findTrail('Mirror Lake'));
     await importGpxFile(page, 'lake.gpx', serializeGpx({ ...path, name: 'Lake day' }));
     await page.getByText('Lake day').click();
   });

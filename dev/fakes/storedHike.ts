@@ -1,15 +1,12 @@
 import type { ProfilePoint } from '@lodgepole/core/api/trails';
 import { type Position, toLatLon } from '@lodgepole/core/geo/coordinates';
-import { getPositionAlong, measureLine } from '@lodgepole/core/geo/measuredLine';
+import { getPositionAlong, type MeasuredLine, measureLine } from '@lodgepole/core/geo/measuredLine';
 import { buildTrack } from '@lodgepole/core/track/buildTrack';
 import type { TrackPoint } from '@lodgepole/core/track/fix';
 import { buildOutline } from '@lodgepole/core/track/outline';
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
-import { getAppDatabase } from '@lodgepole/mobile/lib/database/appDatabase';
-import { interpolateElevationM } from '@lodgepole/mobile/lib/elevation/profileSample';
 import type { Hike } from '@lodgepole/mobile/lib/hikes/hike';
 import type { SqlValue } from '@lodgepole/mobile/lib/platform/database';
-import type { Services } from '@lodgepole/mobile/lib/services';
 import { range } from 'es-toolkit';
 
 const FIX_SPACING_M = 5;
@@ -38,14 +35,22 @@ export interface StoredHike {
   points: TrackPoint[];
 }
 
+/** The profile as a line of `[distanceM, elevationM]` positions. */
+function toProfileLine(profile: ProfilePoint[]): MeasuredLine {
+  const positions = profile.map(({ distanceM, elevationM }): Position => [distanceM, elevationM]);
+  const distancesM = profile.map(({ distanceM }) => distanceM);
+  return { positions, distancesM, lengthM: distancesM.at(-1) ?? 0 };
+}
+
 /** A hike as the recorder would have left it after a walk along `path`. */
 export function buildStoredHike(overrides: Partial<Hike> = {}, path = DEFAULT_PATH): StoredHike {
   const { startedAtMs = Date.parse('2027-07-10T15:00:00Z') } = overrides;
   const line = measureLine(path.positions);
+  const profileLine = toProfileLine(path.elevationProfile);
   const points = range(Math.ceil(line.lengthM / FIX_SPACING_M)).map((index) => ({
     ...toLatLon(getPositionAlong(line, index * FIX_SPACING_M)),
     timeMs: startedAtMs + index * FIX_INTERVAL_S * MS_PER_SECOND,
-    altM: interpolateElevationM(path.elevationProfile, index * FIX_SPACING_M),
+    altM: getPositionAlong(profileLine, index * FIX_SPACING_M)[1],
     terrainAltM: null,
     accuracyM: 5,
     intervalIndex: 0,
@@ -94,11 +99,4 @@ export function buildInsertStatements({ hike, points }: StoredHike): [string, Sq
       [hike.id, JSON.stringify(points)],
     ],
   ];
-}
-
-export function insertHike(services: Services, storedHike = buildStoredHike()): Hike {
-  for (const [statement, parameters] of buildInsertStatements(storedHike)) {
-    getAppDatabase(services).execute(statement, parameters);
-  }
-  return storedHike.hike;
 }

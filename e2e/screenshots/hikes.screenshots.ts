@@ -1,11 +1,7 @@
 import { serializeGpx } from '@lodgepole/core/gpx/serializeGpx';
-import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
-import { buildStoredHike } from '@lodgepole/dev/fakes/storedHike';
-import { buildTrailGpxPath } from '@lodgepole/mobile/lib/gpx/gpxPaths';
-import type { Hike } from '@lodgepole/mobile/lib/hikes/hike';
 
-import type { App } from '../support/fixtures';
-import { importGpxFile, insertHikes } from '../support/hikes';
+import { buildStoredHike } from '../../dev/fakes/storedHike';
+import { buildTrailHike, buildWalkedGpxPath, importGpxFile, insertHikes } from '../support/hikes';
 import { test } from '../support/screenshots';
 
 const LONG_NAME = 'Captain Josephine Abernathy Memorial Wildflower Meadows Trail';
@@ -25,19 +21,16 @@ const SEASON = [
   ['Mirror Lake', `${YEAR - 1}-09-12`],
 ];
 
-async function buildTrailHike(app: App, name: string, overrides: Partial<Hike>) {
-  const trail = await app.findTrail(name);
-  const path = { positions: getHikePositions(trail), elevationProfile: trail.elevationProfile };
-  return buildStoredHike({ name, ...overrides }, path);
-}
-
 test('my hikes', async ({ app, page, capture }) => {
   await app.open('/hikes');
   await page.getByText('No hikes yet.').waitFor();
   await capture('hikes-empty');
 
-  const hikes = SEASON.map(([name, date]) =>
-    buildTrailHike(app, name, { startedAtMs: Date.parse(`${date}T14:02Z`), healthSynced: true }),
+  const hikes = SEASON.map(async ([name, date]) =>
+    buildTrailHike(await app.findTrail(name), {
+      startedAtMs: Date.parse(`${date}T14:02Z`),
+      healthSynced: true,
+    }),
   );
   await insertHikes(page, await Promise.all(hikes));
   await app.advanceClock(Date.parse(`${YEAR}-07-20`) - Date.now());
@@ -63,7 +56,10 @@ test('my hikes', async ({ app, page, capture }) => {
 test('hike summary', async ({ app, page, capture }) => {
   await app.open('/plan', { permissions: { health: 'denied' } });
   await insertHikes(page, [
-    await buildTrailHike(app, 'Mount Kestrel', { state: 'finished', areStepsEstimated: true }),
+    buildTrailHike(await app.findTrail('Mount Kestrel'), {
+      state: 'finished',
+      areStepsEstimated: true,
+    }),
     buildStoredHike({ name: 'False start' }, { positions: [], elevationProfile: [] }),
   ]);
   await page.getByRole('tab', { name: 'Hikes' }).click();
@@ -94,8 +90,8 @@ test('plan and routes', async ({ app, page, capture }) => {
   await page.getByText('Couldn’t import this file').waitFor();
   await capture('plan-import-error');
 
-  const loop = buildTrailGpxPath(await app.findTrail('Osprey Lake Loop'));
-  const creek = buildTrailGpxPath(await app.findTrail('Granite Creek'));
+  const loop = buildWalkedGpxPath(await app.findTrail('Osprey Lake Loop'));
+  const creek = buildWalkedGpxPath(await app.findTrail('Granite Creek'));
   const twoDayPath = { ...loop, name: 'Weekend', segments: [...loop.segments, ...creek.segments] };
   const flatGpx = serializeGpx({ ...creek, name: LONG_NAME }).replace(/<ele>[^<]*<\/ele>/g, '');
   await importGpxFile(page, 'flat.gpx', flatGpx);

@@ -1,7 +1,30 @@
 import { readFile } from 'node:fs/promises';
 
-import { buildInsertStatements, type StoredHike } from '@lodgepole/dev/fakes/storedHike';
+import type { TrailDetail } from '@lodgepole/core/api/trails';
+import type { GpxPath } from '@lodgepole/core/gpx/gpxPath';
+import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
+import type { Hike } from '@lodgepole/mobile/lib/hikes/hike';
 import type { Page } from '@playwright/test';
+
+import {
+  buildInsertStatements,
+  buildStoredHike,
+  type StoredHike,
+} from '../../dev/fakes/storedHike';
+
+export function buildTrailHike(trail: TrailDetail, overrides: Partial<Hike> = {}) {
+  const path = { positions: getHikePositions(trail), elevationProfile: trail.elevationProfile };
+  return buildStoredHike({ name: trail.name, ...overrides }, path);
+}
+
+/** A walk of `trail` as another app would have recorded it. */
+export function buildWalkedGpxPath(trail: TrailDetail): GpxPath {
+  const points = buildTrailHike(trail).points.map((point) => ({
+    ...point,
+    elevationM: point.altM,
+  }));
+  return { kind: 'trk', name: trail.name, segments: [points] };
+}
 
 /** Writes to the app's database. A screen that is already open does not notice. */
 export async function insertHikes(page: Page, storedHikes: StoredHike[]) {

@@ -1,6 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { buildDocument } from '@lodgepole/dev/fakes/documentPicker';
-import { buildStoredHike, insertHike } from '@lodgepole/dev/fakes/storedHike';
+import { insertHike } from '@lodgepole/dev/fakes/insertHike';
+import { buildStoredHike } from '@lodgepole/dev/fakes/storedHike';
 import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';

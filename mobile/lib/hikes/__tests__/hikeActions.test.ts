@@ -1,4 +1,5 @@
-import { buildStoredHike, insertHike } from '@lodgepole/dev/fakes/storedHike';
+import { insertHike } from '@lodgepole/dev/fakes/insertHike';
+import { buildStoredHike } from '@lodgepole/dev/fakes/storedHike';
 import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { noop } from 'es-toolkit';
 import { expect, it, vi } from 'vitest';

@@ -21,9 +21,14 @@ export const placeSchema = latLonSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const searchQuerySchema = latLonQuerySchema.partial().extend({
-  q: z.string().max(MAX_SEARCH_LENGTH),
-});
+export const searchQuerySchema = latLonQuerySchema
+  .partial()
+  .extend({
+    q: z.string().max(MAX_SEARCH_LENGTH),
+  })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    error: 'lat and lon must be given together',
+  });
 
 export const searchResponseSchema = z.object({
   trails: z.array(trailSummarySchema),

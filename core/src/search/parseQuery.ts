@@ -49,7 +49,7 @@ function buildQuery(words: string[], state: string | null): ParsedQuery {
   const hasRequiredWord = words.some((word) => !OPTIONAL_WORDS.has(word));
   const terms = words.map((text) => ({
     text,
-    words: uniq([text, ...listExpansions(text), toSingular(text)]),
+    words: uniq([text, ...listExpansions(text), ...listSynonyms(text)]),
     corrections: [],
     isOptional: hasRequiredWord && OPTIONAL_WORDS.has(text),
   }));
@@ -57,6 +57,7 @@ function buildQuery(words: string[], state: string | null): ParsedQuery {
 }
 
 /** Hikers write Vernal Falls for Vernal Fall. The reverse case matches as a prefix. */
-function toSingular(word: string): string {
-  return /^[a-z]{3,}s$/.test(word) ? word.slice(0, -1) : word;
+function listSynonyms(word: string): string[] {
+  const singular = /^[a-z]{3,}s$/.test(word) ? word.slice(0, -1) : word;
+  return singular === 'waterfall' ? [singular, 'falls', 'fall'] : [singular];
 }

@@ -40,7 +40,7 @@ export function scoreMatch(
   const matches = matchTerms(query.terms, words, context.split(' '));
   const quality = matches ? meanBy(matches, (match) => match.quality) : 0;
   // `lake` asks for lakes, not for the places that are named just Lake.
-  if (query.terms.length === 1 && GENERIC_WORDS.has(query.normalizedName)) return quality;
+  if (GENERIC_WORDS.has(query.normalizedName)) return QUALITY_WEIGHT * quality;
   if (removeSpaces(query.normalizedName) === removeSpaces(normalizedName)) return 1;
   if (!matches) return 0;
 

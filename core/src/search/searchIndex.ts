@@ -106,15 +106,10 @@ function listContextPatterns({ words, corrections }: QueryTerm): string[] {
 
 function matchCellsAround(origin: LatLon, z: number): string {
   const { x, y } = getTileAt(origin, z);
-  return joinAlternatives(
-    NEIGHBOR_OFFSETS.flatMap(
-      (rowOffset) =>
-        NEIGHBOR_OFFSETS.map((columnOffset) =>
-          toCellToken({ z, x: x + columnOffset, y: y + rowOffset }),
-        ),
-      // Quotes allow the minus sign of a cell beyond the edge of the world.
-    ).map((token) => `"${token}"`),
+  const cells = NEIGHBOR_OFFSETS.flatMap((rowOffset) =>
+    NEIGHBOR_OFFSETS.map((columnOffset) => ({ z, x: x + columnOffset, y: y + rowOffset })),
   );
+  return joinAlternatives(cells.filter((cell) => cell.x >= 0 && cell.y >= 0).map(toCellToken));
 }
 
 function joinAlternatives(patterns: string[]): string {

@@ -44,7 +44,7 @@ export const GENERIC_WORDS = new Set([
   ...['mount', 'mountain', 'mountains', 'peak', 'pass', 'ridge', 'canyon', 'valley', 'basin'],
   ...['lake', 'lakes', 'reservoir', 'pond', 'fall', 'falls', 'creek', 'river', 'spring', 'springs'],
   ...['national', 'state', 'park', 'forest', 'wilderness', 'monument', 'recreation', 'area'],
-  ...['scenic', 'loop'],
+  ...['scenic', 'loop', 'waterfall', 'waterfalls'],
 ]);
 
 /** Lower-case ASCII words without accents or apostrophes. Any other character separates words. */

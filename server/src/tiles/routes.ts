@@ -1,3 +1,4 @@
+import { ApiError } from '@lodgepole/core/api/errors';
 import { BASEMAP_SOURCE, TERRAIN_SOURCE, type TileSource } from '@lodgepole/core/map/tileSources';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -53,7 +54,7 @@ export function registerTileRoute(
     {
       onRequest: onRequest ?? [],
       schema: {
-        summary: `A ${source.name} tile, or 204 where it is empty`,
+        summary: `A ${source.name} tile`,
         params: tileParametersSchema,
       },
     },
@@ -63,8 +64,10 @@ export function registerTileRoute(
       const isInZoomRange = tile.z >= source.minZoom && tile.z <= source.maxZoom;
       const data = isInZoomRange ? await readTile(database, catalog, tile) : null;
       reply.header('cache-control', cacheControl);
-      if (!data) return reply.status(204).send();
-      return reply.headers(HEADERS_BY_FORMAT[source.format]).send(data);
+      if (data) return reply.headers(HEADERS_BY_FORMAT[source.format]).send(data);
+      // maplibre-gl decodes an empty image as one pixel, and then drops the tiles beside it too.
+      if (source.format === 'png') throw new ApiError('not_found', 'The tile has no data');
+      return reply.status(204).send();
     },
   );
 }

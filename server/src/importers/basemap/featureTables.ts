@@ -1,4 +1,4 @@
-import type { TileId } from '@lodgepole/core/geo/tiles';
+import { iterateTiles, type TileId } from '@lodgepole/core/geo/tiles';
 import { normalizeName } from '@lodgepole/core/search/terms';
 import { sql } from 'kysely';
 
@@ -16,6 +16,12 @@ const LAKE_ZOOM = 12;
 
 const TOWN_CLASSES = new Set<unknown>(['city', 'town', 'village', 'hamlet']);
 const CLOSED_ACCESS_VALUES = new Set<unknown>(['no', 'private']);
+
+/** A spot height, or the slur that the Board on Geographic Names replaced everywhere in 2022. */
+const UNSUITABLE_NAME = /^[^a-z]*$|\bsquaw\b/i;
+
+/** Some extracts give the wide part of a river the class `lake`. */
+const STREAM_NAME = / (River|Creek)$/;
 
 interface TableRule {
   layerName: string;
@@ -73,8 +79,10 @@ const LAKE_RULE: TableRule = {
 
 function selectLabelValues(kind: string, properties: SourceProperties): CopyValue[] | null {
   const name = getFeatureName(properties);
-  // tilemaker writes `ele` 0 for a peak whose elevation is not tagged.
-  return name ? [kind, name, normalizeName(name), Number(properties.ele) || null] : null;
+  if (!name || UNSUITABLE_NAME.test(name) || (kind === 'lake' && STREAM_NAME.test(name)))
+    return null;
+  // An `ele` of 0 means that the elevation is not tagged.
+  return [kind, name, normalizeName(name), Number(properties.ele) || null];
 }
 
 export async function createFeatureTables(database: Database): Promise<void> {
@@ -113,12 +121,11 @@ export async function copyFeatures(
   detailTiles: TileId[],
   coverage: Coverage,
 ): Promise<void> {
-  const isCovered = (tile: TileId): boolean => clipCoverage(coverage, tile).length > 0;
-  const tiles = detailTiles.filter(isCovered);
+  const tiles = detailTiles.filter((tile) => clipCoverage(coverage, tile).length > 0);
   const roads = iterateRows(source, tiles, [ROAD_RULE]);
   const trailheads = iterateRows(source, tiles, [TRAILHEAD_RULE]);
   const labels = iterateRows(source, tiles, LABEL_RULES);
-  const lakes = iterateRows(source, source.listTiles(LAKE_ZOOM).filter(isCovered), [LAKE_RULE]);
+  const lakes = iterateRows(source, iterateTiles(coverage.bbox, LAKE_ZOOM), [LAKE_RULE]);
   await copyRows(pool, 'roads', ['class', 'geom'], roads);
   await copyRows(pool, 'trailheads', ['kind', 'name', 'geom'], trailheads);
   await copyRows(pool, 'basemap_labels', LABEL_COLUMNS, labels);
@@ -127,7 +134,7 @@ export async function copyFeatures(
 
 function* iterateRows(
   source: MbtilesReader,
-  tiles: TileId[],
+  tiles: Iterable<TileId>,
   rules: TableRule[],
 ): Generator<CopyValue[]> {
   for (const tile of tiles) {

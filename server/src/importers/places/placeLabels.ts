@@ -17,7 +17,8 @@ const MIN_PROMINENCES = [0.6, 0.5, 0.44, 0.35, 0.2];
 
 /**
  * Creates `place_labels`. A label appears from the first zoom at which it is prominent enough and
- * the most prominent of its cell. Cells nest, so it stays at every closer zoom.
+ * the most prominent of its cell. Cells nest, so it stays at every closer zoom. Towns
+ * compete only with towns, since a map without them is hard to read.
  */
 export async function createPlaceLabels(database: Database): Promise<void> {
   await sql`
@@ -35,6 +36,7 @@ export async function createPlaceLabels(database: Database): Promise<void> {
       SELECT
         id,
         prominence,
+        kind = 'town' AS is_town,
         zoom,
         floor(ST_X(geom) / cell_size_m) AS cell_x,
         floor(ST_Y(geom) / cell_size_m) AS cell_y
@@ -45,9 +47,9 @@ export async function createPlaceLabels(database: Database): Promise<void> {
       ) AS cell
     ),
     cell_winners AS (
-      SELECT DISTINCT ON (zoom, cell_x, cell_y) id, zoom
+      SELECT DISTINCT ON (zoom, cell_x, cell_y, is_town) id, zoom
       FROM candidates
-      ORDER BY zoom, cell_x, cell_y, prominence DESC, id
+      ORDER BY zoom, cell_x, cell_y, is_town, prominence DESC, id
     ),
     first_zooms AS (
       SELECT id, min(zoom) AS zoom FROM cell_winners GROUP BY id

@@ -1,3 +1,5 @@
+import { stat } from 'node:fs/promises';
+
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { fromFile, type GeoTIFFImage } from 'geotiff';
 import { LRUCache } from 'lru-cache';
@@ -35,11 +37,14 @@ export function createBlockCache(): BlockCache {
 }
 
 export async function openDemFile(filePath: string, blockCache: BlockCache): Promise<DemFile> {
-  const tiff = await fromFile(filePath);
+  const tiff = await fromFile(filePath).catch((error: unknown) => {
+    throw new Error(`the file is not a GeoTIFF (${getErrorMessage(error)})`, { cause: error });
+  });
   const close = async (): Promise<void> => void (await tiff.close());
   try {
     const image = await tiff.getImage();
     validateGrid(image);
+    await validateFileSize(image, filePath);
     const width = image.getWidth();
     const height = image.getHeight();
     return {
@@ -79,6 +84,19 @@ function validateGrid(image: GeoTIFFImage): void {
   if (columnStepDeg <= 0 || rowStepDeg >= 0) throw new Error('the pixel grid is not north-up');
 }
 
+/** geotiff reads zeros past the end of a file, which would pass for sea level. */
+async function validateFileSize(image: GeoTIFFImage, filePath: string): Promise<void> {
+  const { fileDirectory, isTiled } = image;
+  const offsets = await fileDirectory.loadValue(isTiled ? 'TileOffsets' : 'StripOffsets');
+  const lengths = await fileDirectory.loadValue(isTiled ? 'TileByteCounts' : 'StripByteCounts');
+  const { size } = await stat(filePath);
+  const ends = Array.from(
+    offsets ?? [],
+    (offset, index) => Number(offset) + Number(lengths?.[index]),
+  );
+  if (ends.some((end) => end > size)) throw new Error(`the file is truncated at ${size} bytes`);
+}
+
 async function readBlock(image: GeoTIFFImage, left: number, top: number): Promise<Raster> {
   const width = Math.min(BLOCK_SIZE, image.getWidth() - left);
   const height = Math.min(BLOCK_SIZE, image.getHeight() - top);
@@ -91,7 +109,7 @@ async function readBlock(image: GeoTIFFImage, left: number, top: number): Promis
     );
     return { left, top, width, height, values };
   } catch (error) {
-    throw new Error(`the pixel data is corrupt or truncated (${getErrorMessage(error)})`, {
+    throw new Error(`the pixel data is corrupt (${getErrorMessage(error)})`, {
       cause: error,
     });
   }

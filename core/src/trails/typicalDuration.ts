@@ -14,5 +14,5 @@ export function getTypicalDurationS({
   gainM,
 }: Pick<TrailSummary, 'lengthM' | 'gainM'>): number {
   const hours = lengthM / LEVEL_METERS_PER_HOUR + (gainM ?? 0) / ASCENT_METERS_PER_HOUR;
-  return Math.ceil((hours * SECONDS_PER_HOUR) / ROUNDING_STEP_S) * ROUNDING_STEP_S;
+  return Math.ceil(Math.round(hours * SECONDS_PER_HOUR) / ROUNDING_STEP_S) * ROUNDING_STEP_S;
 }

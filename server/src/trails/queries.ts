@@ -1,0 +1,103 @@
+import type {
+  NearbyTrailsQuery,
+  Trail,
+  TrailDetail,
+  TrailFilters,
+  TrailListResponse,
+  TrailsInBboxQuery,
+} from '@lodgepole/core/api/trails';
+import { toLatLon } from '@lodgepole/core/geo/coordinates';
+import { sortBy } from 'es-toolkit';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Catalog } from '../catalog/catalog';
+import type { Database } from '../database/connection';
+import { toTrailSummary, TRAIL_SUMMARY_COLUMNS, type TrailSummaryRow } from './trailSummary';
+
+type TrailRow = TrailSummaryRow & Pick<Trail, 'geometry' | 'viaNames'> & { hasTrailhead: boolean };
+
+const TRAIL_COLUMNS = sql`${TRAIL_SUMMARY_COLUMNS}, trails.has_trailhead, trails.via_names`;
+
+function toTrail({ geometry, viaNames, hasTrailhead, ...summaryRow }: TrailRow): Trail {
+  const [start] = geometry.coordinates;
+  const trailhead = hasTrailhead && start ? toLatLon(start) : null;
+  return { ...toTrailSummary(summaryRow), geometry, trailhead, viaNames };
+}
+
+/** `rows` holds one row more than `limit` if more trails match. */
+function toTrailList(rows: TrailRow[], limit: number): TrailListResponse {
+  return { trails: rows.slice(0, limit).map(toTrail), isTruncated: rows.length > limit };
+}
+
+function buildFilterCondition(filters: TrailFilters): RawBuilder<unknown> {
+  const { difficulty, routeType, minLengthM, maxLengthM, minGainM, maxGainM } = filters;
+  const conditions = [sql`true`];
+  if (difficulty) conditions.push(sql`difficulty = ANY (${difficulty})`);
+  if (routeType) conditions.push(sql`route_type = ANY (${routeType})`);
+  if (minLengthM !== undefined) conditions.push(sql`length_m >= ${minLengthM}`);
+  if (maxLengthM !== undefined) conditions.push(sql`length_m <= ${maxLengthM}`);
+  if (minGainM !== undefined) conditions.push(sql`gain_m >= ${minGainM}`);
+  if (maxGainM !== undefined) conditions.push(sql`gain_m <= ${maxGainM}`);
+  return sql.join(conditions, sql` AND `);
+}
+
+export async function findTrail(
+  database: Database,
+  catalog: Catalog,
+  trailId: string,
+): Promise<TrailDetail | null> {
+  const { rows } = await sql<TrailRow & Pick<TrailDetail, 'elevationProfile'>>`
+    SELECT ${TRAIL_COLUMNS}, ST_AsGeoJSON(geom)::json AS geometry, elevation_profile
+    FROM ${catalog.getTable('trails')}
+    WHERE id = ${trailId}
+  `.execute(database);
+  if (!rows[0]) return null;
+  const { elevationProfile, ...row } = rows[0];
+  return { ...toTrail(row), elevationProfile };
+}
+
+/** The trails whose line enters `bbox`, longest first. */
+export async function listTrailsInBbox(
+  database: Database,
+  catalog: Catalog,
+  { bbox, limit, ...filters }: TrailsInBboxQuery,
+): Promise<TrailListResponse> {
+  const { rows } = await sql<TrailRow>`
+    SELECT ${TRAIL_COLUMNS}, ST_AsGeoJSON(simplified_geom)::json AS geometry
+    FROM ${catalog.getTable('trails')}
+    WHERE ST_Intersects(geom, ST_Envelope(ST_MakeEnvelope(${sql.join(bbox)}, 4326)))
+      AND ${buildFilterCondition(filters)}
+    ORDER BY length_m DESC, id
+    LIMIT ${limit + 1}
+  `.execute(database);
+  return toTrailList(rows, limit);
+}
+
+/** The trails whose line passes nearest to the point. */
+export async function listNearbyTrails(
+  database: Database,
+  catalog: Catalog,
+  { lat, lon, sort, limit, ...filters }: NearbyTrailsQuery,
+): Promise<TrailListResponse> {
+  const point = sql`ST_Point(${lon}, ${lat}, 4326)`;
+  const mercatorPoint = sql`ST_Transform(${point}, 3857)`;
+  const { rows } = await sql<TrailRow>`
+    WITH nearest_trails AS (
+      SELECT *
+      FROM ${catalog.getTable('trails')}
+      WHERE ${buildFilterCondition(filters)}
+      ORDER BY mercator_geom <-> ${mercatorPoint}
+      LIMIT ${limit + 1}
+    )
+    SELECT
+      ${TRAIL_COLUMNS},
+      ST_AsGeoJSON(simplified_geom)::json AS geometry,
+      round(ST_Distance(nearest_point::geography, ${point}::geography, false)) AS distance_m
+    FROM nearest_trails AS trails
+    CROSS JOIN ST_Transform(ST_ClosestPoint(mercator_geom, ${mercatorPoint}), 4326) AS nearest_point
+    -- Hikes that share an approach are equally near, and the one that stays nearest leads.
+    ORDER BY distance_m, ST_Distance(trails.centroid, ${point}), id
+  `.execute(database);
+  const { trails, isTruncated } = toTrailList(rows, limit);
+  return { trails: sort === 'length' ? sortBy(trails, ['lengthM']) : trails, isTruncated };
+}

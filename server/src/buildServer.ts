@@ -17,6 +17,7 @@ import { sendError } from './http/errorHandler';
 import { registerLandRoutes } from './land/routes';
 import { registerSearchRoutes } from './search/routes';
 import { registerTileRoutes } from './tiles/routes';
+import { registerTrailRoutes } from './trails/routes';
 
 /** Routes that accept more, such as photo uploads, set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -51,6 +52,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
 
   registerHealthRoutes(server, dependencies);
   registerCatalogRoutes(server, dependencies);
+  registerTrailRoutes(server, dependencies);
   registerEntitlementRoutes(server, dependencies);
   registerSearchRoutes(server, dependencies);
   registerTileRoutes(server, dependencies);

@@ -7,6 +7,7 @@ import { statesStage } from './states';
 import { contourStage } from './terrain/contourStage';
 import { terrainStage } from './terrain/terrainStage';
 import { trailsStage } from './trails/trailsStage';
+import { trailTilesStage } from './trails/trailTilesStage';
 
 /** In dependency order: a stage may read what the stages before it wrote. */
 export const IMPORT_STAGES: ImportStage[] = [
@@ -17,5 +18,6 @@ export const IMPORT_STAGES: ImportStage[] = [
   landStage,
   placesStage,
   trailsStage,
+  trailTilesStage,
   searchStage,
 ];

@@ -1,4 +1,5 @@
 import { readPlaceLabelLayer } from '../places/placeLabelLayer';
+import { TRAIL_TILESET } from '../trails/trailTileset';
 import { createStoredLayerReader, type TileReader } from './tileReader';
 import { CONTOUR_TILESET, OPENMAPTILES_TILESET } from './tilesets';
 import { compressTile } from './vectorTile';
@@ -7,6 +8,7 @@ import { compressTile } from './vectorTile';
 const LAYER_READERS: TileReader[] = [
   createStoredLayerReader(OPENMAPTILES_TILESET),
   createStoredLayerReader(CONTOUR_TILESET),
+  createStoredLayerReader(TRAIL_TILESET),
   readPlaceLabelLayer,
 ];
 

@@ -23,6 +23,7 @@ export function HikeFigures({ hike, profile, onScrub }: HikeFiguresProps): React
   return (
     <Card>
       <MetricRow
+        hasEqualColumns
         metrics={[
           { label: 'Distance', ...toDistanceQuantity(hike.distanceM, units, 2) },
           { label: 'Time', ...toDurationQuantity(hike.durationS) },
@@ -32,6 +33,7 @@ export function HikeFigures({ hike, profile, onScrub }: HikeFiguresProps): React
       <ElevationProfile profile={profile} onScrub={onScrub} />
       <Divider />
       <MetricRow
+        hasEqualColumns
         metrics={[
           {
             label: hike.areStepsEstimated ? 'Steps (estimated)' : 'Steps',

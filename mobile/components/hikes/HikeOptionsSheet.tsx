@@ -71,7 +71,7 @@ export function HikeOptionsSheet({ hike, onClose }: HikeOptionsSheetProps): Reac
   return (
     <Sheet title={hike.name} onClose={onClose}>
       <ListGroup>
-        <ListRow icon="pencil-outline" title="Rename" onPress={() => setStep('rename')} />
+        <ListRow icon="create-outline" title="Rename" onPress={() => setStep('rename')} />
         <ExportHikeRow hikeId={hike.id} name={hike.name} />
         <ListRow
           icon="trash-outline"

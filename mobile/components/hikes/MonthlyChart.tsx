@@ -16,6 +16,9 @@ const MAX_BAR_RISE = 56;
 /** Twelve columns share the width of the smallest phone, so their labels cannot grow. */
 const MAX_LABEL_SCALE = 1;
 
+/** Below 10 km, a label with a fraction still fits its column in either unit. */
+const MAX_FRACTIONAL_DISTANCE_M = 9950;
+
 interface MonthlyChartProps {
   months: MonthTotals[];
   nowMs: number;
@@ -26,6 +29,7 @@ export function MonthlyChart({ months, nowMs }: MonthlyChartProps): ReactElement
   const styles = useStyles();
   const units = useUnits();
   const maxDistanceM = Math.max(1, ...months.map((month) => month.distanceM));
+  const fractionDigitCount = maxDistanceM < MAX_FRACTIONAL_DISTANCE_M ? 1 : 0;
   const descriptions = months
     .filter(({ hikeCount }) => hikeCount > 0)
     .map(
@@ -51,7 +55,9 @@ export function MonthlyChart({ months, nowMs }: MonthlyChartProps): ReactElement
         return (
           <View key={startMs} style={styles.column}>
             {hikeCount > 0 && (
-              <Text {...labelProps}>{toDistanceQuantity(distanceM, units, 0).value}</Text>
+              <Text {...labelProps}>
+                {toDistanceQuantity(distanceM, units, fractionDigitCount).value}
+              </Text>
             )}
             <View
               style={[

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { invalidateHikes } from '../../lib/hikes/hikeQueries';
+import { invalidateHikeList } from '../../lib/hikes/hikeQueries';
 import { useServices } from '../../lib/services';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
@@ -18,7 +18,9 @@ interface MyHikesPlaceholderProps {
 export function MyHikesPlaceholder({ isPending, isError }: MyHikesPlaceholderProps): ReactElement {
   const services = useServices();
   if (isError) {
-    return <StorageFailure subject="your hikes" onRetry={() => void invalidateHikes(services)} />;
+    return (
+      <StorageFailure subject="your hikes" onRetry={() => void invalidateHikeList(services)} />
+    );
   }
   if (isPending) {
     return (

@@ -6,7 +6,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useNowMs } from '../../lib/clock/useNowMs';
 import type { Hike } from '../../lib/hikes/hike';
-import { invalidateHikes, useHikeOverview, useSavedHikes } from '../../lib/hikes/hikeQueries';
+import { invalidateHikeList, useHikeOverview, useSavedHikes } from '../../lib/hikes/hikeQueries';
 import { buildHikeSections } from '../../lib/hikes/hikeSections';
 import { useServices } from '../../lib/services';
 import { TabHeader } from '../navigation/TabHeader';
@@ -30,7 +30,7 @@ export function MyHikesScreen(): ReactElement {
   const savedHikes = useSavedHikes();
 
   // The recorder finishes hikes outside React, while this tab stays mounted.
-  useFocusEffect(useCallback(() => void invalidateHikes(services), [services]));
+  useFocusEffect(useCallback(() => void invalidateHikeList(services), [services]));
 
   const hikes =
     overview.data && savedHikes.data ? [...overview.data.unsavedHikes, ...savedHikes.data] : [];

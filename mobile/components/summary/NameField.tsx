@@ -25,7 +25,7 @@ export function NameField({ label, draft }: { label: string; draft: NameDraft })
         {draft.text || draft.name}
       </Text>
       <View style={styles.icon}>
-        <Icon name="pencil-outline" color={isFocused ? 'accentText' : 'textMuted'} />
+        <Icon name="create-outline" size={22} color={isFocused ? 'accentText' : 'textMuted'} />
       </View>
       <TextInput
         aria-label={label}

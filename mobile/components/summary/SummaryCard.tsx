@@ -1,8 +1,9 @@
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import type { Position } from '@lodgepole/core/geo/coordinates';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { createStyleHook } from '../../lib/theme/theme';
 import { MapThumbnail } from '../map/MapThumbnail';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -31,6 +32,7 @@ export function SummaryCard({
   onPress,
   control,
 }: SummaryCardProps): ReactElement {
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <Touchable
@@ -38,7 +40,13 @@ export function SummaryCard({
         onPress={onPress}
         style={styles.content}
       >
-        <MapThumbnail segments={outline} style={styles.thumbnail} />
+        {outline.length > 0 ? (
+          <MapThumbnail segments={outline} style={styles.thumbnail} />
+        ) : (
+          <View style={[styles.thumbnail, styles.emptyThumbnail]}>
+            <Icon name="footsteps-outline" size={26} color="accentText" />
+          </View>
+        )}
         <View style={styles.text}>
           <View style={control !== undefined && styles.besideControl}>
             <Text variant="footnote" color="textMuted">
@@ -59,11 +67,16 @@ export function SummaryCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   card: { padding: 0, gap: 0 },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.control },
+  emptyThumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.accentTint,
+  },
   text: { flex: 1, gap: 2 },
   besideControl: { paddingRight: SPACING.xxl },
   control: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
-});
+}));

@@ -11,9 +11,16 @@ export interface Metric {
   unit?: string;
 }
 
+interface MetricRowProps {
+  metrics: Metric[];
+  /** Aligns the columns of rows that are stacked. */
+  hasEqualColumns?: boolean;
+}
+
 /** Figures side by side. They wrap onto a second line at large text sizes. */
-export function MetricRow({ metrics }: { metrics: Metric[] }): ReactElement {
+export function MetricRow({ metrics, hasEqualColumns = false }: MetricRowProps): ReactElement {
   const styles = useStyles();
+  const minWidth = `${Math.floor(100 / metrics.length)}%` as const;
   return (
     <View style={styles.clip}>
       <View style={styles.row}>
@@ -23,7 +30,7 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactElement {
             accessible
             role="group"
             aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
-            style={styles.metric}
+            style={[styles.metric, hasEqualColumns && { minWidth }]}
           >
             <View style={styles.figure}>
               <Text variant="metric" isTabular>

@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import { getSettingsStore } from '../settings/settingsStore';
 import { showToast } from '../toast/toastStore';
 import type { Hike } from './hike';
-import { invalidateHikes } from './hikeQueries';
+import { invalidateHikeList, invalidateHikes } from './hikeQueries';
 import { deleteHikeRow, markHikeSaved, updateHikeName } from './hikeRepository';
 
 /** Saves on the phone first, so that no answer of the health store can lose the hike. */
@@ -22,7 +22,7 @@ export async function saveHike(services: Services, hikeId: string, name: string)
 
 export function renameHike(services: Services, hikeId: string, name: string): void {
   tryWrite(services, 'Couldn’t save the name.', () => updateHikeName(services, hikeId, name));
-  void invalidateHikes(services);
+  void invalidateHikeList(services);
 }
 
 /** Returns false if the hike could not be deleted. */
@@ -30,6 +30,6 @@ export function deleteHike(services: Services, { id, state }: Hike): boolean {
   return tryWrite(services, 'Couldn’t delete this hike.', () => {
     deleteHikeRow(services, id);
     showToast(services, state === 'saved' ? 'Hike deleted' : 'Hike discarded');
-    void invalidateHikes(services);
+    void invalidateHikeList(services);
   });
 }

@@ -17,10 +17,16 @@ import {
 import { readHike } from './readHike';
 
 const ROOT_KEY = 'hikes';
+const LIST_KEY = [ROOT_KEY, 'list'];
 
 /** Call after a write to the `hikes` table. */
 export function invalidateHikes(services: Services): Promise<void> {
   return getQueryClient(services).invalidateQueries({ queryKey: [ROOT_KEY] });
+}
+
+/** Leaves an open summary alone, so that a deleted hike stays on it while it slides away. */
+export function invalidateHikeList(services: Services): Promise<void> {
+  return getQueryClient(services).invalidateQueries({ queryKey: LIST_KEY });
 }
 
 export function useHike(hikeId: string): UseQueryResult<Hike | null> {
@@ -36,7 +42,7 @@ export function useHike(hikeId: string): UseQueryResult<Hike | null> {
 export function useHikeOverview(year: number): UseQueryResult<HikeOverview> {
   const services = useServices();
   return useQuery({
-    queryKey: [ROOT_KEY, 'overview', year],
+    queryKey: [...LIST_KEY, 'overview', year],
     queryFn: () => readHikeOverview(services, year),
     placeholderData: (previousOverview) => previousOverview,
   });
@@ -45,7 +51,7 @@ export function useHikeOverview(year: number): UseQueryResult<HikeOverview> {
 export function useSavedHikes(): UseInfiniteQueryResult<Hike[]> {
   const services = useServices();
   return useInfiniteQuery({
-    queryKey: [ROOT_KEY, 'saved'],
+    queryKey: [...LIST_KEY, 'saved'],
     queryFn: ({ pageParam }) => readSavedHikes(services, pageParam),
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) => (lastPage.length < HIKE_PAGE_SIZE ? null : pages.length),

@@ -3,10 +3,10 @@ import { MS_PER_SECOND } from '../units/time';
 import type { Fix, TrackPoint } from './fix';
 
 /** Faster movement is not hiking, and adds nothing. */
-export const MAX_SPEED_M_PER_S = 3;
+export const MAX_SPEED_MPS = 3;
 
-/** `accuracyM` is a 68% radius, so noise often exceeds it, and rarely exceeds twice it. */
-const NOISE_ACCURACY_RATIO = 2;
+/** `accuracyM` is a 68% radius, so noise often exceeds it, and near cliffs several times over. */
+const NOISE_ACCURACY_RATIO = 3;
 
 /** This many consistent fixes after a jump show that the earlier position no longer applies. */
 const RELOCATION_FIX_COUNT = 5;
@@ -32,7 +32,7 @@ export function createJumpFilter(lastAcceptedPoint: TrackPoint | null = null): J
 /** The distance between the fixes, or Infinity where walking and noise cannot explain it. */
 function getWalkableDistanceM(from: Fix, to: Fix): number {
   const distanceM = getDistanceM(from, to);
-  const walkedM = (MAX_SPEED_M_PER_S * (to.timeMs - from.timeMs)) / MS_PER_SECOND;
+  const walkedM = (MAX_SPEED_MPS * (to.timeMs - from.timeMs)) / MS_PER_SECOND;
   const noiseM = NOISE_ACCURACY_RATIO * (from.accuracyM + to.accuracyM);
   return distanceM <= walkedM + noiseM ? distanceM : Infinity;
 }

@@ -8,19 +8,24 @@ import {
   countHeight,
   createClimbCounter,
 } from './climbCounter';
+import {
+  extendEdge,
+  getEdgeDurationMs,
+  isFastEdge,
+  isRestingEdge,
+  listEdgePoints,
+  type OpenEdge,
+  startEdge,
+} from './edge';
 import { isUsableFix, type TrackPoint } from './fix';
-import { createJumpFilter, filterJump, type JumpFilter, MAX_SPEED_M_PER_S } from './jumpFilter';
-import { averagePoints, slideWindow } from './smoothing';
+import { createJumpFilter, filterJump, type JumpFilter } from './jumpFilter';
+import { averagePoints, slideWindow, updateJitterM } from './smoothing';
 
-/** The least movement that exceeds GPS noise. A larger `accuracyM` replaces it. */
-const MIN_EDGE_LENGTH_M = 7;
+/** Shorter fast movement is a jog or the GPS catching up. Longer is a ride, and ends the segment. */
+const MIN_RIDE_LENGTH_M = 150;
 
-/** GPS drift has time to build up during a rest, so leaving one takes a longer edge. */
-const REST_EDGE_RATIO = 2.2;
-const MIN_REST_DURATION_MS = 30 * MS_PER_SECOND;
-
-/** Fast movement that lasts this long is a ride, and ends the segment. */
-const MIN_FAST_TRAVEL_DURATION_MS = 10 * MS_PER_SECOND;
+/** In a fast vehicle every fix is a jump, so jumps that last this long also mean a ride. */
+const MIN_RIDE_DURATION_MS = 15 * MS_PER_SECOND;
 
 /** A straight line bridges a shorter gap between fixes. A longer one could hide a drive. */
 export const MAX_GAP_DURATION_MS = 30 * MS_PER_MINUTE;
@@ -47,9 +52,9 @@ export interface TrackTotals {
 export interface TrackFilter {
   jumpFilter: JumpFilter;
   window: TrackPoint[];
-  /** The smoothed point from which the next edge is measured. */
-  anchor: TrackPoint | null;
-  fastSinceMs: number | null;
+  jitterM: number;
+  edge: OpenEdge | null;
+  isRiding: boolean;
   segmentId: number;
   hasSegmentStarted: boolean;
   distanceM: number;
@@ -61,8 +66,9 @@ export function createTrackFilter(): TrackFilter {
   return {
     jumpFilter: createJumpFilter(),
     window: [],
-    anchor: null,
-    fastSinceMs: null,
+    jitterM: 0,
+    edge: null,
+    isRiding: false,
     segmentId: 0,
     hasSegmentStarted: false,
     distanceM: 0,
@@ -102,57 +108,55 @@ export function getCurrentElevationM({ altimeter, window }: TrackFilter): number
 }
 
 export function isTravelingFast(filter: TrackFilter): boolean {
-  const sinceMs = filter.fastSinceMs ?? filter.jumpFilter.rejectingSinceMs;
+  if (filter.isRiding) return true;
+  const sinceMs = filter.jumpFilter.rejectingSinceMs;
   const lastPoint = getLastUsablePoint(filter);
   if (sinceMs === null || !lastPoint) return false;
-  return lastPoint.timeMs - sinceMs >= MIN_FAST_TRAVEL_DURATION_MS;
+  return lastPoint.timeMs - sinceMs >= MIN_RIDE_DURATION_MS;
 }
 
 function areConnected(from: TrackPoint, to: TrackPoint): boolean {
   return from.intervalIndex === to.intervalIndex && to.timeMs - from.timeMs <= MAX_GAP_DURATION_MS;
 }
 
-function isFastEdge(from: TrackPoint, to: TrackPoint): boolean {
-  return getDistanceM(from, to) > (MAX_SPEED_M_PER_S * (to.timeMs - from.timeMs)) / MS_PER_SECOND;
-}
-
-function isResting(anchor: TrackPoint, point: TrackPoint): boolean {
-  return point.timeMs - anchor.timeMs > MIN_REST_DURATION_MS;
-}
-
-function isBeyondNoise(anchor: TrackPoint, point: TrackPoint): boolean {
-  const noiseM = Math.max(MIN_EDGE_LENGTH_M, point.accuracyM);
-  return getDistanceM(anchor, point) >= noiseM * (isResting(anchor, point) ? REST_EDGE_RATIO : 1);
-}
-
 function addAcceptedPoint(filter: TrackFilter, acceptedPoint: TrackPoint): TrackVertex[] {
   filter.window = slideWindow(filter.window, acceptedPoint);
+  filter.jitterM = updateJitterM(filter.jitterM, filter.window);
   const point = averagePoints(filter.window);
-  filter.anchor ??= point;
-  const { anchor } = filter;
+  const edge = filter.edge ? extendEdge(filter.edge, point) : startEdge(point);
+  filter.edge = edge;
 
-  if (!isBeyondNoise(anchor, point)) {
-    if (point.timeMs - anchor.timeMs > MIN_FAST_TRAVEL_DURATION_MS) filter.fastSinceMs = null;
+  const edgePoints = listEdgePoints(edge, filter.jitterM);
+  if (edgePoints.length === 0) {
+    if (isRestingEdge(edge)) filter.isRiding = false;
     return [];
   }
 
-  filter.anchor = point;
-  if (isFastEdge(anchor, point)) {
-    filter.fastSinceMs ??= acceptedPoint.timeMs;
-    if (isTravelingFast(filter)) endSegment(filter);
-    return [];
-  }
+  // A fast edge stays open until its mean speed falls to a hiker's, or until it is a ride.
+  const isFast = isFastEdge(edge);
+  const isRide = filter.isRiding || getDistanceM(edge.start, edge.end) >= MIN_RIDE_LENGTH_M;
+  if (isFast && !isRide) return [];
 
-  filter.fastSinceMs = null;
-  return addEdge(filter, anchor, point);
+  filter.edge = startEdge(point);
+  filter.isRiding = isFast;
+  if (!isFast) return extendSegment(filter, edge.start, edgePoints);
+  endSegment(filter);
+  return [];
 }
 
 /** A segment's first vertex waits for its first edge, so that a lone outlier is never drawn. */
-function addEdge(filter: TrackFilter, from: TrackPoint, to: TrackPoint): TrackVertex[] {
-  const startVertices = filter.hasSegmentStarted ? [] : [addVertex(filter, from)];
+function extendSegment(
+  filter: TrackFilter,
+  start: TrackPoint,
+  points: TrackPoint[],
+): TrackVertex[] {
+  const vertices = filter.hasSegmentStarted ? [] : [addVertex(filter, start)];
   filter.hasSegmentStarted = true;
-  filter.distanceM += getDistanceM(from, to);
-  return [...startVertices, addVertex(filter, to)];
+  points.forEach((point, index) => {
+    filter.distanceM += getDistanceM(points[index - 1] ?? start, point);
+    vertices.push(addVertex(filter, point));
+  });
+  return vertices;
 }
 
 function addVertex(filter: TrackFilter, point: TrackPoint): TrackVertex {
@@ -166,21 +170,17 @@ function addVertex(filter: TrackFilter, point: TrackPoint): TrackVertex {
 
 /** Extends a moving hiker's segment to the last fix, and ends it. */
 function flushWindow(filter: TrackFilter): TrackVertex[] {
-  const { anchor, hasSegmentStarted } = filter;
   const lastPoint = filter.window.at(-1);
+  const edge = filter.edge && lastPoint && extendEdge(filter.edge, lastPoint);
   const isWalking =
-    hasSegmentStarted &&
-    anchor &&
-    lastPoint &&
-    lastPoint.timeMs > anchor.timeMs &&
-    !isResting(anchor, lastPoint) &&
-    !isFastEdge(anchor, lastPoint);
-  const vertices = isWalking ? addEdge(filter, anchor, lastPoint) : [];
+    edge && getEdgeDurationMs(edge) > 0 && !isRestingEdge(edge) && !isFastEdge(edge);
+  const vertices =
+    isWalking && filter.hasSegmentStarted ? extendSegment(filter, edge.start, [edge.end]) : [];
 
   endSegment(filter);
   filter.window = [];
-  filter.anchor = null;
-  filter.fastSinceMs = null;
+  filter.edge = null;
+  filter.isRiding = false;
   return vertices;
 }
 

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+import type { App, Hiker } from './fixtures';
+
+const TRAIL_NAME = 'Mirror Lake';
+
+/** Opens the app at a sample trail, puts the hiker on its trailhead, and starts a hike there. */
+export async function startTrailHike(
+  { app, hiker, page }: { app: App; hiker: Hiker; page: Page },
+  options?: Parameters<App['open']>[1],
+  trailName = TRAIL_NAME,
+) {
+  const trail = await app.findTrail(trailName);
+  await app.open(`/trails/${trail.id}`, options);
+  await hiker.setTrail(trail);
+  await page.getByRole('button', { name: 'Start hike here' }).click();
+  await page.getByRole('button', { name: 'Pause', exact: true }).waitFor();
+}
+
+export async function stopHike(page: Page) {
+  await page.getByRole('button', { name: 'Stop', exact: true }).click();
+  await page.getByRole('button', { name: 'Finish hike' }).click();
+  await page.getByRole('button', { name: 'Save hike' }).waitFor();
+}

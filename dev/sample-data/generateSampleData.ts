@@ -11,7 +11,7 @@ import { encodeUsfsTrails } from './formats/usfsTrails';
 import { generateLandscape } from './landscape';
 
 /** Increment when the output changes, so that `npm run dev` generates and imports it again. */
-export const SAMPLE_DATA_VERSION = 1;
+export const SAMPLE_DATA_VERSION = 2;
 
 const SAMPLE_FILES = [
   { format: 'usfs-trails', fileName: 'trails.geojson', encode: encodeUsfsTrails },

@@ -2,9 +2,9 @@ import { METERS_PER_FOOT } from '@lodgepole/core/units/length';
 import type { Feature } from 'geojson';
 
 import type { Landscape } from '../landscape';
-import { TOWN_CENTER, TOWN_NAME, TRAILHEADS } from '../layout/places';
+import { FACILITIES, TOWN_CENTER, TOWN_NAME, TRAILHEADS } from '../layout/places';
 import { LAKES } from '../layout/water';
-import { buildBuildings } from '../routing/town';
+import { buildBuildings, buildTownOutline } from '../routing/town';
 import { toLineFeature, toPointFeature, toPolygonFeature } from './features';
 
 export interface BasemapLayer {
@@ -15,6 +15,12 @@ export interface BasemapLayer {
 
 /** The landscape in the OpenMapTiles schema. */
 export function listBasemapLayers({ landCover, streams, peaks, roads }: Landscape): BasemapLayer[] {
+  const parkingLots = Object.entries(TRAILHEADS).map(([name, point]) => ({
+    name: `${name} Trailhead`,
+    poiClass: 'parking',
+    subclass: 'parking',
+    point,
+  }));
   return [
     {
       id: 'landcover',
@@ -22,6 +28,9 @@ export function listBasemapLayers({ landCover, streams, peaks, roads }: Landscap
       features: [
         ...landCover.forests.map((rings) =>
           toPolygonFeature(rings, { class: 'wood', subclass: 'forest' }),
+        ),
+        ...landCover.bareRock.map((rings) =>
+          toPolygonFeature(rings, { class: 'rock', subclass: 'bare_rock' }),
         ),
         ...landCover.meadows.map((rings) =>
           toPolygonFeature(rings, { class: 'grass', subclass: 'meadow' }),
@@ -89,14 +98,14 @@ export function listBasemapLayers({ landCover, streams, peaks, roads }: Landscap
     {
       id: 'poi',
       minZoom: 14,
-      features: Object.entries(TRAILHEADS).map(([name, point]) =>
-        toPointFeature(point, {
-          class: 'parking',
-          subclass: 'parking',
-          'name:latin': `${name} Trailhead`,
-          rank: 25,
-        }),
+      features: [...parkingLots, ...FACILITIES].map(({ name, poiClass, subclass, point }) =>
+        toPointFeature(point, { class: poiClass, subclass, 'name:latin': name, rank: 25 }),
       ),
+    },
+    {
+      id: 'landuse',
+      minZoom: 6,
+      features: [toPolygonFeature([buildTownOutline()], { class: 'residential' })],
     },
   ];
 }

@@ -1,5 +1,5 @@
 import type { Landscape } from '../landscape';
-import { PASSES, TOWN_CENTER, TOWN_NAME } from '../layout/places';
+import { LANDMARKS, PASSES, TOWN_CENTER, TOWN_NAME } from '../layout/places';
 import { LAKES } from '../layout/water';
 import { type PointKm, toSamplePosition } from '../sampleArea';
 
@@ -18,6 +18,7 @@ export function encodeGnis({ peaks, streams }: Landscape): string {
     ...peaks.map(({ name, point }): NamedFeature => [name, 'Summit', point]),
     ...LAKES.map(({ name, center }): NamedFeature => [name, 'Lake', center]),
     ...Object.entries(PASSES).map(([name, point]): NamedFeature => [name, 'Gap', point]),
+    ...LANDMARKS.map(({ name, featureClass, point }): NamedFeature => [name, featureClass, point]),
     ...streams.flatMap(({ name, points }): NamedFeature[] => {
       const mouth = points.at(-1);
       return name && mouth ? [[name, 'Stream', mouth]] : [];

@@ -37,3 +37,19 @@ export const TRAILHEADS = {
   'Riverside Park': [16.62, 9.54],
   'Kestrel River': [16.5, 13.6],
 } satisfies Record<string, PointKm>;
+
+/** `poiClass` and `subclass` are OpenMapTiles values. */
+// prettier-ignore
+export const FACILITIES: { name: string; poiClass: string; subclass: string; point: PointKm }[] = [
+  { name: 'Outlet Campground', poiClass: 'campsite', subclass: 'camp_site', point: [14.4, 9.5] },
+  { name: 'Elk Creek Campground', poiClass: 'campsite', subclass: 'camp_site', point: [14.35, 15.5] },
+  { name: 'Larkspur Ranger Station', poiClass: 'ranger_station', subclass: 'ranger_station', point: [16.02, 8.2] },
+  { name: 'Wildhorse Overlook', poiClass: 'attraction', subclass: 'viewpoint', point: [19.1, 6.2] },
+];
+
+/** `featureClass` is a GNIS class. */
+export const LANDMARKS: { name: string; featureClass: string; point: PointKm }[] = [
+  { name: 'Cascade Falls', featureClass: 'Falls', point: [12.2, 8.95] },
+  { name: 'Aspen Meadow', featureClass: 'Flat', point: [13.7, 8.9] },
+  { name: 'Beaver Meadow', featureClass: 'Flat', point: [13.3, 3.8] },
+];

@@ -49,6 +49,10 @@ export function buildStreets(): Road[] {
   return [...streets, ...avenues];
 }
 
+export function buildTownOutline(): PointKm[] {
+  return buildRectangle(...toTownPoint(-3.4, -4.4), ...toTownPoint(3.4, 4.4));
+}
+
 /** Building outlines, which thin out toward the edge of town. */
 export function buildBuildings(): PointKm[][] {
   const listLotOffsets = (blockCount: number): number[] =>

@@ -14,6 +14,7 @@ import type { Terrain } from './terrain';
 export const TREE_LINE_M = 2720;
 /** Below this elevation the valley is too dry for forest. */
 const LOWER_TREE_LINE_M = 1950;
+const ROCK_LINE_M = 2950;
 const TREE_LINE_VARIATION_M = 150;
 const LOWER_TREE_LINE_VARIATION_M = 70;
 const MAX_MEADOW_GRADIENT = 0.16;
@@ -24,6 +25,7 @@ const getMoisture = createNoise('moisture', 1.5, 4);
 export interface LandCover {
   forests: PointKm[][][];
   meadows: PointKm[][][];
+  bareRock: PointKm[][][];
   lakes: PointKm[][][];
 }
 
@@ -51,7 +53,13 @@ export function traceLandCover({ elevationsM, lakeMask }: Terrain): LandCover {
       -getValue(meadowScores, cell),
     );
   });
+  const rockScores = createGrid(
+    (cell, center) =>
+      (getValue(smoothElevationsM, cell) - ROCK_LINE_M) / TREE_LINE_VARIATION_M -
+      getTreeLineOffset(center),
+  );
   return {
+    bareRock: tracePolygons(rockScores, 0),
     forests: tracePolygons(forestScores, 0),
     meadows: tracePolygons(meadowScores, 0),
     lakes: tracePolygons(blurGrid(lakeMask, 1), 0.45),

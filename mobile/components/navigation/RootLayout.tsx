@@ -2,13 +2,16 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { useSetting } from '../../lib/settings/settingsStore';
 import { useTheme } from '../../lib/theme/theme';
 import { CheckInPromptHost } from '../checkIn/CheckInPromptHost';
+import { OnboardingRedirect } from '../onboarding/OnboardingRedirect';
 import { HikeRecovery } from '../recorder/HikeRecovery';
 import { ToastHost } from '../ui/ToastHost';
 
 export function RootLayout(): ReactElement {
   const { scheme, colors } = useTheme();
+  const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
   const isDark = scheme === 'dark';
   return (
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
@@ -16,8 +19,14 @@ export function RootLayout(): ReactElement {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       >
-        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={!hasCompletedOnboarding}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={hasCompletedOnboarding}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
       </Stack>
+      {!hasCompletedOnboarding && <OnboardingRedirect />}
       <ToastHost />
       <HikeRecovery />
       <CheckInPromptHost />

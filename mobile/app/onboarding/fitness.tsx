@@ -1,0 +1,1 @@
+export { FitnessPermissionsScreen as default } from '../../components/onboarding/FitnessPermissionsScreen';

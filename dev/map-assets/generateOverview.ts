@@ -3,10 +3,11 @@ import { createRequire } from 'node:module';
 import { getBbox } from '@lodgepole/core/geo/bbox';
 import { type Position, toLatLon } from '@lodgepole/core/geo/coordinates';
 import { STATE_NAMES_BY_CODE } from '@lodgepole/core/geo/states';
-import { getTileAt } from '@lodgepole/core/geo/tiles';
+import { toTilePoint } from '@lodgepole/core/geo/tiles';
 import type { OverviewKind } from '@lodgepole/core/map/assets';
+import { WORLD_SIZE } from '@lodgepole/core/map/projection';
 import { MIN_PLACE_LABEL_ZOOM } from '@lodgepole/core/map/tileSources';
-import { range, round, uniqBy } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import type { Feature, Geometry } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -16,8 +17,10 @@ import { writeArchive } from './archive';
 /** About 100 m, which is finer than any of the sources. */
 const COORDINATE_DIGIT_COUNT = 3;
 const MIN_CITY_ZOOM = 3;
-/** At each zoom, the largest city of each tile this many levels deeper (128 points) is labeled. */
-const CITY_GRID_ZOOM_OFFSET = 2;
+const MIN_TOWN_ZOOM = 5;
+const MIN_MAJOR_CITY_POPULATION = 50_000;
+/** In points. A city is labeled from the zoom at which no larger one is this close. */
+const MIN_CITY_SPACING = 48;
 const MIN_FOREIGN_CITY_POPULATION = 500_000;
 /** Drawn at 1:50 million, and all other countries at 1:110 million. */
 const DETAILED_COUNTRY_IDS = ['USA', 'CAN', 'MEX', 'CUB', 'BHS', 'PRI'];
@@ -113,7 +116,7 @@ function buildStates(): Feature[] {
   ];
 }
 
-/** Thinned by a grid, so that small towns label empty country and suburbs are left out. */
+/** Thinned by isolation, so that small towns label empty country and suburbs are left out. */
 function buildCities(): Feature[] {
   const cities = allCities
     .filter(({ country, population, featureCode }) =>
@@ -123,14 +126,15 @@ function buildCities(): Feature[] {
     )
     .sort((first, second) => second.population - first.population);
 
-  const labels = range(MIN_CITY_ZOOM, MIN_PLACE_LABEL_ZOOM).flatMap((zoom) =>
-    uniqBy(cities, ({ loc }) =>
-      JSON.stringify(getTileAt(toLatLon(loc.coordinates), zoom + CITY_GRID_ZOOM_OFFSET)),
-    ).map((city) => ({ city, zoom })),
-  );
-  return uniqBy(labels, ({ city }) => city).map(({ city: { name, population, loc }, zoom }) =>
-    buildFeature('city', loc, { name, population, min_zoom: zoom }),
-  );
+  const points = cities.map((city) => ({ city, ...toTilePoint(toLatLon(city.loc.coordinates), 0) }));
+  return points.flatMap(({ city: { name, population, loc }, x, y }, index) => {
+    const isolation = points
+      .slice(0, index)
+      .reduce((min, larger) => Math.min(min, Math.hypot(larger.x - x, larger.y - y)), Infinity);
+    const spacedZoom = Math.round(Math.log2(MIN_CITY_SPACING / (isolation * WORLD_SIZE)));
+    const minZoom = Math.max(spacedZoom, population < MIN_MAJOR_CITY_POPULATION ? MIN_TOWN_ZOOM : MIN_CITY_ZOOM);
+    return minZoom < MIN_PLACE_LABEL_ZOOM ? [buildFeature('city', loc, { name, population, min_zoom: minZoom })] : [];
+  });
 }
 
 const features = [...buildWater(), ...buildLand(), ...buildStates(), ...buildCities()];

@@ -30,12 +30,9 @@ export function buildTextPaint(
   };
 }
 
-/** Green in distant views, which have no land cover, and neutral once forests are drawn. */
-export function getGroundColor(
-  palette: MapPalette,
-  closeColor: string | ExpressionSpecification = palette.ground,
-): ExpressionSpecification {
-  return interpolateByZoom([7, palette.distantGround], [9, closeColor]);
+/** Greener in distant views, whose tiles omit all but the largest forests. */
+export function getGroundColor(palette: MapPalette): ExpressionSpecification {
+  return interpolateByZoom([10, palette.distantGround], [13, palette.ground]);
 }
 
 /** `elevation` is in feet or meters, according to `units`. */

@@ -5,25 +5,31 @@ import { BASEMAP_LAYERS } from '../tileSources';
 import { buildTextPaint, interpolateByZoom, isOneOf, ROUND_LINE } from './expressions';
 import type { StyleContext, TileLayer } from './styleContext';
 
-const HIGHWAY_CLASSES = ['motorway', 'trunk', 'primary'];
+const SHIELD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary'];
 /** The shield icon has room for this many characters. */
 const MAX_SHIELD_LENGTH = 3;
 
-/** From bottom to top. `widths` apply at `minzoom`, z14 and z18. */
-const ROAD_GROUPS = [
-  { id: 'service-road', classes: ['service'], minzoom: 13, widths: [0.6, 1.2, 7] },
-  { id: 'minor-road', classes: ['minor'], minzoom: 11, widths: [0.3, 2.2, 12] },
-  { id: 'major-road', classes: ['secondary', 'tertiary'], minzoom: 9, widths: [0.7, 3.4, 15] },
-  { id: 'highway', classes: HIGHWAY_CLASSES, minzoom: 7, widths: [0.6, 4.2, 18] },
-] satisfies { id: string; classes: string[]; minzoom: number; widths: [number, number, number] }[];
+interface RoadGroup {
+  classes: string[];
+  color: 'road' | 'majorRoad' | 'highway';
+  minzoom: number;
+  /** At `minzoom`, z14 and z18. */
+  widths: [number, number, number];
+}
 
-type RoadGroup = (typeof ROAD_GROUPS)[number];
+/** From bottom to top. */
+const ROAD_GROUPS: RoadGroup[] = [
+  { classes: ['service'], color: 'road', minzoom: 13, widths: [0.6, 1.2, 7] },
+  { classes: ['minor'], color: 'road', minzoom: 11, widths: [0.3, 2.2, 12] },
+  { classes: ['secondary', 'tertiary'], color: 'majorRoad', minzoom: 9, widths: [1.1, 3.4, 15] },
+  { classes: ['motorway', 'trunk', 'primary'], color: 'highway', minzoom: 7, widths: [0.6, 4, 18] },
+];
 
 function buildRoadStroke(group: RoadGroup, part: 'casing' | 'fill', color: string): TileLayer {
-  const { id, classes, minzoom, widths } = group;
+  const { classes, minzoom, widths } = group;
   const extraWidth = part === 'casing' ? 1.4 : 0;
   return {
-    id: `${id}-${part}`,
+    id: `road-${classes.join('-')}-${part}`,
     type: 'line',
     'source-layer': BASEMAP_LAYERS.transportation,
     minzoom,
@@ -77,16 +83,8 @@ export function buildRoadLayers({ palette }: StyleContext): TileLayer[] {
         'line-dasharray': [6, 3],
       },
     },
-    ...ROAD_GROUPS.map((group) =>
-      buildRoadStroke(
-        group,
-        'casing',
-        group.id === 'highway' ? palette.highwayCasing : palette.roadCasing,
-      ),
-    ),
-    ...ROAD_GROUPS.map((group) =>
-      buildRoadStroke(group, 'fill', group.id === 'highway' ? palette.highway : palette.road),
-    ),
+    ...ROAD_GROUPS.map((group) => buildRoadStroke(group, 'casing', palette[`${group.color}Casing`])),
+    ...ROAD_GROUPS.map((group) => buildRoadStroke(group, 'fill', palette[group.color])),
   ];
 }
 
@@ -114,19 +112,20 @@ export function buildRoadLabelLayers({ palette, scheme }: StyleContext): TileLay
       minzoom: 8,
       filter: [
         'all',
-        isOneOf('class', HIGHWAY_CLASSES),
+        isOneOf('class', SHIELD_CLASSES),
         ['>', refLength, 0],
         ['<=', refLength, MAX_SHIELD_LENGTH],
       ],
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 420,
+        'symbol-spacing': 300,
         'icon-image': getSpriteId('shield', scheme),
         'icon-rotation-alignment': 'viewport',
         'icon-padding': 14,
         'text-field': ['to-string', ['get', 'ref']],
         'text-font': [MAP_FONTS.semibold],
         'text-size': 9.5,
+        'text-max-angle': 180,
         'text-rotation-alignment': 'viewport',
       },
       paint: { 'text-color': palette.label },

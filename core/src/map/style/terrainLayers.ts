@@ -44,7 +44,7 @@ export function buildCoverageLayer({ palette }: StyleContext): TileLayer {
 
 export function buildLandcoverLayers({ palette }: StyleContext): TileLayer[] {
   // prettier-ignore
-  const color: ExpressionSpecification = [
+  const landcoverColor: ExpressionSpecification = [
     'match', ['get', 'class'],
     'wood', palette.forest,
     'wetland', palette.wetland,
@@ -53,27 +53,21 @@ export function buildLandcoverLayers({ palette }: StyleContext): TileLayer[] {
     'ice', palette.ice,
     palette.grass,
   ];
-  return [
-    {
-      // Forests are mapped in patches, so a protected area gets a lighter green throughout.
-      id: 'park',
-      type: 'fill',
-      'source-layer': BASEMAP_LAYERS.park,
-      paint: { 'fill-color': getGroundColor(palette, palette.park), 'fill-antialias': false },
-    },
-    {
-      id: 'landcover',
-      type: 'fill',
-      'source-layer': BASEMAP_LAYERS.landcover,
-      paint: { 'fill-color': getGroundColor(palette, color), 'fill-antialias': false },
-    },
-    {
-      id: 'landuse',
-      type: 'fill',
-      'source-layer': BASEMAP_LAYERS.landuse,
-      paint: { 'fill-color': getGroundColor(palette, palette.builtUp), 'fill-antialias': false },
-    },
+  const areas = [
+    // Forests are mapped in patches, so a protected area gets a lighter green throughout.
+    { layer: BASEMAP_LAYERS.park, color: palette.park },
+    { layer: BASEMAP_LAYERS.landcover, color: landcoverColor },
+    { layer: BASEMAP_LAYERS.landuse, color: palette.builtUp },
   ];
+  return areas.map(({ layer, color }) => ({
+    id: layer,
+    type: 'fill',
+    'source-layer': layer,
+    paint: {
+      'fill-color': interpolateByZoom([BASEMAP_SOURCE.minZoom, palette.distantGround], [11, color]),
+      'fill-antialias': false,
+    },
+  }));
 }
 
 export function buildHillshadeLayer({ palette, scheme }: StyleContext): TileLayer {
@@ -86,7 +80,7 @@ export function buildHillshadeLayer({ palette, scheme }: StyleContext): TileLaye
       // Fades in because elevation data comes in patches, whose edges show in a distant view.
       'hillshade-exaggeration': interpolateByZoom(
         [BASEMAP_SOURCE.minZoom, 0],
-        [8.5, exaggeration],
+        [9.5, exaggeration],
         [13, exaggeration],
         [17, exaggeration * 0.6],
       ),

@@ -11,7 +11,7 @@ import { ASSET_DIRECTORY_URL, writeArchive } from './archive';
 const TOOL_PACKAGES = ['fontnik@0.7.7', '@expo-google-fonts/noto-sans@0.4.2'];
 
 const FONT_PATHS = {
-  [MAP_FONTS.regular]: '400Regular/NotoSans_400Regular.ttf',
+  [MAP_FONTS.regular]: '500Medium/NotoSans_500Medium.ttf',
   [MAP_FONTS.semibold]: '600SemiBold/NotoSans_600SemiBold.ttf',
   [MAP_FONTS.italic]: '500Medium_Italic/NotoSans_500Medium_Italic.ttf',
 };

@@ -20,7 +20,7 @@ const MIN_CITY_ZOOM = 3;
 const MIN_TOWN_ZOOM = 5;
 const MIN_MAJOR_CITY_POPULATION = 50_000;
 /** In points. A city is labeled from the zoom at which no larger one is this close. */
-const MIN_CITY_SPACING = 48;
+const MIN_CITY_SPACING = 76;
 const MIN_FOREIGN_CITY_POPULATION = 500_000;
 /** Drawn at 1:50 million, and all other countries at 1:110 million. */
 const DETAILED_COUNTRY_IDS = ['USA', 'CAN', 'MEX', 'CUB', 'BHS', 'PRI'];
@@ -126,14 +126,22 @@ function buildCities(): Feature[] {
     )
     .sort((first, second) => second.population - first.population);
 
-  const points = cities.map((city) => ({ city, ...toTilePoint(toLatLon(city.loc.coordinates), 0) }));
+  const points = cities.map((city) => ({
+    city,
+    ...toTilePoint(toLatLon(city.loc.coordinates), 0),
+  }));
   return points.flatMap(({ city: { name, population, loc }, x, y }, index) => {
     const isolation = points
       .slice(0, index)
       .reduce((min, larger) => Math.min(min, Math.hypot(larger.x - x, larger.y - y)), Infinity);
     const spacedZoom = Math.round(Math.log2(MIN_CITY_SPACING / (isolation * WORLD_SIZE)));
-    const minZoom = Math.max(spacedZoom, population < MIN_MAJOR_CITY_POPULATION ? MIN_TOWN_ZOOM : MIN_CITY_ZOOM);
-    return minZoom < MIN_PLACE_LABEL_ZOOM ? [buildFeature('city', loc, { name, population, min_zoom: minZoom })] : [];
+    const minZoom = Math.max(
+      spacedZoom,
+      population < MIN_MAJOR_CITY_POPULATION ? MIN_TOWN_ZOOM : MIN_CITY_ZOOM,
+    );
+    return minZoom < MIN_PLACE_LABEL_ZOOM
+      ? [buildFeature('city', loc, { name, population, min_zoom: minZoom })]
+      : [];
   });
 }
 

@@ -56,9 +56,9 @@ export function drawIcons(scheme: ColorScheme): Record<SpriteName, Icon> {
       body: `<circle cx="5" cy="5" r="2.6" fill="${halo}" stroke="${minorLabel}" stroke-width="1.3"/>`,
     },
     shield: {
-      width: 26,
+      width: 42,
       height: 17,
-      body: `<rect x="1" y="1" width="24" height="15" rx="5" fill="${halo}" stroke="${minorLabel}"/>`,
+      body: `<rect x="1" y="1" width="40" height="15" rx="5" fill="${halo}" stroke="${minorLabel}"/>`,
     },
     trailhead: drawBadge(
       RECREATION_COLOR,

@@ -20,12 +20,17 @@ export async function waitForMapIdle(page: Page) {
   );
 }
 
+async function waitForMap(page: Page) {
+  await page.getByTestId('topo-map').filter({ visible: true }).last().waitFor();
+  await waitForMapIdle(page);
+}
+
 /** The properties of what `layerId` draws, for example `trail`, `peak-label` or `track-line`. */
 export async function queryRenderedFeatures(
   page: Page,
   layerId: string,
 ): Promise<Record<string, unknown>[]> {
-  await waitForMapIdle(page);
+  await waitForMap(page);
   return page.evaluate(
     (id) => window.preview.services.mapView.inspector.queryRenderedFeatures(id),
     layerId,
@@ -33,16 +38,25 @@ export async function queryRenderedFeatures(
 }
 
 export async function getMapCamera(page: Page): Promise<Camera> {
-  await waitForMapIdle(page);
+  await waitForMap(page);
   return page.evaluate(() => window.preview.services.mapView.inspector.getCamera());
 }
 
 /** Taps the map at `coordinate`, which must be in view. */
 export async function pressMap(page: Page, coordinate: LatLon) {
-  await waitForMapIdle(page);
+  await waitForMap(page);
   const { x, y } = await page.evaluate(
     (point) => window.preview.services.mapView.inspector.getPagePoint(point),
     coordinate,
   );
   await page.mouse.click(x, y);
+}
+
+/** Drags with the right mouse button, in the upper half of a map that fills the screen. */
+export async function rotateMap(page: Page) {
+  await waitForMap(page);
+  await page.mouse.move(100, 270);
+  await page.mouse.down({ button: 'right' });
+  await page.mouse.move(160, 270, { steps: 2 });
+  await page.mouse.up({ button: 'right' });
 }

@@ -3,9 +3,9 @@ import type { PoiKind } from './tileSources';
 
 /** Each is a directory of glyph ranges. The names have no spaces because they are parts of URLs. */
 export const MAP_FONTS = {
-  regular: 'NotoSans-Regular',
+  regular: 'NotoSans-Medium',
   semibold: 'NotoSans-SemiBold',
-  italic: 'NotoSans-Italic',
+  italic: 'NotoSans-MediumItalic',
 } as const;
 
 /** The `kind` property of a feature in `overview.geojson`. */

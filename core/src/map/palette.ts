@@ -43,8 +43,8 @@ export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {
   light: LIGHT_PALETTE,
   dark: {
     ground: '#222B23',
-    distantGround: '#202E22',
-    foreignGround: '#161A17',
+    distantGround: '#213224',
+    foreignGround: '#1B1F1C',
     park: '#202E22',
     forest: '#1D3422',
     grass: '#253220',

@@ -5,6 +5,7 @@ import {
   type CameraOptions,
   Map as MapLibreMap,
   type MapOptions,
+  type RasterDEMTileSource,
   type StyleSpecification,
 } from 'maplibre-gl';
 
@@ -36,6 +37,14 @@ function ensureIdleEvent(map: MapLibreMap): void {
   map.on('remove', () => window.clearInterval(timer));
 }
 
+/** MapLibre Native rounds a terrain zoom down, and overlapping regions rely on that. */
+function floorTerrainZoom(map: MapLibreMap): void {
+  for (const [id, { type }] of Object.entries(map.getStyle().sources)) {
+    const source = map.getSource<RasterDEMTileSource>(id);
+    if (type === 'raster-dem' && source?.url) source.roundZoom = false;
+  }
+}
+
 /** A map with the limits of the phone's map, and no style yet. */
 export function createBrowserMap(options: MapOptions): MapLibreMap {
   const map = new MapLibreMap({
@@ -46,5 +55,6 @@ export function createBrowserMap(options: MapOptions): MapLibreMap {
     ...options,
   });
   ensureIdleEvent(map);
+  map.on('style.load', () => floorTerrainZoom(map));
   return map;
 }

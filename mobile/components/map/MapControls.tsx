@@ -39,6 +39,7 @@ export function MapControls({ controller }: { controller: CameraController }): R
         </View>
       )}
       <Touchable
+        testID="map-credits"
         accessibilityHint="Shows the map credits"
         onPress={() => setIsSheetOpen(true)}
         style={styles.captionTarget}

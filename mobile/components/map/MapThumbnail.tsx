@@ -16,6 +16,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useMapSnapshot } from '../../lib/map/useMapSnapshot';
 import { createStyleHook, useTheme } from '../../lib/theme/theme';
+import { Icon } from '../ui/Icon';
 
 const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
@@ -104,6 +105,7 @@ export function MapThumbnail({
       style={[styles.container, style]}
       onLayout={handleLayout}
     >
+      {size && !layout && <Icon name="footsteps-outline" size={28} color="successText" />}
       {size && layout && (
         <ThumbnailContent {...layout} size={size} color={color ?? colors.accent} />
       )}
@@ -113,6 +115,8 @@ export function MapThumbnail({
 
 const useStyles = createStyleHook(({ scheme }) => ({
   container: {
+    alignItems: 'center',
+    justifyContent: 'center',
     overflow: 'hidden',
     pointerEvents: 'none',
     backgroundColor: MAP_PALETTES[scheme].forest,

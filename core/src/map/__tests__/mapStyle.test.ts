@@ -43,6 +43,12 @@ describe('buildMapStyle', () => {
     expect(JSON.stringify(buildMapStyle({ ...OPTIONS, tileSets: [] }))).not.toContain('http');
   });
 
+  it('draws the terrain of a region at the tile size of its basemap', () => {
+    const { sources } = buildMapStyle({ ...OPTIONS, tileSets: REGIONS });
+
+    expect(sources['terrain@north']).toMatchObject({ tileSize: 512 });
+  });
+
   it.each([
     ['hillshade@north', 'terrain-ground@south'],
     ['terrain-ground@south', 'hillshade@south'],

@@ -25,8 +25,7 @@ export function buildTextPaint(
   return {
     'text-color': color,
     'text-halo-color': palette.halo,
-    'text-halo-width': 1.4,
-    'text-halo-blur': 0.4,
+    'text-halo-width': 1.25,
   };
 }
 

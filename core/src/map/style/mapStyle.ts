@@ -40,15 +40,13 @@ interface MapStyleOptions extends ThumbnailStyleOptions {
   assetsUrl: string;
 }
 
-function buildLandscapeLayers(context: StyleContext): TileLayer[] {
+function buildReliefLayers(context: StyleContext): TileLayer[] {
   return [
     buildCoverageLayer(context),
     // Area colors belong here, between the ground and the hillshade.
     ...buildLandcoverLayers(context),
     buildHillshadeLayer(context),
     buildContourLayer(context),
-    ...buildWaterLayers(context),
-    ...buildRoadLayers(context),
   ];
 }
 
@@ -93,11 +91,9 @@ export function buildMapStyle({ scheme, units, tileSets, assetsUrl }: MapStyleOp
         paint: { 'background-color': getGroundColor(context.palette) },
       },
       ...buildOverviewGroundLayers(context),
-      ...stackTileSets(
-        [...buildLandscapeLayers(context), ...buildTrailLayers(context)],
-        tileSets,
-        context,
-      ),
+      ...stackTileSets(buildReliefLayers(context), tileSets, context),
+      ...bindLayers([...buildWaterLayers(context), ...buildRoadLayers(context)], tileSets),
+      ...bindLayers(buildTrailLayers(context), tileSets),
       ...buildOverviewBorderLayers(context),
       { id: LABEL_ANCHOR_LAYER_ID, type: 'background', layout: { visibility: 'none' } },
       // The copies of a label in overlapping tile sets collide, so only one is drawn.
@@ -114,7 +110,12 @@ export function buildThumbnailStyle({ scheme, units, tileSets }: ThumbnailStyleO
     version: 8,
     sources: Object.fromEntries(tileSets.flatMap(buildSources)),
     layers: bindLayers(
-      [buildTerrainGroundLayer(context), ...buildLandscapeLayers(context)],
+      [
+        buildTerrainGroundLayer(context),
+        ...buildReliefLayers(context),
+        ...buildWaterLayers(context),
+        ...buildRoadLayers(context),
+      ],
       tileSets,
     ),
   };

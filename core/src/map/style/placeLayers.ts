@@ -44,7 +44,7 @@ export function buildPoiLayers({ palette, scheme }: StyleContext): TileLayer[] {
 }
 
 /** The name, with the elevation in smaller text below it. */
-function buildSummitText({ units, palette }: StyleContext): ExpressionSpecification {
+function buildSummitText({ units }: StyleContext): ExpressionSpecification {
   const unitSizeM = units === 'imperial' ? METERS_PER_FOOT : 1;
   const elevationText = formatElevationText(['/', ['get', 'elevation_m'], unitSizeM], units);
   return [
@@ -53,9 +53,8 @@ function buildSummitText({ units, palette }: StyleContext): ExpressionSpecificat
     {},
     ['case', ['has', 'elevation_m'], ['concat', '\n', elevationText], ''],
     {
-      'font-scale': 0.86,
+      'font-scale': 0.9,
       'text-font': ['literal', [MAP_FONTS.regular]],
-      'text-color': palette.minorLabel,
     },
   ];
 }

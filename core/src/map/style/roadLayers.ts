@@ -6,8 +6,8 @@ import { buildTextPaint, interpolateByZoom, isOneOf, ROUND_LINE } from './expres
 import type { StyleContext, TileLayer } from './styleContext';
 
 const SHIELD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary'];
-/** The shield icon has room for this many characters. */
-const MAX_SHIELD_LENGTH = 3;
+/** The shield icon has room for "US 395". */
+const MAX_SHIELD_LENGTH = 6;
 
 interface RoadGroup {
   classes: string[];
@@ -83,7 +83,9 @@ export function buildRoadLayers({ palette }: StyleContext): TileLayer[] {
         'line-dasharray': [6, 3],
       },
     },
-    ...ROAD_GROUPS.map((group) => buildRoadStroke(group, 'casing', palette[`${group.color}Casing`])),
+    ...ROAD_GROUPS.map((group) =>
+      buildRoadStroke(group, 'casing', palette[`${group.color}Casing`]),
+    ),
     ...ROAD_GROUPS.map((group) => buildRoadStroke(group, 'fill', palette[group.color])),
   ];
 }

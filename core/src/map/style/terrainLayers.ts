@@ -26,7 +26,7 @@ export function buildTerrainGroundLayer({ palette }: StyleContext): TileLayer {
         0,
         'rgba(0, 0, 0, 0)',
         1,
-        palette.ground,
+        palette.distantGround,
       ],
     },
   };
@@ -63,6 +63,8 @@ export function buildLandcoverLayers({ palette }: StyleContext): TileLayer[] {
     id: layer,
     type: 'fill',
     'source-layer': layer,
+    // Areas overlap in a different order in each tile, which would show at tile edges.
+    layout: { 'fill-sort-key': ['match', ['get', 'class'], 'wood', 0, 1] },
     paint: {
       'fill-color': interpolateByZoom([BASEMAP_SOURCE.minZoom, palette.distantGround], [11, color]),
       'fill-antialias': false,

@@ -9,6 +9,12 @@ import {
 } from '../tileSources';
 import type { TileLayer } from './styleContext';
 
+/**
+ * The terrain tiles of an MBTiles file are drawn at this size, like its vector tiles. Both sources
+ * then use the same zoom, and so end at the same tile edge outside the file's bounds.
+ */
+const VECTOR_TILE_SIZE = 512;
+
 /** An MBTiles file must use `url`: MapLibre Native aborts on a missing file given as `tiles`. */
 type TileLocation = { url: string } | { tiles: string[]; minzoom: number; maxzoom: number };
 
@@ -33,12 +39,10 @@ export function buildServerTileSet(apiBaseUrl: string, dataVersion: string): Til
 }
 
 export function buildSources({ id, basemap, terrain }: TileSet): [string, SourceSpecification][] {
+  const tileSize = 'url' in terrain ? VECTOR_TILE_SIZE : TERRAIN_TILE_SIZE;
   return [
     [`basemap@${id}`, { type: 'vector', ...basemap }],
-    [
-      `terrain@${id}`,
-      { type: 'raster-dem', encoding: 'mapbox', tileSize: TERRAIN_TILE_SIZE, ...terrain },
-    ],
+    [`terrain@${id}`, { type: 'raster-dem', encoding: 'mapbox', tileSize, ...terrain }],
   ];
 }
 

@@ -1,3 +1,4 @@
+import { ApiError } from '@lodgepole/core/api/errors';
 import {
   landCellsQuerySchema,
   landCellsResponseSchema,
@@ -5,15 +6,20 @@ import {
   landListQuerySchema,
   landListResponseSchema,
   landPointResponseSchema,
+  landStretchesResponseSchema,
 } from '@lodgepole/core/api/land';
 import { bboxQuerySchema, latLonQuerySchema } from '@lodgepole/core/api/queryParameters';
+import { trailIdSchema } from '@lodgepole/core/api/trails';
 import { lookUpLandWithOutline } from '@lodgepole/core/land/pointLookup';
+import { listLandStretches } from '@lodgepole/core/land/stretches';
 import { LAND_SOURCE } from '@lodgepole/core/land/tileSource';
+import { z } from 'zod';
 
 import type { ServerDependencies } from '../dependencies';
 import { requireFeature } from '../entitlements/requireFeature';
 import type { ApiServer } from '../http/apiServer';
 import { registerTileRoute } from '../tiles/routes';
+import { findTrail } from '../trails/queries';
 import { getLandCellReader } from './cellStore';
 import { readLandTile } from './landTile';
 import { getCoverage, listParcels } from './queries';
@@ -56,6 +62,25 @@ export function registerLandRoutes(server: ApiServer, dependencies: ServerDepend
       },
     },
     async ({ query }) => lookUpLandWithOutline(getLandCellReader(await catalogs.getLive()), query),
+  );
+
+  server.get(
+    '/land/trails/:id',
+    {
+      onRequest,
+      schema: {
+        summary: 'The land along the one-way line of a trail',
+        params: z.object({ id: trailIdSchema }),
+        response: { 200: landStretchesResponseSchema },
+      },
+    },
+    async ({ params }) => {
+      const catalog = await catalogs.getLive();
+      const trail = await findTrail(database, catalog, params.id);
+      if (!trail) throw new ApiError('not_found', `No trail has id ${params.id}`);
+      const readCells = getLandCellReader(catalog);
+      return { stretches: await listLandStretches(readCells, trail.geometry.coordinates) };
+    },
   );
 
   server.get(

@@ -19,7 +19,7 @@ const MIN_LABELED_SIZE_PX = 40;
 const MAX_LABEL_COUNT = 40;
 
 /** A unit that fills this much of a tile is labeled there, however far away its own label is. */
-const MIN_REPEATED_LABEL_SHARE = 0.6;
+const MIN_REPEATED_LABEL_SHARE = 0.35;
 
 /** Selects `(parcel_id, geom)`: whole polygons in EPSG:3857 that may extend beyond `bounds`. */
 function selectPolygons(

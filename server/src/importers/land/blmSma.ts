@@ -1,4 +1,4 @@
-import { isKnownAgency, UNKNOWN_AGENCY_CODE } from '@lodgepole/core/land/agencies';
+import { getAgency, isKnownAgency, UNKNOWN_AGENCY_CODE } from '@lodgepole/core/land/agencies';
 
 import {
   buildOwnership,
@@ -35,11 +35,12 @@ export const BLM_SMA_FORMAT: LandFormat = {
     if (!smaCode) return { skipReason: 'without an agency' };
     const code = AGENCY_BY_SMA_CODE[smaCode] ?? smaCode;
     const agency = isKnownAgency(code) ? code : null;
+    const name = normalizeUnitName(getFieldText(properties, 'admin_unit_name', 'admin_unit'));
     return {
       ownership: buildOwnership({
         owner: agency ?? UNKNOWN_AGENCY_CODE,
         manager: agency === 'PVT' ? null : agency,
-        name: normalizeUnitName(getFieldText(properties, 'admin_unit_name', 'admin_unit')),
+        name: name === getAgency(code).name ? null : name,
       }),
       // The map marks as private whatever BLM has no agency for, many city parks included.
       isFallback: agency === 'PVT',

@@ -1,3 +1,5 @@
+import { landStretchesResponseSchema } from '@lodgepole/core/api/land';
+import type { TrailListResponse } from '@lodgepole/core/api/trails';
 import { getTileAt } from '@lodgepole/core/geo/tiles';
 import { MAX_OUTLINE_VERTEX_COUNT } from '@lodgepole/core/land/parcelOutline';
 import { lookUpLandWithOutline } from '@lodgepole/core/land/pointLookup';
@@ -12,6 +14,7 @@ import {
   buildCircle,
   buildFeature,
   buildRectangle,
+  buildRing,
   FOREST_FIELDS,
   PARK_FIELDS,
   PRIVATE_FIELDS,
@@ -35,6 +38,13 @@ const FEATURES = [
   ),
 ];
 
+/** From inside the forest, across the private lot, to land without a record. */
+const TRAIL = {
+  type: 'Feature',
+  properties: { TRLNAME: 'Test Trail', TRLUSE: 'Hiker/Pedestrian' },
+  geometry: { type: 'LineString', coordinates: buildRing([0, 1.01], [4, 1.01]) },
+};
+
 let testServer: TestServer;
 let client: LandClient;
 
@@ -42,6 +52,7 @@ beforeAll(async () => {
   testServer = await createTestServer();
   await testServer.importDatasets([
     await testServer.writeDataset('padus', 'land.json', toGeoJson(FEATURES)),
+    await testServer.writeDataset('nps-trails', 'trails.json', toGeoJson([TRAIL])),
   ]);
   client = await createLandClient(testServer);
 });
@@ -54,6 +65,7 @@ describe('the land routes', () => {
     '/land/point?lat=39&lon=-120',
     '/land/cells?bbox=0,0,0.1,0.1',
     '/land/coverage?bbox=0,0,1,1',
+    '/land/trails/test-trail',
     '/tiles/1/land/5/5/12',
   ])('answer %s with 403 on the free tier', async (url) => {
     const response = await testServer.server.inject({ url });
@@ -140,6 +152,27 @@ describe('GET /land/point', () => {
       parcel: null,
       outline: null,
     });
+  });
+});
+
+describe('GET /land/trails/:id', () => {
+  it('warns about the private and the unrecorded stretch of a trail', async () => {
+    const listResponse = await client.sendRequest(`/trails?bbox=${toBbox(0, 0, 2, 2).join()}`);
+    const [trail] = listResponse.json<TrailListResponse>().trails;
+
+    const response = await client.sendRequest(`/land/trails/${trail?.id}`);
+
+    const { stretches } = landStretchesResponseSchema.parse(response.json());
+    expect(stretches.flatMap(({ warning }) => warning ?? []).sort()).toEqual([
+      'no_record',
+      'private',
+    ]);
+  });
+
+  it('answers 404 for an unknown trail', async () => {
+    const response = await client.sendRequest('/land/trails/unknown-trail');
+
+    expect(response.statusCode).toBe(404);
   });
 });
 

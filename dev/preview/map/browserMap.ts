@@ -1,3 +1,4 @@
+import { DURATION_MS } from '@lodgepole/core/design/layout';
 import { toPosition } from '@lodgepole/core/geo/coordinates';
 import { type Camera, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@lodgepole/core/map/camera';
 import type { MapStyle } from '@lodgepole/core/map/style/mapStyle';
@@ -52,6 +53,8 @@ export function createBrowserMap(options: MapOptions): MapLibreMap {
     minZoom: MIN_MAP_ZOOM,
     maxZoom: MAX_MAP_ZOOM,
     maxPitch: 0,
+    // Browser tests ask for reduced motion, and each frame of a fade is slow in software.
+    fadeDuration: matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : DURATION_MS.slow,
     ...options,
   });
   ensureIdleEvent(map);

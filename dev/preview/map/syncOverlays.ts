@@ -2,6 +2,7 @@ import { getBeforeLayerId, type MapOverlay } from '@lodgepole/core/map/overlay';
 import { isEqual } from 'es-toolkit';
 import type { AddLayerObject, GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 
+/** Compares by value: a hiker at rest has a new fix each second, and each would cost a frame. */
 function syncSources(map: MapLibreMap, previous: MapOverlay[], next: MapOverlay[]): void {
   for (const { id } of previous) {
     if (!next.some((overlay) => overlay.id === id)) map.removeSource(id);
@@ -9,7 +10,7 @@ function syncSources(map: MapLibreMap, previous: MapOverlay[], next: MapOverlay[
   for (const { id, data } of next) {
     const previousData = previous.find((overlay) => overlay.id === id)?.data;
     if (!previousData) map.addSource(id, { type: 'geojson', data });
-    else if (previousData !== data) map.getSource<GeoJSONSource>(id)?.setData(data);
+    else if (!isEqual(previousData, data)) map.getSource<GeoJSONSource>(id)?.setData(data);
   }
 }
 

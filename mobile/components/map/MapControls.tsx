@@ -16,7 +16,7 @@ import { MapCreditsSheet } from './MapCreditsSheet';
 import { ScaleBar } from './ScaleBar';
 
 /** Leaves room for a button in the opposite corner of a 360-point screen. */
-const MAX_CAPTION_WIDTH = 196;
+const MAX_CAPTION_WIDTH = 184;
 
 /** The compass, scale bar and credits. Only this part of a map renders while the camera moves. */
 export function MapControls({ controller }: { controller: CameraController }): ReactElement | null {

@@ -15,11 +15,13 @@ export async function stageAccess(database: Database): Promise<void> {
   await sql`
     CREATE UNLOGGED TABLE staged_access AS
     -- Nobody may park on a motorway, and a track is often gated or needs four-wheel drive.
-    SELECT 'road' AS kind, geom FROM roads WHERE class NOT IN ('motorway', 'track')
+    SELECT CASE class WHEN 'service' THEN 'service_road' ELSE 'road' END AS kind, geom
+    FROM roads
+    WHERE class NOT IN ('motorway', 'track')
     UNION ALL
-    SELECT 'trailhead', geom FROM trailheads
+    SELECT kind, geom FROM trailheads
     UNION ALL
-    SELECT kind, geom FROM staged_features WHERE kind IN ('road', 'trailhead');
+    SELECT kind, geom FROM staged_features WHERE type = 'access';
 
     CREATE UNLOGGED TABLE staged_road_coverage AS
     WITH areas AS (
@@ -49,21 +51,24 @@ export async function readBatchAccessPoints(
     road_crossings AS (
       SELECT kind, (ST_DumpPoints(ST_Intersection(lines.geom, access.geom))).geom AS point
       FROM lines
-      JOIN staged_access AS access ON kind = 'road' AND ST_Intersects(lines.geom, access.geom)
+      JOIN staged_access AS access
+        ON kind IN ('road', 'service_road') AND ST_Intersects(lines.geom, access.geom)
     ),
     road_ends AS (
       SELECT kind, point
       FROM lines
       CROSS JOIN unnest(ARRAY[ST_StartPoint(lines.geom), ST_EndPoint(lines.geom)]) AS point
       JOIN staged_access AS access
-        ON kind = 'road' AND access.geom && ST_Expand(point, ${SEARCH_DISTANCE_DEG})
+        ON kind IN ('road', 'service_road')
+        AND access.geom && ST_Expand(point, ${SEARCH_DISTANCE_DEG})
       WHERE ST_DWithin(point::geography, access.geom::geography, ${MAX_ROAD_DISTANCE_M}, false)
     ),
     trailhead_passes AS (
       SELECT kind, point
       FROM lines
       JOIN staged_access AS access
-        ON kind = 'trailhead' AND ST_DWithin(lines.geom, access.geom, ${SEARCH_DISTANCE_DEG})
+        ON kind IN ('trailhead', 'parking')
+        AND ST_DWithin(lines.geom, access.geom, ${SEARCH_DISTANCE_DEG})
       CROSS JOIN ST_ClosestPoint(lines.geom, access.geom) AS point
       WHERE ST_DistanceSphere(point, access.geom) <= ${MAX_TRAILHEAD_DISTANCE_M}
     ),

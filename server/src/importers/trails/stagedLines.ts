@@ -30,7 +30,7 @@ export async function stageLines(database: Database): Promise<number[]> {
       -- A line and its exact copy would be joined into a false loop.
       SELECT DISTINCT ON (source_rank, name, md5(ST_AsBinary(ST_Normalize(geom)))) *
       FROM staged_features
-      WHERE kind NOT IN ('road', 'trailhead') AND ST_Length(geom) > 0
+      WHERE type = 'line' AND ST_Length(geom) > 0
       ORDER BY source_rank, name, md5(ST_AsBinary(ST_Normalize(geom))), id
     ),
     clustered_paths AS (

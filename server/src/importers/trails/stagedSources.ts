@@ -17,18 +17,17 @@ interface TrailFormat {
   precisionM: number;
 }
 
-const TRAIL_FORMATS = {
-  osm: { read: readOsm, precisionM: 0 },
-  'nps-trails': { read: readNpsTrails, precisionM: 5 },
-  'usfs-trails': { read: readUsfsTrails, precisionM: 15 },
-  'usgs-trails': { read: readUsgsTrails, precisionM: 20 },
-} satisfies Partial<Record<DatasetFormat, TrailFormat>>;
-
-type TrailFormatName = keyof typeof TRAIL_FORMATS;
+export const TRAIL_FORMATS = new Map<DatasetFormat, TrailFormat>([
+  ['osm', { read: readOsm, precisionM: 0 }],
+  ['nps-trails', { read: readNpsTrails, precisionM: 5 }],
+  ['usfs-trails', { read: readUsfsTrails, precisionM: 15 }],
+  ['usgs-trails', { read: readUsgsTrails, precisionM: 20 }],
+]);
 
 const COLUMN_NAMES = [
   'source_rank',
   'precision_m',
+  'type',
   'kind',
   'name',
   'trail_number',
@@ -43,7 +42,7 @@ export async function stageSources(context: ImportContext): Promise<void> {
       id serial,
       source_rank integer NOT NULL,
       precision_m integer NOT NULL,
-      -- A PathKind, 'road' or 'trailhead'.
+      type text NOT NULL,
       kind text NOT NULL,
       name text,
       trail_number text,
@@ -53,17 +52,20 @@ export async function stageSources(context: ImportContext): Promise<void> {
   `.execute(context.database);
 
   let sourceRank = 0;
-  const formatNames = Object.keys(TRAIL_FORMATS) as TrailFormatName[];
-  await readDatasetFiles(context, formatNames, async (filePath, { format }) => {
-    const { read, precisionM } = TRAIL_FORMATS[format as TrailFormatName];
-    async function* generateRows(): AsyncGenerator<CopyValue[]> {
-      for await (const feature of read(filePath, context.bbox)) {
-        yield [sourceRank, precisionM, ...toFeatureValues(feature)];
-      }
-    }
-    await copyRows(context.pool, 'staged_features', COLUMN_NAMES, generateRows());
-    sourceRank++;
+  await readDatasetFiles(context, [...TRAIL_FORMATS.keys()], async (filePath, { format }) => {
+    const trailFormat = TRAIL_FORMATS.get(format);
+    if (!trailFormat) throw new RangeError(`format ${format} is not in TRAIL_FORMATS`);
+    const features = trailFormat.read(filePath, context.bbox);
+    const rows = generateRows(features, [sourceRank++, trailFormat.precisionM]);
+    await copyRows(context.pool, 'staged_features', COLUMN_NAMES, rows);
   });
+}
+
+async function* generateRows(
+  features: ReturnType<SourceReader>,
+  sourceValues: CopyValue[],
+): AsyncGenerator<CopyValue[]> {
+  for await (const feature of features) yield [...sourceValues, ...toFeatureValues(feature)];
 }
 
 export async function dropStagedSources(database: Database): Promise<void> {
@@ -73,11 +75,11 @@ export async function dropStagedSources(database: Database): Promise<void> {
 }
 
 function toFeatureValues(feature: SourceLine | AccessFeature): CopyValue[] {
-  if (feature.type === 'line') {
-    const { kind, name, trailNumber, lengthFactor, positions } = feature;
-    return [kind, name, trailNumber, lengthFactor, toLineEwkt(positions)];
-  }
+  const { type, kind, positions } = feature;
+  const [firstPosition, secondPosition] = positions;
   const geometry =
-    feature.type === 'road' ? toLineEwkt(feature.positions) : toPointEwkt(feature.position);
-  return [feature.type, null, null, null, geometry];
+    firstPosition && !secondPosition ? toPointEwkt(firstPosition) : toLineEwkt(positions);
+  return type === 'line'
+    ? [type, kind, feature.name, feature.trailNumber, feature.lengthFactor, geometry]
+    : [type, kind, null, null, null, geometry];
 }

@@ -41,7 +41,7 @@ export async function createTrailTables(database: Database): Promise<void> {
     CREATE TABLE trail_nodes (
       id integer PRIMARY KEY,
       component_id integer NOT NULL,
-      -- 'trailhead' or 'road' where a hike can start.
+      -- An AccessKind, where a hike can start.
       access text,
       geom geometry(Point, 4326) NOT NULL
     );

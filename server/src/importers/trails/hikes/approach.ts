@@ -6,16 +6,13 @@ import {
   getWalkEnds,
   getWalkLengthM,
   type GraphEdge,
+  type GraphNode,
   isClosedWalk,
   reverseWalk,
   type Walk,
 } from '../network/graph';
-import {
-  avoidEdges,
-  buildShortestPathTree,
-  type ShortestPathTree,
-  traceWalk,
-} from '../network/shortestPaths';
+import { buildShortestPathTree, type ShortestPathTree, traceWalk } from '../network/shortestPaths';
+import type { AccessKind } from '../sources/sourceLine';
 
 /** With a longer approach, the trail is a part of a backpacking trip and not a hike. */
 const MAX_APPROACH_LENGTH_M = 15_000;
@@ -24,8 +21,18 @@ const MAX_APPROACH_LENGTH_M = 15_000;
 const MAX_SKIPPED_LENGTH_M = 5000;
 /** Meters of extra approach that are worth walking to skip one meter less. */
 const SKIPPED_LENGTH_WEIGHT = 3;
-/** Meters of extra approach that are worth walking to start at a mapped trailhead. */
-const ROADSIDE_PENALTY_M = 100;
+
+/** Meters of extra approach that are worth walking to start at a mapped trailhead instead. */
+const START_PENALTIES_M: Record<AccessKind, number> = {
+  trailhead: 0,
+  parking: 150,
+  road: 300,
+  service_road: 1500,
+};
+/** An unnamed path is often a steep shortcut that nobody maintains or signs. */
+const UNNAMED_PATH_WEIGHT = 2;
+/** An approach that bears the trail's name is the usual one, unless it is this much longer. */
+const MAX_NAMESAKE_LENGTH_RATIO = 2;
 
 /** A trail as it is walked from a road or a trailhead. */
 export interface ApproachedWalk {
@@ -35,14 +42,41 @@ export interface ApproachedWalk {
   walk: Walk;
 }
 
-/** The shortest walks from any road or trailhead. */
-export function buildApproachTree(edges: GraphEdge[]): ShortestPathTree {
+/** The cheapest walks on `edges` from any road or trailhead. */
+export function buildApproachTree(edges: Set<GraphEdge>): ShortestPathTree {
   const accessNodes = [...getEdgeNodes(edges)].filter(({ access }) => access !== null);
-  return buildShortestPathTree(accessNodes, avoidEdges(new Set()));
+  const getCost = (edge: GraphEdge): number =>
+    edges.has(edge) ? getApproachCostM(edge) : Infinity;
+  return buildShortestPathTree(accessNodes, getCost, { getOriginCost: getStartPenaltyM });
 }
 
-/** Returns null where no approach is known. */
-export function findApproach(walk: Walk, approachTree: ShortestPathTree): ApproachedWalk | null {
+function getApproachCostM({ lengthM, line }: GraphEdge): number {
+  if (line.kind === 'scramble') return Infinity;
+  const isUnnamedPath = line.kind === 'path' && line.name === null && line.trailNumber === null;
+  return isUnnamedPath ? UNNAMED_PATH_WEIGHT * lengthM : lengthM;
+}
+
+function getStartPenaltyM({ access }: GraphNode): number {
+  return access === null ? Infinity : START_PENALTIES_M[access];
+}
+
+/**
+ * Returns null where no approach is known. `namesakeEdges` are those of adjoining trails whose name
+ * includes this one's, as "Floating Island / Mount Tallac Trail" does "Mount Tallac Trail".
+ */
+export function findApproach(
+  walk: Walk,
+  approachTree: ShortestPathTree,
+  namesakeEdges: Set<GraphEdge>,
+): ApproachedWalk | null {
+  const cheapest = findCheapestApproach(walk, approachTree);
+  if (!cheapest) return null;
+  const namesake = findCheapestApproach(walk, buildApproachTree(namesakeEdges));
+  const maxLengthM = MAX_NAMESAKE_LENGTH_RATIO * getWalkLengthM(cheapest.approach);
+  return namesake && getWalkLengthM(namesake.approach) < maxLengthM ? namesake : cheapest;
+}
+
+function findCheapestApproach(walk: Walk, approachTree: ShortestPathTree): ApproachedWalk | null {
   const lengthM = getWalkLengthM(walk);
   const getSkippedLengthM = (option: ApproachedWalk): number =>
     lengthM - getWalkLengthM(option.walk);
@@ -58,12 +92,9 @@ export function findApproach(walk: Walk, approachTree: ShortestPathTree): Approa
       getSkippedLengthM(option) <= Math.min(lengthM / 2, MAX_SKIPPED_LENGTH_M),
   );
   const bestOption = minBy(validOptions, (option) => {
-    const [startNode] = getWalkEnds([...option.approach, ...option.walk]);
-    return (
-      getWalkLengthM(option.approach) +
-      SKIPPED_LENGTH_WEIGHT * getSkippedLengthM(option) +
-      (startNode.access === 'trailhead' ? 0 : ROADSIDE_PENALTY_M)
-    );
+    const [entryNode] = getWalkEnds(option.walk);
+    const approachCostM = approachTree.get(entryNode)?.cost ?? Infinity;
+    return approachCostM + SKIPPED_LENGTH_WEIGHT * getSkippedLengthM(option);
   });
   return bestOption ?? null;
 }

@@ -1,8 +1,16 @@
 import type { RouteType } from '@lodgepole/core/api/trails';
 
+import { includesName } from '../names/nameKey';
 import { type AccessPoint, buildGraph } from '../network/buildGraph';
 import { conflateLines } from '../network/conflation';
-import { getWalkEnds, type GraphEdge, reverseWalk, type Walk } from '../network/graph';
+import {
+  getWalkEdges,
+  getWalkEnds,
+  type GraphEdge,
+  hasPublicAccess,
+  reverseWalk,
+  type Walk,
+} from '../network/graph';
 import type { NetworkLine } from '../network/networkLine';
 import type { ShortestPathTree } from '../network/shortestPaths';
 import { buildApproachTree, findApproach } from './approach';
@@ -40,7 +48,7 @@ export function buildTrailNetwork(lines: NetworkLine[], accessPoints: AccessPoin
   const edgeGroups = groupEdgesByName(edges, conflation.duplicateLines);
   const trails = removeAliases(edgeGroups.flatMap(buildNamedTrails));
   const trailByEdge = assignEdgesToTrails(trails);
-  const approachTree = buildApproachTree(edges);
+  const approachTree = buildApproachTree(new Set(edges));
   const hikes = trails.map((trail) => buildHike(trail, approachTree, trailByEdge));
   return { edges, hikes, trailByEdge };
 }
@@ -50,19 +58,40 @@ function buildHike(
   approachTree: ShortestPathTree,
   trailByEdge: Map<GraphEdge, NamedTrail>,
 ): Hike {
-  const approachedWalk = findApproach(trail.walk, approachTree);
+  const approachedWalk = findApproach(
+    trail.walk,
+    approachTree,
+    findNamesakeEdges(trail, trailByEdge),
+  );
   const { approach, walk } = approachedWalk ?? { approach: [], walk: orientToDeadEnd(trail.walk) };
   const routeType = getRouteType({ approach, walk });
   const hikeWalk = [...approach, ...walk, ...(routeType === 'loop' ? reverseWalk(approach) : [])];
-  const [startNode, endNode] = getWalkEnds(hikeWalk);
   return {
     trail,
     walk: hikeWalk,
     routeType,
     hasTrailhead: approachedWalk !== null,
-    isReversible: !approachedWalk || (approach.length === 0 && startNode.access === endNode.access),
+    isReversible: !approachedWalk || (approach.length === 0 && hasEqualEnds(walk)),
     viaNames: listViaNames(approach, trailByEdge).filter((name) => name !== trail.name),
   };
+}
+
+function findNamesakeEdges(
+  trail: NamedTrail,
+  trailByEdge: Map<GraphEdge, NamedTrail>,
+): Set<GraphEdge> {
+  const namesakes = getWalkEnds(trail.walk)
+    .flatMap(({ edges }) => edges)
+    .flatMap((edge) => trailByEdge.get(edge) ?? [])
+    .filter((other) => other !== trail && includesName(other.name, trail.name));
+  return new Set(namesakes.flatMap(({ walk }) => [...getWalkEdges(walk)]));
+}
+
+function hasEqualEnds(walk: Walk): boolean {
+  const [startNode, endNode] = getWalkEnds(walk);
+  return startNode.access === 'trailhead'
+    ? endNode.access === 'trailhead'
+    : hasPublicAccess(endNode);
 }
 
 function orientToDeadEnd(walk: Walk): Walk {

@@ -1,29 +1,30 @@
-import { isSubset, sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { DefaultMap } from 'mnemonist';
 
-import { getKeyWords } from '../names/nameKey';
+import { getKeyWords, includesName } from '../names/nameKey';
 import { getWalkEdges, type GraphEdge, sumEdgeLengthsM } from '../network/graph';
 import type { NamedTrail } from './namedTrails';
 
 /** Two sources rarely agree on where a trail ends, so the overlap is never complete. */
 const MIN_SHARED_FRACTION = 0.75;
 
-/** Drops each trail that is a better-ranked trail under another name. Best rank first. */
+/** Drops each trail that is another one under a different name. Returns the best rank first. */
 export function removeAliases(trails: NamedTrail[]): NamedTrail[] {
-  const keptTrailsByEdge = new DefaultMap<GraphEdge, NamedTrail[]>(() => []);
-  const keptTrails: NamedTrail[] = [];
-  for (const trail of sortBy(trails, [
-    'sourceRank',
-    ({ edges }) => -sumEdgeLengthsM(edges),
-    'name',
-  ])) {
-    const edges = [...getWalkEdges(trail.walk)];
-    const overlappingTrails = new Set(edges.flatMap((edge) => keptTrailsByEdge.get(edge)));
-    if ([...overlappingTrails].some((other) => isAlias(trail, other))) continue;
-    keptTrails.push(trail);
-    for (const edge of edges) keptTrailsByEdge.get(edge).push(trail);
+  const trailsByEdge = new DefaultMap<GraphEdge, NamedTrail[]>(() => []);
+  for (const trail of trails) {
+    for (const edge of getWalkEdges(trail.walk)) trailsByEdge.get(edge).push(trail);
   }
-  return keptTrails;
+  const keptTrails = new Set(
+    sortBy(trails, ['sourceRank', ({ edges }) => -sumEdgeLengthsM(edges), 'name']),
+  );
+  // Worst first, so that of two trails that are aliases of each other, the better one remains.
+  for (const trail of [...keptTrails].reverse()) {
+    const otherTrails = uniq(trail.walk.flatMap(({ edge }) => trailsByEdge.get(edge))).filter(
+      (other) => other !== trail && keptTrails.has(other),
+    );
+    if (otherTrails.some((other) => isAlias(trail, other))) keptTrails.delete(trail);
+  }
+  return [...keptTrails];
 }
 
 /** A trail that is only a section of `other` is a hike of its own, unless the names agree too. */
@@ -31,8 +32,12 @@ function isAlias(trail: NamedTrail, other: NamedTrail): boolean {
   const [edges, otherEdges] = [getWalkEdges(trail.walk), getWalkEdges(other.walk)];
   const sharedLengthM = sumEdgeLengthsM([...edges].filter((edge) => otherEdges.has(edge)));
   if (sharedLengthM < MIN_SHARED_FRACTION * sumEdgeLengthsM(edges)) return false;
-  if (sharedLengthM >= MIN_SHARED_FRACTION * sumEdgeLengthsM(otherEdges)) return true;
-  return isSubset(getKeyWords(trail.name), getKeyWords(other.name));
+  return (
+    sharedLengthM >= MIN_SHARED_FRACTION * sumEdgeLengthsM(otherEdges) ||
+    getKeyWords(trail.name)[0] === getKeyWords(other.name)[0] ||
+    includesName(trail.name, other.name) ||
+    includesName(other.name, trail.name)
+  );
 }
 
 /** The trail that the map shows on each edge: the one in the edge's own name, if it is listed. */

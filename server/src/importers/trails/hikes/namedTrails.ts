@@ -50,6 +50,7 @@ export function buildNamedTrails(namedEdges: NamedEdges): NamedTrail[] {
     const bestSources = sources.filter(({ line }) => line.sourceRank === sourceRank);
     const name = findPrevailingValue(bestSources, 'name');
     if (name === null || getWalkLengthM(walk) < MIN_TRAIL_LENGTH_M) return [];
+    if (isBehindScramble(edges)) return [];
     return {
       name,
       trailNumber: findPrevailingValue(sources, 'trailNumber'),
@@ -58,6 +59,17 @@ export function buildNamedTrails(namedEdges: NamedEdges): NamedTrail[] {
       walk: /\bLoop( Trail)?$/.test(name) ? closeLoop(walk) : walk,
     };
   });
+}
+
+/** A named line that only a climbers' approach leads to is a climbing route. */
+function isBehindScramble(edges: Set<GraphEdge>): boolean {
+  const nodes = [...getEdgeNodes(edges)];
+  const entryEdges = nodes.flatMap((node) => node.edges).filter((edge) => !edges.has(edge));
+  return (
+    entryEdges.length > 0 &&
+    entryEdges.every(({ line }) => line.kind === 'scramble') &&
+    nodes.every(({ access }) => access === null)
+  );
 }
 
 /** The non-null value of `field` that covers the greatest length. */
@@ -79,7 +91,7 @@ function linkPieces(pieces: Set<GraphEdge>[]): Set<GraphEdge>[] {
     pendingPieces.delete(piece);
     const nodes = [...getEdgeNodes(piece)].filter((node) => pieceByNode.get(node) === piece);
     const limitM = clamp(sumEdgeLengthsM(piece), MIN_LINK_LIMIT_M, MAX_LINK_LIMIT_M);
-    const tree = buildShortestPathTree(nodes, avoidEdges(piece), limitM);
+    const tree = buildShortestPathTree(nodes, avoidEdges(piece), { maxCost: limitM });
     const targetNode = [...tree.keys()].find((node) => (pieceByNode.get(node) ?? piece) !== piece);
     const targetPiece = targetNode && pieceByNode.get(targetNode);
     if (!targetPiece) continue;
@@ -97,6 +109,6 @@ function linkPieces(pieces: Set<GraphEdge>[]): Set<GraphEdge>[] {
 function closeLoop(walk: Walk): Walk {
   const [startNode, endNode] = getWalkEnds(walk);
   const getCost = avoidEdges(getWalkEdges(walk));
-  const tree = buildShortestPathTree([endNode], getCost, getWalkLengthM(walk));
+  const tree = buildShortestPathTree([endNode], getCost, { maxCost: getWalkLengthM(walk) });
   return [...walk, ...traceWalk(tree, startNode)];
 }

@@ -5,6 +5,7 @@ import {
   getWalkEdges,
   getWalkEnds,
   getWalkLengthM,
+  hasPublicAccess,
   isClosedWalk,
   type Walk,
 } from '../network/graph';
@@ -29,13 +30,13 @@ export function getRouteType({ approach, walk }: ApproachedWalk): RouteType {
 export function isDeadEnd(walk: Walk): boolean {
   const [, endNode] = getWalkEnds(walk);
   const getCost = avoidEdges(getWalkEdges(walk));
-  const tree = buildShortestPathTree([endNode], getCost, MAX_DEAD_END_EXTENT_M);
+  const tree = buildShortestPathTree([endNode], getCost, { maxCost: MAX_DEAD_END_EXTENT_M });
   const onwardEdges = [...tree.keys()]
     .flatMap(({ edges }) => edges)
     .filter((edge) => Number.isFinite(getCost(edge)));
   const leadsFarther = [...getEdgeNodes(onwardEdges)].some((node) => !tree.has(node));
   const hasExit = [...tree.values()].some(
-    ({ node, cost }) => node.access !== null && cost <= MAX_EXIT_DISTANCE_M,
+    ({ node, cost }) => hasPublicAccess(node) && cost <= MAX_EXIT_DISTANCE_M,
   );
   return !leadsFarther && !hasExit;
 }

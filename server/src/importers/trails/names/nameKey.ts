@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr, isSubset } from 'es-toolkit';
 
 const MAX_SLUG_LENGTH = 60;
 
@@ -18,6 +18,11 @@ export function getKeyWords(name: string): string[] {
 /** Equal for spellings of one name, such as "Bayview Trail" and "Bay View". */
 export function getNameKey(name: string): string {
   return getKeyWords(name).join('');
+}
+
+/** Whether `name` has every key word of `otherName`. */
+export function includesName(name: string, otherName: string): boolean {
+  return isSubset(getKeyWords(name), getKeyWords(otherName));
 }
 
 /** ASCII words joined by hyphens, such as `mount-tallac-trail`. */

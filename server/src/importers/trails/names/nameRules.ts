@@ -4,7 +4,7 @@ const CLOSED_NAME =
   /\b(private|proposed|decommiss?ioned|obliterated|under construction)\b|[(-] ?closed\b|\bclosed$/i;
 const STREET_NAME = /\b(sidewalks?|crosswalks?|bike lanes?)\b/i;
 const SNOW_NAME =
-  /\b(sno(w ?)?mo(biles?)?|smt|snowshoe (trail|loop)|ski|nordic|x-?c|x-country)\b|\b(winter|snow)( trail| route| only)?\)?$/i;
+  /\b(sno(w ?)?mo(biles?)?|smt|snowshoe (trail|loop)|ski|nordic|x-?c|x-country)\b|\b(winter|snow|sm)( trail| route| only)?\)?$/i;
 const WATER_NAME = /\b(canoe|kayak|paddling|water) (trail|route)\b|\bblueway\b/i;
 const MOTOR_NAME = /\b(ohv|orv|atv|utv|4wd|4x4|jeep|motorcycle|moto|(?<!non-?)motorized)\b/i;
 const SCRAMBLE_NAME =

@@ -21,9 +21,18 @@ export interface TrailName {
 /** Longer text is a remark that was typed into the name field. */
 const MAX_NAME_LENGTH = 120;
 
-/** `(17E34)` or `(435)`; `#2000`; a bare `17E34.1`. */
-const TRAIL_NUMBER =
-  /\((\d[\dA-Z.-]*)\)|(?:#|\bNo\. ?)(\d[\dA-Z.]*)|\b(\d{1,2}[NSEW]\d{2}[\dA-Z.]*)/i;
+const TRAIL_NUMBERS = [
+  // Velma Lakes (17E34)
+  /\((\d[\dA-Z.-]*)\)/i,
+  // Trail 7/Woodland, 18 - Kisil Point
+  /^(?:trail )?#?(\d+[A-Z]?)(?: ?\/| - |_)(?= ?[A-Z])/i,
+  // TR-16 Sawmill
+  /^tr-(\d+)/i,
+  // Pacific Crest #2000
+  /(?:#|\bNo\.) ?(\d[\dA-Z.]*)/i,
+  // Paradise 2E02, Traitors Cove 804030
+  /\b(\d{1,2}[NSEW]\d{2}[\dA-Z.]*|\d{6,}|\d{4}$)/i,
+];
 
 /** Text that divides one trail into administrative pieces. A warning in parentheses stays. */
 const SEGMENT_LABELS = [
@@ -38,11 +47,11 @@ const DESIGNATION = /\b(national|nat'?l\.?) (scenic|historic|rec\w*\.?)( t\w*)?(
 /** Turns a publisher's name, such as `MT. TALLAC (17E33)`, into one for display. */
 export function parseTrailName(sourceName: string, sourceNumber = ''): TrailName {
   const text = sourceName.length > MAX_NAME_LENGTH ? '' : collapseSpaces(sourceName.normalize());
-  const numberInName = TRAIL_NUMBER.exec(text)?.slice(1).find(Boolean);
-  const name = formatName(removeSegmentLabels(text.replace(TRAIL_NUMBER, ' ')));
+  const numberMatch = TRAIL_NUMBERS.map((pattern) => pattern.exec(text)).find(Boolean);
+  const name = formatName(removeSegmentLabels(text.replace(numberMatch?.[0] ?? '', ' ')));
   return {
     name: isDistinctive(name) ? appendRouteNoun(name) : null,
-    trailNumber: /\d/.test(sourceNumber) ? sourceNumber : (numberInName ?? null),
+    trailNumber: /\d/.test(sourceNumber) ? sourceNumber : (numberMatch?.[1] ?? null),
   };
 }
 
@@ -62,10 +71,10 @@ function formatName(text: string): string {
     .replace(DESIGNATION, 'Trail')
     .replace(/^([nsew])\.? (?=\p{L}{2})|\b([nsewm])\.? (?=fo?r?k\b)/giu, expandDirection)
     .replace(/[\p{L}\p{N}'’]+\.?/gu, formatWord)
-    .replace(/\btrail trail\b/gi, 'Trail')
+    .replace(/( trail|,) trail\b/gi, ' Trail')
     .replace(/ st\.?$/i, ' Street')
     .replace(/ dr\.?$/i, ' Drive')
-    .replace(/ Mount(?= trail$|$)/i, ' Mountain')
+    .replace(/(?<=\p{L}) Mount(?= ?\/| (trail|loop|spur|route|road)\b|$)/iu, ' Mountain')
     .split(' - ')
     .map((part) => titleCase(collapseSpaces(part), { smallWords: LOWER_CASE_WORDS }));
   // "PCT - PACIFIC CREST" says the same thing twice.
@@ -80,11 +89,14 @@ function formatWord(word: string): string {
   const bareWord = word.toLowerCase().replace(/\.$/, '');
   const isCode = /\d/.test(bareWord) && !/^\d+(st|nd|rd|th)$/.test(bareWord);
   if (isCode || ACRONYMS.has(bareWord) || /^\p{L}\.$/u.test(word)) return word.toUpperCase();
+  if (LOWER_CASE_WORDS.has(bareWord)) return word.toLowerCase();
   return (
     EXPANSION_BY_ABBREVIATION.get(bareWord) ??
-    word.replace(/^(mc|o['’])(\p{L})/iu, (_match, prefix: string, letter: string) =>
-      titleCase(prefix).concat(letter.toUpperCase()),
-    )
+    word
+      .replace(/(?<=['’])S$/, 's')
+      .replace(/^(mc|o['’])(\p{L})(?=\p{L}{2})/iu, (_match, prefix: string, letter: string) =>
+        titleCase(prefix).concat(letter.toUpperCase()),
+      )
   );
 }
 
@@ -100,5 +112,8 @@ function appendRouteNoun(name: string): string {
   const hasRouteNoun =
     FINAL_ROUTE_NOUNS.has(lastWord) || words.some((word) => ROUTE_NOUNS.has(word));
   if (hasRouteNoun || words[0] === 'the') return name;
-  return name.replace(/( [A-Z]| [A-Z]?\d{1,2}[A-Z]?| \(.*\))?$/, ' Trail$1');
+  return name.replace(
+    /((?<!\b(?:to|Point|Highway)) (?:[A-Z]|[A-Z]?\d{1,2}[A-Z]?)| \(.*\))?$/,
+    ' Trail$1',
+  );
 }

@@ -10,11 +10,13 @@ export const EXPANSION_BY_ABBREVIATION = new Map(
     ave: 'Avenue',
     bch: 'Beach',
     blvd: 'Boulevard',
+    bst: 'Bonneville Shoreline Trail',
     cdnst: 'Continental Divide Trail',
     cdt: 'Continental Divide Trail',
     cg: 'Campground',
     ck: 'Creek',
     conn: 'Connector',
+    cpgd: 'Campground',
     cr: 'Creek',
     crk: 'Creek',
     cyn: 'Canyon',
@@ -60,30 +62,30 @@ export const DIRECTION_BY_INITIAL = new Map(
 );
 
 export const ACRONYMS = toWordSet(`
-  ada atv blm bst ccc dnr fr fs gwt hq ii iii iv jmt mtb mst ne nf nps nw nwr ohv orv rr rv se sf
-  sr sw trt us usfs utv vc wma xc ycc ymca
+  ada atv blm ccc dnr fr fs gwt hq ii iii iv jmt mst mtb ne nf nps nw nwr ohv orv rr rv se sf sr sw
+  trt us usfs utv vc wma xc ycc ymca
 `);
 
-export const LOWER_CASE_WORDS = toWordSet('and at by de del for from in of on or the to via');
+export const LOWER_CASE_WORDS = toWordSet('and at by for from in of on or the to via');
 
 /** A name that holds one of these needs no "Trail" appended. */
 export const ROUTE_NOUNS = toWordSet(`
-  avenue bikeway boardwalk boulevard footpath greenway loop loops parkway path paths pathway road
-  route towpath trace trail trails walkway
+  avenue bikeway boardwalk boulevard footpath greenway loop loops parkway path paths pathway
+  pathways road route towpath trace trail trails walkway walkways
 `);
 
 /** These do the same, but only as the last word: "Spur Creek" is a creek. */
 export const FINAL_ROUTE_NOUNS = toWordSet(`
-  access bypass connector cutoff drive hike lane motorway portage promenade riverwalk shortcut spur
-  stairs stairway street track traverse walk way
+  access accessway bypass connector cutoff drive hike lane motorway portage promenade riverwalk
+  shortcut spur stairs stairway street track traverse walk way
 `);
 
 /** These say what a line is, or that it has no name. A name needs at least one other word. */
 export const GENERIC_WORDS = toWordSet(`
-  access accessible ada admin alternate and asphalt atv bicycle bike concrete connect connecting
-  connection connector county cutoff dirt dispersed equestrian foot footpath gravel hiking lane
-  link loop motorized mtr multi multipurpose multiuse name named nfsr nfst non none null number off
-  ohv orv other path paths pathway paved pedestrian purpose ramp road route section segment service
-  shared social spur stairs stairway steps system tbd the tie trail trailhead trails unk unknown
-  unmarked unnamed unofficial unpaved use usfs walking walkway walkways
+  access accessible ada admin alternate and asphalt atv bicycle bike campsite concrete connect
+  connecter connecting connection connector county cutoff dirt dispersed equestrian foot footpath
+  gravel hiking lane link loop motorized mtr multi multipurpose multiuse name named need nfsr nfst
+  non none null number off ohv orv other path paths pathway paved pedestrian purpose ramp road route
+  section segment service shared social spur stairs stairway steps system tbd the tie trail
+  trailhead trails unk unknown unmarked unnamed unofficial unpaved use usfs walking walkway walkways
 `);

@@ -1,10 +1,11 @@
 import type { Position } from '@lodgepole/core/geo/coordinates';
 import { getPositionAlong, measureLine, sliceLine } from '@lodgepole/core/geo/measuredLine';
-import { windowed } from 'es-toolkit';
+import { sortBy, windowed } from 'es-toolkit';
 import { DefaultMap, StaticDisjointSet } from 'mnemonist';
 
+import { ACCESS_KINDS, type AccessKind } from '../sources/sourceLine';
 import type { Conflation } from './conflation';
-import type { AccessKind, GraphEdge, GraphNode } from './graph';
+import type { GraphEdge, GraphNode } from './graph';
 import {
   COINCIDENT_DISTANCE_M,
   DUPLICATE_SNAP_DISTANCE_M,
@@ -47,9 +48,8 @@ export function buildGraph(
     ...nameBoundaries,
   ]);
   const getNode = createNodes([...junctions, ...spans.filter(isCoincident)]);
-  for (const location of accessLocations) {
-    const node = getNode(location);
-    if (node.access !== 'trailhead') node.access = location.kind;
+  for (const location of sortBy(accessLocations, [({ kind }) => ACCESS_KINDS.indexOf(kind)])) {
+    getNode(location).access ??= location.kind;
   }
   const edges = spans
     .filter((span) => !isCoincident(span))

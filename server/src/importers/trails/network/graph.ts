@@ -1,9 +1,8 @@
 import type { Position } from '@lodgepole/core/geo/coordinates';
 import { sumBy } from 'es-toolkit';
 
+import type { AccessKind } from '../sources/sourceLine';
 import type { NetworkLine } from './networkLine';
-
-export type AccessKind = 'trailhead' | 'road';
 
 export interface GraphNode {
   position: Position;
@@ -31,6 +30,11 @@ export interface Step {
 
 /** Each step starts where the one before it ends. */
 export type Walk = Step[];
+
+/** A service road is often gated, so a hiker cannot count on being picked up there. */
+export function hasPublicAccess({ access }: GraphNode): boolean {
+  return access !== null && access !== 'service_road';
+}
 
 export function createStep(edge: GraphEdge, from: GraphNode): Step {
   return { edge, from, to: edge.startNode === from ? edge.endNode : edge.startNode };

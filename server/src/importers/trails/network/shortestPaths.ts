@@ -9,6 +9,11 @@ interface Visit {
   step: Step | null;
 }
 
+interface SearchOptions {
+  maxCost?: number;
+  getOriginCost?: (origin: GraphNode) => number;
+}
+
 /** The reachable nodes, in order of ascending cost. */
 export type ShortestPathTree = Map<GraphNode, Visit>;
 
@@ -19,11 +24,11 @@ export type ShortestPathTree = Map<GraphNode, Visit>;
 export function buildShortestPathTree(
   origins: Iterable<GraphNode>,
   getCost: (edge: GraphEdge) => number,
-  maxCost = Number.MAX_VALUE,
+  { maxCost = Number.MAX_VALUE, getOriginCost = () => 0 }: SearchOptions = {},
 ): ShortestPathTree {
   const tree: ShortestPathTree = new Map();
   const queue = new TinyQueue<Visit>(
-    [...origins].map((node) => ({ node, cost: 0, step: null })),
+    [...origins].map((node) => ({ node, cost: getOriginCost(node), step: null })),
     (first, second) => first.cost - second.cost,
   );
   for (let visit = queue.pop(); visit; visit = queue.pop()) {

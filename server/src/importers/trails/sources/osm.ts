@@ -1,9 +1,9 @@
-import { getBbox, getBboxCenter, intersectBboxes } from '@lodgepole/core/geo/bbox';
-import { type Bbox, type Position, toPosition } from '@lodgepole/core/geo/coordinates';
+import { getBbox, intersectBboxes } from '@lodgepole/core/geo/bbox';
+import type { Bbox, Position } from '@lodgepole/core/geo/coordinates';
 import { sortedIndex } from 'es-toolkit/compat';
 
 import { type OsmTags, readOsmBlocks } from './osmElements';
-import { getPathKind, getPathName, isPublicRoad, isTrailhead } from './osmTags';
+import { getAccessKind, getPathKind, getPathName } from './osmTags';
 import type { AccessFeature, SourceLine } from './sourceLine';
 
 /**
@@ -23,26 +23,25 @@ export async function* readOsm(
       if (element.type === 'node') {
         const position: Position = [element.lon, element.lat];
         nodePositions.set(element.id, position);
-        if (element.tags && isTrailhead(element.tags) && isInArea([position])) {
-          yield { type: 'trailhead', position };
-        }
+        const kind = element.tags && getAccessKind(element.tags);
+        if (kind && isInArea([position])) yield { type: 'access', kind, positions: [position] };
       } else if (element.type === 'way' && element.tags && isUsedWay(element.tags)) {
         const parts = splitAtMissingNodes(element.refs.map((id) => nodePositions.get(id)));
-        for (const part of parts.filter(isInArea)) yield toFeature(element.tags, part);
+        for (const part of parts.filter(isInArea)) yield* toFeatures(element.tags, part);
       }
     }
   }
 }
 
 function isUsedWay(tags: OsmTags): boolean {
-  return getPathKind(tags) !== null || isPublicRoad(tags) || isTrailhead(tags);
+  return getPathKind(tags) !== null || getAccessKind(tags) !== null;
 }
 
-function toFeature(tags: OsmTags, positions: Position[]): SourceLine | AccessFeature {
+function toFeatures(tags: OsmTags, positions: Position[]): (SourceLine | AccessFeature)[] {
   const kind = getPathKind(tags);
-  if (kind) return { type: 'line', kind, ...getPathName(tags, kind), positions, lengthFactor: 1 };
-  if (isPublicRoad(tags)) return { type: 'road', positions };
-  return { type: 'trailhead', position: toPosition(getBboxCenter(getBbox(positions))) };
+  if (kind) return [{ type: 'line', kind, ...getPathName(tags, kind), positions, lengthFactor: 1 }];
+  const accessKind = getAccessKind(tags);
+  return accessKind ? [{ type: 'access', kind: accessKind, positions }] : [];
 }
 
 async function readUsedNodeIds(filePath: string): Promise<number[]> {

@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { pipeline, type TransformCallback } from 'node:stream';
 
 import { noop } from 'es-toolkit';
@@ -44,8 +45,7 @@ class OsmParser extends OSMTransform {
 
 /** Streams the blocks of an .osm.pbf file. Throws if the file is empty or corrupt. */
 export async function* readOsmBlocks(filePath: string): AsyncGenerator<OsmElement[]> {
-  const fileStream = createReadStream(filePath);
+  if ((await stat(filePath)).size === 0) throw new Error('the file is empty');
   // An error of either stream reaches the iterator, so the callback has nothing to do.
-  yield* pipeline(fileStream, new OsmParser(), noop) as AsyncIterable<OsmElement[]>;
-  if (fileStream.bytesRead === 0) throw new Error('the file is empty');
+  yield* pipeline(createReadStream(filePath), new OsmParser(), noop) as AsyncIterable<OsmElement[]>;
 }

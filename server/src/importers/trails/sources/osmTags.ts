@@ -1,7 +1,7 @@
 import { isExcludedName, isOtherUseName, isScrambleName } from '../names/nameRules';
 import { parseTrailName, type TrailName } from '../names/trailName';
 import type { OsmTags } from './osmElements';
-import type { PathKind } from './sourceLine';
+import type { AccessKind, PathKind } from './sourceLine';
 
 const PATH_HIGHWAYS = ['path', 'footway', 'steps', 'bridleway', 'cycleway', 'track'];
 
@@ -14,7 +14,6 @@ const ROAD_HIGHWAYS = [
   'unclassified',
   'residential',
   'living_street',
-  'service',
 ];
 
 const OPEN_ACCESS = ['yes', 'designated', 'permissive', 'permit'];
@@ -59,17 +58,15 @@ export function getPathName({ name = '', ref }: OsmTags, kind: PathKind): TrailN
   return parseTrailName(isTrail ? name : '', ref);
 }
 
-export function isPublicRoad(tags: OsmTags): boolean {
-  const carAccess = tags.motorcar ?? tags.motor_vehicle ?? tags.access ?? '';
-  return (
-    hasTag(tags, 'highway', ROAD_HIGHWAYS) &&
-    !CLOSED_ACCESS.includes(carAccess) &&
-    !hasTag(tags, 'service', ['driveway', 'emergency_access']) &&
-    tags.tunnel !== 'yes'
-  );
-}
-
-export function isTrailhead(tags: OsmTags): boolean {
-  const isStart = tags.highway === 'trailhead' || tags.amenity === 'parking';
-  return isStart && !hasTag(tags, 'access', CLOSED_ACCESS);
+/** Returns null for an element where the public can neither drive nor park. */
+export function getAccessKind(tags: OsmTags): AccessKind | null {
+  const isClosed =
+    CLOSED_ACCESS.includes(tags.motorcar ?? tags.motor_vehicle ?? tags.access ?? '') ||
+    hasTag(tags, 'service', ['driveway', 'emergency_access']) ||
+    tags.tunnel === 'yes';
+  if (isClosed) return null;
+  if (tags.highway === 'trailhead') return 'trailhead';
+  if (tags.amenity === 'parking') return 'parking';
+  if (tags.highway === 'service') return 'service_road';
+  return hasTag(tags, 'highway', ROAD_HIGHWAYS) ? 'road' : null;
 }

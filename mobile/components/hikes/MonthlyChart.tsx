@@ -78,6 +78,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1, gap: 2 },
   bar: { marginHorizontal: 3, borderRadius: SPACING.xs, backgroundColor: colors.border },
-  filledBar: { backgroundColor: colors.accent, opacity: 0.45 },
-  currentBar: { backgroundColor: colors.accent },
+  filledBar: { backgroundColor: colors.accentText, opacity: 0.5 },
+  currentBar: { backgroundColor: colors.accentText },
 }));

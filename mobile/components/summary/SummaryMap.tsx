@@ -1,5 +1,6 @@
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import { getBbox } from '@lodgepole/core/geo/bbox';
+import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { getPositionAlong, type MeasuredLine } from '@lodgepole/core/geo/measuredLine';
 import type { MapOverlay } from '@lodgepole/core/map/overlay';
 import { buildScrubOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
@@ -13,6 +14,14 @@ import { IconButton } from '../ui/IconButton';
 /** Leaves room for the elevation profile, so that both are in view while it is scrubbed. */
 const SCREEN_HEIGHT_FRACTION = 0.3;
 
+/** Extra space south of the line, as a share of its extent, where the scale and credits sit. */
+const CREDITS_MARGIN_FRACTION = 0.25;
+
+function getFramedBbox({ positions }: MeasuredLine): Bbox {
+  const [west, south, east, north] = getBbox(positions);
+  return [west, south - CREDITS_MARGIN_FRACTION * (north - south), east, north];
+}
+
 interface SummaryMapProps {
   line: MeasuredLine;
   lineOverlay: MapOverlay;
@@ -24,7 +33,7 @@ export function SummaryMap({ line, lineOverlay, scrubDistanceM }: SummaryMapProp
   const insets = useSafeAreaInsets();
   const height = Math.round(useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION);
   const [isExpanded, setIsExpanded] = useState(false);
-  const camera = useMemo(() => ({ bbox: getBbox(line.positions) }), [line]);
+  const camera = useMemo(() => ({ bbox: getFramedBbox(line) }), [line]);
   const overlays = useMemo(() => {
     if (scrubDistanceM === null) return [lineOverlay];
     return [lineOverlay, buildScrubOverlay(getPositionAlong(line, scrubDistanceM))];

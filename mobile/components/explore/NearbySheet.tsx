@@ -9,13 +9,11 @@ import {
 } from '@lodgepole/core/design/layout';
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { useAndroidBack } from '../../lib/navigation/useAndroidBack';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { useExplore } from '../../lib/trails/exploreStore';
@@ -25,13 +23,11 @@ import { Carousel, DRAG_THRESHOLD } from './Carousel';
 import { FilterBar } from './FilterBar';
 import { NEARBY_HEADER_HEIGHT, NearbyHeader } from './NearbyHeader';
 import { NoTrailsCard } from './NoTrailsCard';
+import { SNAP_INDEXES, useIsListOpen } from './sheetSnapping';
 
 /** The height with the carousel at the default text size, until it has been measured. */
 export const DEFAULT_SHEET_HEIGHT = 240;
 
-const SNAP_INDEXES = { header: 0, carousel: 1, list: 2 };
-/** The list replaces the carousel early in a pull, before a gap can open below the cards. */
-const MIN_LIST_INDEX = SNAP_INDEXES.carousel + 0.08;
 const DRAG_OFFSETS: [number, number] = [-DRAG_THRESHOLD, DRAG_THRESHOLD];
 const SNAP_TIMING = { duration: DURATION_MS.slow };
 
@@ -55,32 +51,30 @@ export function NearbySheet({
   const insets = useSafeAreaInsets();
   const { haptics } = useServices();
   const { selectCard } = useExplore();
-  const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(SNAP_INDEXES.carousel);
-  const [isListOpen, setIsListOpen] = useState(false);
+  const isListOpen = useIsListOpen(animatedIndex);
+  const [restingIndex, setRestingIndex] = useState(SNAP_INDEXES.carousel);
   const [carouselSnapHeight, setCarouselSnapHeight] = useState(DEFAULT_SHEET_HEIGHT);
   const snapPoints = useMemo(
     () => [NEARBY_HEADER_HEIGHT, carouselSnapHeight, '100%'],
     [carouselSnapHeight],
   );
 
-  useAnimatedReaction(
-    () => animatedIndex.get() > MIN_LIST_INDEX,
-    (isOpen, wasOpen) => {
-      if (isOpen !== wasOpen) scheduleOnRN(setIsListOpen, isOpen);
-    },
-  );
-
-  function toggleList(): void {
-    sheetRef.current?.snapToIndex(isListOpen ? SNAP_INDEXES.carousel : SNAP_INDEXES.list);
-  }
-  useAndroidBack(isListOpen, toggleList);
-
-  function handleCarouselLayout(height: number): void {
+  function handleCarouselLayout(contentHeight: number): void {
     // The height is 0 while another screen hides this one.
-    if (isListOpen || height === 0 || height === carouselSnapHeight) return;
+    if (isListOpen || contentHeight === 0) return;
+    const height = NEARBY_HEADER_HEIGHT + contentHeight;
+    // It only grows, so that the sheet does not bounce between cards of different heights.
+    if (height <= carouselSnapHeight) return;
     setCarouselSnapHeight(height);
-    if (animatedIndex.get() !== SNAP_INDEXES.header) onCoveredHeightChange(height);
+    if (restingIndex !== SNAP_INDEXES.header) onCoveredHeightChange(height);
+  }
+
+  function handleSnap(index: number): void {
+    setRestingIndex(index);
+    onCoveredHeightChange(
+      index === SNAP_INDEXES.header ? NEARBY_HEADER_HEIGHT : carouselSnapHeight,
+    );
   }
 
   function handleSwipe(trail: Trail): void {
@@ -100,9 +94,12 @@ export function NearbySheet({
     return <TrailCard trail={trail} userLocation={userLocation} onPress={openTrail} />;
   }
 
+  // The view in which a drag began stays mounted until the sheet rests, or the drag would be lost.
+  const isRestingAtList = restingIndex === SNAP_INDEXES.list;
+  // A new set of trails starts at its first card, with no scrolling to get there.
+  const listKey = trails[0]?.id;
   return (
     <BottomSheet
-      ref={sheetRef}
       index={SNAP_INDEXES.carousel}
       snapPoints={snapPoints}
       topInset={insets.top}
@@ -113,49 +110,38 @@ export function NearbySheet({
       animatedPosition={animatedTop}
       activeOffsetY={DRAG_OFFSETS}
       failOffsetX={DRAG_OFFSETS}
-      handleComponent={null}
+      handleComponent={NearbyHeader}
       backgroundComponent={null}
       // By default the sheet is one accessibility element, which hides its controls on iOS.
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       style={styles.sheet}
-      onChange={(index) =>
-        onCoveredHeightChange(
-          index === SNAP_INDEXES.header ? NEARBY_HEADER_HEIGHT : carouselSnapHeight,
-        )
-      }
+      onChange={handleSnap}
     >
       <View onLayout={({ nativeEvent }) => handleCarouselLayout(nativeEvent.layout.height)}>
-        <NearbyHeader
-          isRefreshing={cards.isLoading && trails.length > 0}
-          isListOpen={isListOpen}
-          onToggleList={toggleList}
-        />
         <FilterBar />
-        {/* Hidden rather than unmounted, because the touch that pulls the sheet can be on it. */}
-        <View
-          testID="trail-carousel"
-          aria-hidden={isListOpen}
-          style={isListOpen ? styles.hidden : styles.carousel}
-        >
-          {selectedTrail ? (
-            <Carousel
-              key={trails[0]?.id}
-              items={trails}
-              activeIndex={trails.indexOf(selectedTrail)}
-              renderItem={renderCard}
-              onSwipe={handleSwipe}
-            />
-          ) : (
-            <View style={styles.message}>
-              <NoTrailsCard cards={cards} />
-            </View>
-          )}
-        </View>
+        {!(isListOpen && isRestingAtList) && (
+          <View testID="trail-carousel" style={isListOpen ? styles.hidden : styles.carousel}>
+            {selectedTrail ? (
+              <Carousel
+                key={listKey}
+                items={trails}
+                activeIndex={trails.indexOf(selectedTrail)}
+                renderItem={renderCard}
+                onSwipe={handleSwipe}
+              />
+            ) : (
+              <View style={styles.message}>
+                <NoTrailsCard cards={cards} />
+              </View>
+            )}
+          </View>
+        )}
       </View>
-      {isListOpen && (
+      {(isListOpen || isRestingAtList) && (
         <BottomSheetFlatList
+          key={listKey}
           testID="trail-list"
           data={trails}
           keyExtractor={(trail: Trail) => trail.id}

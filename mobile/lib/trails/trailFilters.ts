@@ -106,10 +106,10 @@ export function hasActiveFilter(selection: FilterSelection): boolean {
   return FILTER_IDS.some((filterId) => selection[filterId].length > 0);
 }
 
-/** The labels of the chosen options, or the filter's title where none is chosen. */
+/** The label of a single chosen option, else the filter's title with the count of chosen ones. */
 export function formatFilterLabel({ title, options }: Filter, values: string[]): string {
   const labels = options.filter(({ value }) => values.includes(value)).map(({ label }) => label);
-  return labels.length > 0 ? labels.join(', ') : title;
+  return labels.length > 1 ? `${title} · ${labels.length}` : (labels[0] ?? title);
 }
 
 function findRange(scale: RangeScale, values: string[]): RangeOption | undefined {

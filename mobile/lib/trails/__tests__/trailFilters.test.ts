@@ -25,7 +25,7 @@ it.each([
 it.each([
   ['gain', [], 'Gain'],
   ['gain', ['high'], '1,500–3,000 ft'],
-  ['difficulty', ['hard', 'easy'], 'Easy, Hard'],
+  ['difficulty', ['hard', 'easy'], 'Difficulty · 2'],
 ])('labels the %s filter with values %j as "%s"', (filterId, values, expected) => {
   expect(formatFilterLabel(getFilters('imperial')[filterId], values)).toBe(expected);
 });

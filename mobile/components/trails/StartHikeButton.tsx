@@ -7,15 +7,15 @@ import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useStartHike } from '../../lib/recording/useStartHike';
 import { Button } from '../ui/Button';
 
-/** During a recording it leads back to the Recorder, and leaves that hike as it is. */
+/** During a recording, it makes the hike in progress follow `trail`. */
 export function StartHikeButton({ trail }: { trail: TrailDetail }): ReactElement {
   const startHike = useStartHike();
   const isRecording = useIsRecording();
   const { id: trailId, name, elevationProfile, routeType } = trail;
   return (
     <Button
-      label={isRecording ? 'Back to your hike' : 'Start hike here'}
-      icon={isRecording ? 'radio-button-on' : 'play'}
+      label={isRecording ? 'Follow this trail' : 'Start hike here'}
+      icon={isRecording ? 'navigate' : 'play'}
       onPress={() =>
         startHike({
           name,

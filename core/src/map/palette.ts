@@ -56,7 +56,7 @@ export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {
     building: '#383D39',
     shadow: '#000000',
     highlight: '#687A66',
-    contour: '#A38A5C',
+    contour: '#917E58',
     contourLabel: '#C2AA7C',
     water: '#10304D',
     stream: '#2A608D',

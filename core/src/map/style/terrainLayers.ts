@@ -73,7 +73,7 @@ export function buildLandcoverLayers({ palette }: StyleContext): TileLayer[] {
 }
 
 export function buildHillshadeLayer({ palette, scheme }: StyleContext): TileLayer {
-  const exaggeration = scheme === 'light' ? 0.34 : 0.5;
+  const exaggeration = scheme === 'light' ? 0.31 : 0.46;
   return {
     id: 'hillshade',
     type: 'hillshade',

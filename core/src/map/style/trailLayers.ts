@@ -74,12 +74,13 @@ export function buildTrailLabelLayer({ palette, scheme }: StyleContext): TileLay
     filter: IS_NAMED,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 220,
+      // Trails wind, so most candidate positions fail the angle limit.
+      'symbol-spacing': interpolateByZoom([12, 90], [15, 260]),
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONTS.semibold],
       'text-size': interpolateByZoom([11, 10], [16, 13]),
       'text-offset': [0, -0.9],
-      'text-max-angle': 38,
+      'text-max-angle': 55,
     },
     paint: { ...buildTextPaint(palette.label, palette), 'text-color': getTrailColor(scheme) },
   };

@@ -37,7 +37,7 @@ export function MyHikesScreen(): ReactElement {
   return (
     <Screen>
       <SectionList
-        sections={buildHikeSections(hikes, currentYear)}
+        sections={buildHikeSections(hikes, year)}
         keyExtractor={(hike) => hike.id}
         windowSize={LIST_WINDOW_SIZE}
         stickySectionHeadersEnabled={false}

@@ -8,14 +8,14 @@ export interface HikeSection {
   data: Hike[];
 }
 
-function getSectionTitle({ state, startedAtMs }: Hike, currentYear: number): string {
+function getSectionTitle({ state, startedAtMs }: Hike, selectedYear: number): string {
   if (state !== 'saved') return 'Not saved yet';
-  const isCurrentYear = new Date(startedAtMs).getFullYear() === currentYear;
-  return format(startedAtMs, isCurrentYear ? 'MMMM' : 'MMMM yyyy');
+  const isSelectedYear = new Date(startedAtMs).getFullYear() === selectedYear;
+  return format(startedAtMs, isSelectedYear ? 'MMMM' : 'MMMM yyyy');
 }
 
 /** Groups `hikes` by month and keeps their order. */
-export function buildHikeSections(hikes: Hike[], currentYear: number): HikeSection[] {
-  const hikesByTitle = groupBy(hikes, (hike) => getSectionTitle(hike, currentYear));
+export function buildHikeSections(hikes: Hike[], selectedYear: number): HikeSection[] {
+  const hikesByTitle = groupBy(hikes, (hike) => getSectionTitle(hike, selectedYear));
   return Object.entries(hikesByTitle).map(([title, data]) => ({ title, data }));
 }

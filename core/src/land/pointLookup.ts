@@ -31,17 +31,21 @@ async function searchBoundaryDistanceM(
   return null;
 }
 
+export async function lookUpOwnership(
+  readCells: LandCellReader,
+  point: LatLon,
+): Promise<Pick<LandPointResponse, 'status' | 'parcel' | 'designations'>> {
+  const cells = await readCells(getBboxAround(point, MAX_ROUNDING_GAP_M));
+  return { ...findOwnership(cells, point), designations: listDesignations(cells, point) };
+}
+
 export async function lookUpLand(
   readCells: LandCellReader,
   point: LatLon,
 ): Promise<Omit<LandPointResponse, 'outline'>> {
-  const cells = await readCells(getBboxAround(point, MAX_ROUNDING_GAP_M));
-  const ownership = findOwnership(cells, point);
-  return {
-    ...ownership,
-    designations: listDesignations(cells, point),
-    boundaryDistanceM: await searchBoundaryDistanceM(readCells, point, ownership),
-  };
+  const ownership = await lookUpOwnership(readCells, point);
+  const boundaryDistanceM = await searchBoundaryDistanceM(readCells, point, ownership);
+  return { ...ownership, boundaryDistanceM };
 }
 
 /** The answer of `GET /land/point`, from the server's cells or from those of a saved region. */

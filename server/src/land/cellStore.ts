@@ -44,6 +44,8 @@ export async function writeLandCells(
 /** The source of cells for the functions of `core/land`. It needs no database round trip. */
 export const getLandCellReader = memoizeWeakly((catalog: Catalog): LandCellReader => {
   const sqlite = new Sqlite(getFilePath(catalog), { readonly: true, fileMustExist: true });
+  // The file never changes, and one lasting read transaction saves a file lock per statement.
+  sqlite.exec('BEGIN');
   const selectIds = sqlite.prepare<Bbox, { id: number }>(`
     SELECT id FROM cell_bounds
     WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?

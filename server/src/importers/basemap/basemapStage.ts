@@ -7,12 +7,12 @@ import { OPENMAPTILES_TILESET } from '../../tiles/tilesets';
 import { encodeVectorTile } from '../../tiles/vectorTile';
 import { type ImportContext, type ImportStage, readDatasetFiles } from '../stage';
 import { appendStoredFeatures, convertTile, getTileExtent } from './convertTile';
-import { clipCoverage, type Coverage, includeBorderLakes, insertCoverage } from './coverage';
+import { clipCoverage, type Coverage, insertCoverage } from './coverage';
 import { copyFeatures, createFeatureTables, indexFeatureTables } from './featureTables';
 
 export const basemapStage: ImportStage = {
   title: 'Basemap',
-  version: 2,
+  version: 3,
   async run(context) {
     let tileCount = 0;
     await createFeatureTables(context.database);
@@ -38,8 +38,7 @@ async function importExtract(
     const coverage = await insertCoverage(context, source, detailTiles);
     if (!coverage) return 0;
     await copyFeatures(context, source, detailTiles, coverage);
-    const drawnCoverage = await includeBorderLakes(context.database, coverage);
-    return await writeTiles(context, source, drawnCoverage, writer);
+    return await writeTiles(context, source, coverage, writer);
   } finally {
     source.close();
   }

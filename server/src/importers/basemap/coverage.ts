@@ -7,7 +7,6 @@ import { uniqBy } from 'es-toolkit';
 import type { MultiPolygon } from 'geojson';
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/connection';
 import type { MbtilesReader } from '../../tiles/mbtiles';
 import type { TileFeature } from '../../tiles/vectorTile';
 import type { ImportContext } from '../stage';
@@ -18,10 +17,6 @@ const CELL_ZOOM = 11;
 
 /** An extract of one state spills into its neighbors along roads and lakes, far below this share. */
 const MIN_COVERED_STATE_SHARE = 0.5;
-
-/** About 5 km² and 4 km: the US overview draws lakes of that size with errors of that width. */
-const MIN_LARGE_LAKE_AREA_DEG2 = 0.0005;
-const LAKE_MARGIN_DEG = 0.04;
 
 export type Coverage = MultiPolygon & { bbox: Bbox };
 
@@ -75,36 +70,6 @@ export async function insertCoverage(
     RETURNING ST_AsGeoJSON(geom, options => 1)::json AS coverage
   `.execute(database);
   return rows[0]?.coverage ?? null;
-}
-
-/**
- * An extract has the whole of a lake that crosses its border. Drawing the far shore from it too
- * keeps the coarse lake of the US overview from spilling onto the land there.
- */
-export async function includeBorderLakes(
-  database: Database,
-  coverage: Coverage,
-): Promise<Coverage> {
-  const { rows } = await sql<{ coverage: Coverage }>`
-    WITH coverage AS (
-      SELECT ST_MakeValid(ST_GeomFromGeoJSON(${JSON.stringify(coverage)}::text)) AS geom
-    ),
-    margins AS (
-      SELECT ST_Union(ST_Buffer(ST_ConvexHull(lakes.geom), ${LAKE_MARGIN_DEG}, 2)) AS geom
-      FROM basemap_lakes AS lakes, coverage
-      WHERE lakes.geom && coverage.geom
-        AND ST_Area(lakes.geom) > ${MIN_LARGE_LAKE_AREA_DEG2}
-        AND NOT ST_Covers(coverage.geom, ST_Envelope(lakes.geom))
-    ),
-    extended AS (
-      SELECT ST_Intersection(ST_Union(coverage.geom, margins.geom), ST_Envelope(coverage.geom)) AS geom
-      FROM coverage, margins
-      WHERE margins.geom IS NOT NULL
-    )
-    SELECT ST_AsGeoJSON(ST_Multi(ST_CollectionExtract(geom, 3)), options => 1)::json AS coverage
-    FROM extended
-  `.execute(database);
-  return rows[0]?.coverage ?? coverage;
 }
 
 /** Empty when `coverage` does not reach `tile`. */

@@ -14,7 +14,15 @@ import { getFeatureName, getPoiKind, ROAD_CLASSES, type SourceProperties } from 
 /** Tiles about 8 km wide, which cut few lakes and still hold the small ones. */
 const LAKE_ZOOM = 12;
 
-const TOWN_CLASSES = new Set<unknown>(['city', 'town', 'village', 'hamlet']);
+/** A name that only OpenStreetMap has is unofficial, and ranks below GNIS's peaks and lakes. */
+const DEFAULT_LABEL_PROMINENCE = 0.2;
+const PROMINENCE_BY_TOWN_CLASS = new Map<unknown, number>([
+  ['city', 0.7],
+  ['town', 0.55],
+  ['village', 0.45],
+  ['hamlet', 0.25],
+]);
+
 const CLOSED_ACCESS_VALUES = new Set<unknown>(['no', 'private']);
 
 /** A spot height, or the slur that the Board on Geographic Names replaced everywhere in 2022. */
@@ -49,13 +57,13 @@ const TRAILHEAD_RULE: TableRule = {
   },
 };
 
-const LABEL_COLUMNS = ['kind', 'name', 'normalized_name', 'elevation_m', 'geom'];
+const LABEL_COLUMNS = ['kind', 'name', 'normalized_name', 'prominence', 'elevation_m', 'geom'];
 const LABEL_RULES: TableRule[] = [
   {
     layerName: 'place',
     geometryType: GEOMETRY_TYPE.point,
     selectValues: (properties) =>
-      TOWN_CLASSES.has(properties.class) ? selectLabelValues('town', properties) : null,
+      PROMINENCE_BY_TOWN_CLASS.has(properties.class) ? selectLabelValues('town', properties) : null,
   },
   {
     layerName: 'mountain_peak',
@@ -81,8 +89,9 @@ function selectLabelValues(kind: string, properties: SourceProperties): CopyValu
   const name = getFeatureName(properties);
   if (!name || UNSUITABLE_NAME.test(name) || (kind === 'lake' && STREAM_NAME.test(name)))
     return null;
+  const prominence = PROMINENCE_BY_TOWN_CLASS.get(properties.class) ?? DEFAULT_LABEL_PROMINENCE;
   // An `ele` of 0 means that the elevation is not tagged.
-  return [kind, name, normalizeName(name), Number(properties.ele) || null];
+  return [kind, name, normalizeName(name), prominence, Number(properties.ele) || null];
 }
 
 export async function createFeatureTables(database: Database): Promise<void> {
@@ -96,6 +105,7 @@ export async function createFeatureTables(database: Database): Promise<void> {
       kind text NOT NULL,
       name text NOT NULL,
       normalized_name text NOT NULL,
+      prominence real NOT NULL,
       elevation_m real,
       geom geometry(Point, 4326) NOT NULL
     );

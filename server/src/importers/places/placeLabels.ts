@@ -1,24 +1,20 @@
-import {
-  BASEMAP_SOURCE,
-  MIN_PLACE_LABEL_ZOOM,
-  PLACE_LABEL_KINDS,
-} from '@lodgepole/core/map/tileSources';
+import { MIN_PLACE_LABEL_ZOOM, PLACE_LABEL_KINDS } from '@lodgepole/core/map/tileSources';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 
 const WEB_MERCATOR_WIDTH_M = 40_075_016.686;
 
-/** One label per cell of 128 screen pixels leaves room for its text. */
+/** One label of each kind per cell of 128 screen pixels leaves room for its text. */
 const CELLS_PER_TILE_SIDE = 4;
 
-/** For each zoom from `MIN_PLACE_LABEL_ZOOM`. The last zoom of the basemap has every label. */
-const MIN_PROMINENCES = [0.6, 0.5, 0.44, 0.35, 0.2];
+/** For each zoom from `MIN_PLACE_LABEL_ZOOM`. */
+const MIN_PROMINENCES = [0.6, 0.5, 0.44, 0.3];
+const ALL_LABELS_ZOOM = MIN_PLACE_LABEL_ZOOM + MIN_PROMINENCES.length;
 
 /**
  * Creates `place_labels`. A label appears from the first zoom at which it is prominent enough and
- * the most prominent of its cell. Cells nest, so it stays at every closer zoom. Towns
- * compete only with towns, since a map without them is hard to read.
+ * the most prominent of its kind in its cell. Cells nest, so it stays at every closer zoom.
  */
 export async function createPlaceLabels(database: Database): Promise<void> {
   await sql`
@@ -36,7 +32,7 @@ export async function createPlaceLabels(database: Database): Promise<void> {
       SELECT
         id,
         prominence,
-        kind = 'town' AS is_town,
+        kind,
         zoom,
         floor(ST_X(geom) / cell_size_m) AS cell_x,
         floor(ST_Y(geom) / cell_size_m) AS cell_y
@@ -47,9 +43,9 @@ export async function createPlaceLabels(database: Database): Promise<void> {
       ) AS cell
     ),
     cell_winners AS (
-      SELECT DISTINCT ON (zoom, cell_x, cell_y, is_town) id, zoom
+      SELECT DISTINCT ON (zoom, cell_x, cell_y, kind) id, zoom
       FROM candidates
-      ORDER BY zoom, cell_x, cell_y, is_town, prominence DESC, id
+      ORDER BY zoom, cell_x, cell_y, kind, prominence DESC, id
     ),
     first_zooms AS (
       SELECT id, min(zoom) AS zoom FROM cell_winners GROUP BY id
@@ -59,7 +55,7 @@ export async function createPlaceLabels(database: Database): Promise<void> {
       kind,
       elevation_m,
       round(100 * (1 - prominence))::integer AS rank,
-      coalesce(zoom, ${BASEMAP_SOURCE.maxZoom}) AS min_zoom,
+      coalesce(zoom, ${ALL_LABELS_ZOOM}) AS min_zoom,
       geom
     FROM labels
     LEFT JOIN first_zooms USING (id)

@@ -11,9 +11,6 @@ const SAME_KIND_DISTANCE_DEG = 0.001;
 /** The landforms of GNIS that OpenStreetMap tags as peaks. */
 const PEAK_KINDS: PlaceKind[] = ['rock', 'ridge', 'cliff', 'crater'];
 
-/** A name that only OpenStreetMap has is unofficial, and ranks below GNIS's peaks and lakes. */
-const UNOFFICIAL_NAME_PROMINENCE = 0.2;
-
 /** A tagged elevation above Denali's, or this far from the DEM's, is in feet or mistyped. */
 const MAX_TAGGED_ELEVATION_M = 6200;
 const MAX_TAGGED_ERROR_M = 250;
@@ -45,6 +42,7 @@ export async function mergeBasemapLabels(database: Database): Promise<void> {
         places.id AS place_id,
         labels.id AS label_id,
         labels.kind AS label_kind,
+        labels.prominence AS label_prominence,
         labels.elevation_m,
         ST_Distance(labels.geom, places.geom) AS distance_deg
       FROM source_places AS places
@@ -62,7 +60,10 @@ export async function mergeBasemapLabels(database: Database): Promise<void> {
     ),
     updated_places AS (
       UPDATE source_places
-      SET kind = label_kind, tagged_elevation_m = elevation_m
+      SET
+        kind = label_kind,
+        prominence = greatest(prominence, label_prominence),
+        tagged_elevation_m = elevation_m
       FROM nearest_matches
       WHERE id = place_id
     )
@@ -73,7 +74,7 @@ export async function mergeBasemapLabels(database: Database): Promise<void> {
       normalized_name,
       kind,
       (SELECT code FROM states WHERE ST_Intersects(states.geom, labels.geom) LIMIT 1),
-      ${UNOFFICIAL_NAME_PROMINENCE}::real,
+      prominence,
       elevation_m,
       geom
     FROM basemap_labels AS labels

@@ -17,7 +17,7 @@ const SOURCE_COLUMNS = ['id', 'name', 'normalized_name', 'kind', 'state', 'promi
 
 export const placesStage: ImportStage = {
   title: 'Places',
-  version: 3,
+  version: 4,
   async run(context) {
     const { database, progress } = context;
     await createSourceTables(database);

@@ -106,6 +106,10 @@ describe('place_label', () => {
     expect(await listLabelNames(9)).toEqual(['Round Top']);
   });
 
+  it('thins each kind on its own at z11', async () => {
+    expect(await listLabelNames(11)).toEqual(['Round Top', 'Lily Lake']);
+  });
+
   it('exists outside the detailed basemap', async () => {
     const labels = await requestLayer(testServer, 'place_label', { lat: 45.904, lon: -68.921 });
 

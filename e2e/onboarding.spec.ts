@@ -1,7 +1,7 @@
 import { getDistanceM } from '@lodgepole/core/geo/distance';
-import { SAMPLE_START_POSITION } from '@lodgepole/dev/sample-data/sampleArea';
 import type { Page } from '@playwright/test';
 
+import { SAMPLE_START_POSITION } from '../dev/sample-data/sampleArea';
 import { expect, test } from './support/fixtures';
 import { getMapCamera } from './support/map';
 

@@ -53,7 +53,7 @@ function buildHikeOverlays(
 export const SCENES: Scene[] = [
   {
     name: 'trail',
-    center: [10, 9],
+    center: [9.8, 8.95],
     zoom: 12,
     bearingDeg: -62,
     hiddenLayerPrefixes: ['trail'],
@@ -68,7 +68,7 @@ export const SCENES: Scene[] = [
     bearingDeg: 0,
     hiddenLayerPrefixes: ['trail'],
     buildOverlays: (scheme) =>
-      buildHikeOverlays(getRoutePositions('Lost Lake', 'Emerald Lake'), scheme, 0.59),
+      buildHikeOverlays(getRoutePositions('Lost Lake', 'Emerald Lake'), scheme, 0.57),
   },
   {
     name: 'land',

@@ -1,12 +1,15 @@
+import { getBbox, isInBbox } from '@lodgepole/core/geo/bbox';
+import { toLatLon } from '@lodgepole/core/geo/coordinates';
 import { sumBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
 import { getCellAt, getValue, listCellsAlong, listCellsAround } from '../grid';
 import { generateLandscape } from '../landscape';
+import { HOMESTEAD } from '../layout/land';
 import { TRAILHEADS } from '../layout/places';
 import { LAKES, VALLEYS } from '../layout/water';
 import { getDistanceKm, listSegments } from '../lines';
-import type { PointKm } from '../sampleArea';
+import { type PointKm, toSamplePosition } from '../sampleArea';
 import { TREE_LINE_M } from '../terrain/landCover';
 import { listLakeCells } from '../terrain/waterBodies';
 
@@ -62,6 +65,16 @@ describe('routes', () => {
     );
 
     expect(floodedRoutes.map(({ name }) => name)).toEqual([]);
+  });
+
+  it('crosses the private homestead on Granite Creek alone, so the bypass avoids it', () => {
+    const bbox = getBbox(HOMESTEAD.map(toSamplePosition));
+
+    const crossingTrails = trails.filter(({ points }) =>
+      points.some((point) => isInBbox(toLatLon(toSamplePosition(point)), bbox)),
+    );
+
+    expect(crossingTrails.map(({ name }) => name)).toEqual(['Granite Creek']);
   });
 
   it.each(trails)('starts $name at a trailhead or on another trail', (trail) => {

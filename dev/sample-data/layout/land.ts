@@ -24,7 +24,7 @@ const STATE_PARK: PointKm[] = [[12.8, 8], [12.8, 11.2], [14.8, 11.2], [14.8, 9.6
 const RANCH: PointKm[] = [[14.4, 0.8], [14.4, 2.4], [13.6, 2.4], [13.6, 5.6], [14.4, 5.6], [14.4, 6.4], [17.2, 6.4], [17.2, 4], [17.6, 4], [17.6, 0.8]];
 // prettier-ignore
 const MINING_CLAIM: PointKm[] = [[11.55, 14.75], [11.65, 14.95], [12.1, 14.72], [12, 14.52]];
-const HOMESTEAD = buildRectangle(10, 4.4, 10.8, 5.2);
+export const HOMESTEAD = buildRectangle(10, 4.4, 10.8, 5.2);
 const WATERSHED = buildRectangle(11.2, 0.4, 12.8, 2);
 
 // prettier-ignore

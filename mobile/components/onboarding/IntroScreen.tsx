@@ -16,7 +16,7 @@ const CARDS: OnboardingPageProps[] = [
     art: 'trail',
     overline: 'Lodgepole',
     title: 'Know the trail.\nKnow the land.',
-    message: 'Topo maps that work without a signal. No account, no ads.',
+    message: 'Topo maps that work without a signal.\nNo account, no ads.',
   },
   {
     art: 'track',
@@ -36,7 +36,7 @@ const CARDS: OnboardingPageProps[] = [
     art: 'land',
     overline: 'With Lodgepole Pro',
     title: 'See whose land\nyou’re walking on.',
-    message: 'Public, private or closed: see it on the map and get a heads-up before you cross.',
+    message: 'Tell public land from private, and get a heads-up before you cross.',
     callout: (
       <ArtCallout
         icon="warning-outline"

@@ -34,7 +34,7 @@ export function MapArt({ name }: { name: MapArtName }): ReactElement {
       <Image
         source={IMAGES[name][scheme]}
         contentFit="cover"
-        contentPosition={{ top: '35%', left: '50%' }}
+        contentPosition={{ top: '18%', left: '50%' }}
         alt=""
         style={styles.image}
       />

@@ -75,12 +75,13 @@ export function buildTrailLabelLayer({ palette, scheme }: StyleContext): TileLay
     layout: {
       'symbol-placement': 'line',
       // Trails wind, so most candidate positions fail the angle limit.
-      'symbol-spacing': interpolateByZoom([12, 90], [15, 260]),
+      'symbol-spacing': interpolateByZoom([12, 110], [15, 260]),
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONTS.semibold],
       'text-size': interpolateByZoom([11, 10], [16, 13]),
       'text-offset': [0, -0.9],
-      'text-max-angle': 55,
+      'text-max-angle': 40,
+      'text-letter-spacing': 0.03,
     },
     paint: { ...buildTextPaint(palette.label, palette), 'text-color': getTrailColor(scheme) },
   };

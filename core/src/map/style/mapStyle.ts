@@ -23,7 +23,7 @@ import {
   buildTerrainGroundLayer,
 } from './terrainLayers';
 import { bindLayers, buildSources, type TileSet } from './tileSet';
-import { buildTrailLabelLayer, buildTrailLayers } from './trailLayers';
+import { buildTrailLabelLayers, buildTrailLayers } from './trailLayers';
 import { buildStreamLabelLayer, buildWaterLayers } from './waterLayers';
 
 export type MapStyle = StyleSpecification;
@@ -56,7 +56,7 @@ function buildLabelLayers(context: StyleContext): TileLayer[] {
     buildContourLabelLayer(context),
     buildStreamLabelLayer(context),
     ...buildRoadLabelLayers(context),
-    buildTrailLabelLayer(context),
+    ...buildTrailLabelLayers(context),
     ...buildPoiLayers(context),
     ...buildPlaceLabelLayers(context),
   ];

@@ -65,8 +65,8 @@ export function buildTrailLayers({ palette, scheme }: StyleContext): TileLayer[]
   ];
 }
 
-export function buildTrailLabelLayer({ palette, scheme }: StyleContext): TileLayer {
-  return {
+export function buildTrailLabelLayers({ palette, scheme }: StyleContext): TileLayer[] {
+  const curvedLabel: TileLayer = {
     id: 'trail-label',
     type: 'symbol',
     'source-layer': BASEMAP_LAYERS.trail,
@@ -85,4 +85,19 @@ export function buildTrailLabelLayer({ palette, scheme }: StyleContext): TileLay
     },
     paint: { ...buildTextPaint(palette.label, palette), 'text-color': getTrailColor(scheme) },
   };
+  // For a trail too winding to carry text. Its padding makes it yield to a curved label nearby.
+  const horizontalLabel: TileLayer = {
+    ...curvedLabel,
+    id: 'trail-horizontal-label',
+    minzoom: 12,
+    maxzoom: 15,
+    layout: {
+      ...curvedLabel.layout,
+      'symbol-spacing': 240,
+      'text-rotation-alignment': 'viewport',
+      'text-max-angle': 360,
+      'text-padding': 18,
+    },
+  };
+  return [horizontalLabel, curvedLabel];
 }

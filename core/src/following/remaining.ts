@@ -36,7 +36,15 @@ export function toProfileDistanceM(course: Course, alongM: number): number {
 function getTotalsAt(course: Course, distanceM: number): TrackTotals {
   const totals = getRunningTotals(course);
   const index = sortedIndexBy(totals, { ...NO_CLIMB, distanceM }, 'distanceM');
-  return totals[index] ?? totals.at(-1) ?? NO_CLIMB;
+  const end = totals[index] ?? totals.at(-1) ?? NO_CLIMB;
+  const start = totals[index - 1] ?? end;
+  const runM = end.distanceM - start.distanceM;
+  const fraction = runM > 0 ? (distanceM - start.distanceM) / runM : 0;
+  return {
+    distanceM,
+    gainM: start.gainM + (end.gainM - start.gainM) * fraction,
+    lossM: start.lossM + (end.lossM - start.lossM) * fraction,
+  };
 }
 
 function findGoal(
@@ -47,7 +55,9 @@ function findGoal(
   const isTurnaroundAhead =
     course.routeType === 'out_and_back' && (lengthM / 2 - alongM) * direction > 0;
   if (isTurnaroundAhead) return { goal: 'turnaround', goalAlongM: lengthM / 2 };
-  return direction > 0 ? { goal: 'finish', goalAlongM: lengthM } : { goal: 'start', goalAlongM: 0 };
+  if (direction > 0) return { goal: 'finish', goalAlongM: lengthM };
+  // The other route types finish where they start.
+  return { goal: course.routeType === 'point_to_point' ? 'start' : 'finish', goalAlongM: 0 };
 }
 
 /** What is left to the next goal in the hiker's direction of travel. */

@@ -1,8 +1,7 @@
 import { SPACING } from '@lodgepole/core/design/layout';
 import type { Course } from '@lodgepole/core/following/course';
 import { toProfileDistanceM } from '@lodgepole/core/following/remaining';
-import { buildProfile, splitSegments } from '@lodgepole/core/track/buildTrack';
-import { sampleVertices } from '@lodgepole/core/track/vertexBlocks';
+import { buildLiveProfile } from '@lodgepole/core/track/liveDrawing';
 import { toDistanceQuantity } from '@lodgepole/core/units/length';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,9 +14,6 @@ import { ElevationProfile } from '../elevation/ElevationProfile';
 import { Text } from '../ui/Text';
 
 const DISTANCE_DIGIT_COUNT = 2;
-
-/** Enough for a curve a third of the screen wide, however long the hike is. */
-const MAX_PROFILE_POINT_COUNT = 48;
 
 /** The distance walked, beside the profile of the followed course, or else of the track so far. */
 export function DistanceFigure(): ReactElement {
@@ -59,7 +55,7 @@ function CourseProfile({ course }: { course: Course }): ReactElement {
 function TrackProfile(): ReactElement {
   const blocks = useLiveTrack((track) => track.blocks);
   const profile = useMemo(
-    () => buildProfile(splitSegments(sampleVertices(blocks, MAX_PROFILE_POINT_COUNT))),
+    () => buildLiveProfile(blocks),
     [blocks],
   );
   return <ElevationProfile variant="compact" profile={profile} />;

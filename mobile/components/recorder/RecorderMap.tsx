@@ -4,7 +4,7 @@ import { toPosition } from '@lodgepole/core/geo/coordinates';
 import { CONTINENTAL_US_BBOX } from '@lodgepole/core/map/camera';
 import { buildCourseOverlay } from '@lodgepole/core/map/overlays/lineOverlays';
 import { buildUserOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
-import { getLiveTrackOverlays } from '@lodgepole/core/track/liveOverlays';
+import { getLiveTrackOverlays } from '@lodgepole/core/track/liveDrawing';
 import { listVertices } from '@lodgepole/core/track/vertexBlocks';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';

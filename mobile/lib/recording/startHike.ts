@@ -1,4 +1,5 @@
 import type { Course } from '@lodgepole/core/following/course';
+import { isEqual } from 'es-toolkit';
 
 import { restartCheckIn } from '../checkIn/checkInTimer';
 import { getAppDatabase } from '../database/appDatabase';
@@ -42,6 +43,7 @@ function createHike(services: Services, course: Course | undefined): void {
 export async function startHike(services: Services, course?: Course): Promise<void> {
   const isNewHike = !isHikeInProgress(services);
   if (isNewHike) createHike(services, course);
-  if (course) followCourse(services, course);
+  const isNewCourse = !isEqual(course, getRecordingStore(services).getState().course);
+  if (course && isNewCourse) followCourse(services, course);
   if (isNewHike) await Promise.all([syncLocationUpdates(services), restartCheckIn(services)]);
 }

@@ -1,0 +1,278 @@
+import { addNoise, offsetCoordinate, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
+import { chunk, noop } from 'es-toolkit';
+import fc from 'fast-check';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { buildTrack } from '@lodgepole/core/track/buildTrack';
+import { buildOutline } from '@lodgepole/core/track/outline';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@lodgepole/core/units/time';
+import type { FakeServices } from '@lodgepole/dev/fakes/services';
+import type { Fix } from '@lodgepole/core/track/fix';
+
+import { createProcess, createRidgeHiker, fillDisk, killProcess, listDeliveredIds, RIDGE_COURSE, startRecording } from '../../../__tests__/support/recordingPhone';
+import { readHike } from '../../hikes/readHike';
+import { readTrack, readTrackPoints } from '../../hikes/readTrack';
+import { startApp } from '../../startup/startApp';
+import { finishHike } from '../finishHike';
+import { pauseHike, resumeHike } from '../pause';
+import { refreshPhoneStatus } from '../phoneStatus';
+import { isHikeInProgress } from '../recordingStore';
+import { findUnsavedHikeId, finishInterruptedHike, getRecoveryStore } from '../recovery';
+import { startHike } from '../startHike';
+import { listWarnings } from '../warnings';
+
+async function emitBatches(services: FakeServices, batches: Fix[][]) {
+  for (const batch of batches) await services.location.emitFixes(batch);
+}
+
+beforeEach(() => void vi.spyOn(console, 'warn').mockImplementation(noop));
+
+describe('a recorded hike', () => {
+  it('is finished with its figures', async () => {
+    const { services, hiker, hikeId } = await startRecording(RIDGE_COURSE);
+
+    await hiker.walk(1000);
+    await finishHike(services);
+
+    expect(readHike(services, hikeId)).toMatchObject({
+      state: 'finished', name: 'Ridge Trail', trailId: 'ridge', durationS: 800,
+      distanceM: expect.closeTo(1000, -1), gainM: expect.closeTo(100, 0),
+      steps: expect.closeTo(1389, -1), areStepsEstimated: false,
+    });
+  });
+
+  it('stops location updates when it finishes', async () => {
+    const { services } = await startRecording();
+
+    await finishHike(services);
+
+    expect(services.location.store.getState().areUpdatesStarted).toBe(false);
+  });
+
+  it('leaves out the distance, time and steps of a pause', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+
+    await hiker.walk(300);
+    await pauseHike(services);
+    await hiker.walk(300);
+    await resumeHike(services);
+    await hiker.walk(300);
+    await finishHike(services);
+
+    expect(readHike(services, hikeId)).toMatchObject({ distanceM: expect.closeTo(600, -1), durationS: 480, steps: expect.closeTo(833, -1) });
+    expect(readTrack(services, hikeId).segments).toHaveLength(2);
+  });
+
+  it('continues when a start is requested again', async () => {
+    const { services } = await startRecording();
+
+    await startHike(services, RIDGE_COURSE);
+
+    expect(services.database.selectRows('SELECT id FROM hikes')).toHaveLength(1);
+  });
+
+  it('has the same totals and outline for batched, repeated and out-of-order fixes', async () => {
+    const legs = [{ durationS: 200, northM: 250, riseM: 40 }, { durationS: 60 }, { durationS: 200, eastM: 200, riseM: -20 }];
+    const points = addNoise(simulateLegs(legs), { seed: 1, deviationM: 3, correlationTimeS: 20 });
+    const batches = [...chunk(points, 17), ...chunk(points.slice(100, 300), 50)];
+    const { distanceM, gainM, lossM, segments } = buildTrack(points);
+
+    await fc.assert(
+      fc.asyncProperty(fc.shuffledSubarray(batches, { minLength: batches.length }), async (shuffledBatches) => {
+        const { services, hikeId } = await startRecording();
+        services.clock.advanceTime(8 * MS_PER_MINUTE);
+
+        await emitBatches(services, shuffledBatches);
+        await finishHike(services);
+
+        expect(readHike(services, hikeId)).toMatchObject({ distanceM, gainM, lossM, outline: buildOutline(segments) });
+      }),
+      { seed: 20270717, numRuns: 10 },
+    );
+  });
+
+  it('stores fixes from before a pause that arrive during it', async () => {
+    const { services, hikeId } = await startRecording();
+    services.clock.advanceTime(MS_PER_MINUTE);
+    await pauseHike(services);
+
+    await services.location.emitFixes(simulateLegs([{ durationS: 90, northM: 100 }]));
+
+    expect(readTrackPoints(services, hikeId)).toHaveLength(61);
+  });
+
+  it('stores fixes while other consumers fail or stall', async () => {
+    const { services, hikeId } = await startRecording();
+    services.battery.getStatus = () => Promise.reject(new Error('Battery module failed'));
+    services.notifications.cancelNotification = () => new Promise(noop);
+    services.clock.advanceTime(2 * MS_PER_MINUTE);
+
+    void services.location.emitFixes(simulateLegs([{ durationS: 120, northM: 150 }]));
+
+    expect(readTrackPoints(services, hikeId)).toHaveLength(121);
+  });
+});
+
+describe('steps', () => {
+  it('are estimated without motion permission', async () => {
+    const deniedServices = createProcess();
+    deniedServices.pedometer.permission.setState('denied');
+    const { services, hiker, hikeId } = await startRecording(undefined, deniedServices);
+
+    await hiker.walk(300);
+    await finishHike(services);
+
+    expect(readHike(services, hikeId)).toMatchObject({ steps: expect.closeTo(400, -1), areStepsEstimated: true });
+  });
+
+  it('are summed over the unpaused intervals of a step history', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+    services.pedometer.getStepCount = async (startMs, endMs) => (2 * (endMs - startMs)) / 1000;
+
+    await hiker.walk(150);
+    await pauseHike(services);
+    await hiker.standStill(60);
+    await resumeHike(services);
+    await hiker.walk(150);
+    await finishHike(services);
+
+    expect(readHike(services, hikeId)?.steps).toBe(480);
+  });
+});
+
+describe('after the process is killed', () => {
+  it('keeps recording from the location task alone, with no app started', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+    await hiker.walk(300);
+    const headless = killProcess(services);
+    await headless.location.startUpdates();
+
+    await (await createRidgeHiker(headless, 300)).walk(300);
+    await finishHike(headless);
+
+    expect(readTrackPoints(headless, hikeId)).toHaveLength(480);
+    expect(readHike(headless, hikeId)?.distanceM).toBeCloseTo(600, -1);
+  });
+
+  it('offers the hike and restarts location updates when the app opens', async () => {
+    const { services, hikeId } = await startRecording();
+    const reopened = killProcess(services);
+
+    await startApp(reopened);
+
+    expect(getRecoveryStore(reopened).getState().interruptedHikeId).toBe(hikeId);
+    expect(reopened.location.store.getState().areUpdatesStarted).toBe(true);
+  });
+
+  it('finishes the next day at the last fix on the trail', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+    await hiker.walk(300);
+    const reopened = killProcess(services, 20 * MS_PER_HOUR);
+    await startApp(reopened);
+    await (await createRidgeHiker(reopened, 4000)).standStill(20);
+
+    await finishInterruptedHike(reopened);
+
+    expect(readTrackPoints(reopened, hikeId)).toHaveLength(240);
+    expect(readHike(reopened, hikeId)).toMatchObject({ endedAtMs: services.clock.getNowMs(), durationS: 240, distanceM: expect.closeTo(300, -1) });
+  });
+
+  it('finds a finished hike that was not saved', async () => {
+    const { services, hikeId } = await startRecording();
+    await finishHike(services);
+
+    expect(findUnsavedHikeId(killProcess(services))).toBe(hikeId);
+  });
+});
+
+describe('on a full disk', () => {
+  it('warns and notifies', async () => {
+    const { services, hiker } = await startRecording();
+    fillDisk(services);
+
+    await hiker.walk(300);
+
+    expect(listWarnings(services)).toContain('storageFull');
+    expect(listDeliveredIds(services)).toEqual(['storageFull']);
+  });
+
+  it('stores every held fix and withdraws the warning once space is freed', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+    const freeSpace = fillDisk(services);
+    await hiker.walk(300);
+
+    freeSpace();
+    await hiker.walk(300);
+
+    expect(readTrackPoints(services, hikeId)).toHaveLength(480);
+    expect(listWarnings(services)).toEqual([]);
+  });
+
+  it('refuses to finish, and keeps the hike in progress', async () => {
+    const { services, hiker } = await startRecording();
+    fillDisk(services);
+    await hiker.walk(300);
+
+    await expect(finishHike(services)).rejects.toThrow('full');
+    expect(isHikeInProgress(services)).toBe(true);
+  });
+
+  it('counts the held fixes when it finishes after space is freed', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+    const freeSpace = fillDisk(services);
+    await hiker.walk(300);
+
+    freeSpace();
+    await finishHike(services);
+
+    expect(readHike(services, hikeId)?.distanceM).toBeCloseTo(300, -1);
+  });
+});
+
+describe('warnings', () => {
+  it.each<[string, (services: FakeServices) => void]>([
+    ['locationDenied', ({ location }) => location.foregroundPermission.setState('denied')],
+    ['backgroundDenied', ({ location }) => location.backgroundPermission.setState('denied')],
+    ['locationOff', ({ location }) => location.setStatus({ isEnabled: false })],
+    ['locationApproximate', ({ location }) => location.setStatus({ isPrecise: false })],
+    ['notificationsDenied', ({ notifications }) => notifications.permission.setState('denied')],
+    ['lowBattery', ({ battery }) => battery.setStatus({ level: 0.15 })],
+    ['noFix', ({ clock }) => clock.advanceTime(MS_PER_MINUTE)],
+  ])('name %s alone', async (kind, causeProblem) => {
+    const { services } = await startRecording();
+
+    causeProblem(services);
+    await refreshPhoneStatus(services);
+
+    expect(listWarnings(services)).toEqual([kind]);
+  });
+
+  it.each([15, 40])('say that travel at %d m/s is not counted', async (speedMps) => {
+    const { services } = await startRecording();
+    services.clock.advanceTime(MS_PER_MINUTE);
+
+    await services.location.emitFixes(simulateLegs([{ durationS: 60, northM: 60 * speedMps }]));
+
+    expect(listWarnings(services)).toEqual(['fastTravel']);
+  });
+
+  it('alert once for one departure from the course', async () => {
+    const { services, hiker } = await startRecording(RIDGE_COURSE);
+    const scheduleNotification = vi.spyOn(services.notifications, 'scheduleNotification');
+    await hiker.walk(100);
+
+    await hiker.setPosition(offsetCoordinate(80, 100));
+    await hiker.standStill(180);
+
+    expect(scheduleNotification.mock.calls.filter(([{ id }]) => id === 'offRoute')).toHaveLength(1);
+  });
+
+  it('remind a paused hiker who walks on', async () => {
+    const { services, hiker } = await startRecording();
+    await pauseHike(services);
+
+    await hiker.walk(100);
+
+    expect(listDeliveredIds(services)).toEqual(['walkedOn']);
+  });
+});

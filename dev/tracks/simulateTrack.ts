@@ -3,7 +3,6 @@ import { EARTH_RADIUS_M, toRadians } from '@lodgepole/core/geo/distance';
 import { getPositionAlong, measureLine } from '@lodgepole/core/geo/measuredLine';
 import type { TrackPoint } from '@lodgepole/core/track/fix';
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
-import { randomLcg, randomNormal } from 'd3-random';
 import { range } from 'es-toolkit';
 
 const ORIGIN: LatLon = { lat: 38.92, lon: -120.07 };
@@ -17,14 +16,6 @@ export interface Leg {
   eastM?: number;
   northM?: number;
   riseM?: number;
-}
-
-interface Noise {
-  seed: number;
-  /** Standard deviation on each horizontal axis. Altitude has 1.5 times as much. */
-  deviationM: number;
-  /** With 0, each fix has an independent error. */
-  correlationTimeS: number;
 }
 
 export function offsetCoordinate(
@@ -75,25 +66,4 @@ export function simulateWalk(coordinates: LatLon[], speedMps: number): TrackPoin
     ...toLatLon(getPositionAlong(line, second * speedMps)),
     altM: null,
   }));
-}
-
-/** Adds seeded first-order Gauss-Markov errors to points that are one second apart. */
-export function addNoise(
-  points: TrackPoint[],
-  { seed, deviationM, correlationTimeS }: Noise,
-): TrackPoint[] {
-  const sampleNormal = randomNormal.source(randomLcg(seed))(0, deviationM);
-  const correlation = Math.exp(-1 / correlationTimeS);
-  let errorsM = [sampleNormal(), sampleNormal(), sampleNormal()];
-  return points.map((point) => {
-    errorsM = errorsM.map(
-      (errorM) => correlation * errorM + Math.sqrt(1 - correlation ** 2) * sampleNormal(),
-    );
-    const [eastM = 0, northM = 0, upM = 0] = errorsM;
-    return {
-      ...point,
-      ...offsetCoordinate(eastM, northM, point),
-      altM: point.altM === null ? null : point.altM + 1.5 * upM,
-    };
-  });
 }

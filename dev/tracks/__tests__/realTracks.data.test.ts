@@ -1,8 +1,8 @@
 import path from 'node:path';
 
+import { getRemaining } from '@lodgepole/core/following/remaining';
 import { toLatLon, toPosition } from '@lodgepole/core/geo/coordinates';
 import { buildTrack } from '@lodgepole/core/track/buildTrack';
-import { getRemaining } from '@lodgepole/core/following/remaining';
 import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
 import { getElevationModel } from '@lodgepole/server/elevation/elevationModel';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -11,10 +11,13 @@ import { getRealDataDirectory } from '../../catalog/dataSource';
 import { openRealCatalog } from '../../catalog/realCatalog';
 import type { DevServer } from '../../server/openDevServer';
 import { readGpxTrackPoints } from '../gpxTrackPoints';
-import { addNoise, simulateWalk } from '../simulateTrack';
+import { addNoise } from '../gpsNoise';
+import { simulateWalk } from '../simulateTrack';
 
 async function buildFixtureTrack(name: string) {
-  return buildTrack(await readGpxTrackPoints(path.join(getRealDataDirectory(), 'fixtures/tracks', `${name}.gpx`)));
+  return buildTrack(
+    await readGpxTrackPoints(path.join(getRealDataDirectory(), 'fixtures/tracks', `${name}.gpx`)),
+  );
 }
 
 function getErrorPercent(value: number, expected: number) {
@@ -60,16 +63,28 @@ describe('a noisy walk up Mount Tallac with terrain', () => {
     return (await devServer.server.inject(`/trails/${id}`)).json();
   }
 
-  it.for([0, 20, 120])("gains within 5% of the trail's one-way gain, with noise correlated over %d s", async (correlationTimeS, { annotate }) => {
-    const trail = await fetchTrail();
-    const course = { ...trail, positions: getHikePositions(trail) };
-    const oneWayGainM = getRemaining(course, { alongM: 0, furthestAlongM: 0, direction: 1 }).climbM ?? NaN;
-    const points = addNoise(simulateWalk(trail.geometry.coordinates.map(toLatLon), 0.9), { seed: 1, deviationM: 3, correlationTimeS });
-    const elevationsM = await getElevationModel(devServer.catalog).sampleElevations(points.map(toPosition));
+  it.for([0, 20, 120])(
+    "gains within 5% of the trail's one-way gain, with noise correlated over %d s",
+    async (correlationTimeS, { annotate }) => {
+      const trail = await fetchTrail();
+      const course = { ...trail, positions: getHikePositions(trail) };
+      const oneWayGainM =
+        getRemaining(course, { alongM: 0, furthestAlongM: 0, direction: 1 }).climbM ?? NaN;
+      const points = addNoise(simulateWalk(trail.geometry.coordinates.map(toLatLon), 0.9), {
+        seed: 1,
+        deviationM: 3,
+        correlationTimeS,
+      });
+      const elevationsM = await getElevationModel(devServer.catalog).sampleElevations(
+        points.map(toPosition),
+      );
 
-    const { gainM } = buildTrack(points.map((point, index) => ({ ...point, terrainAltM: elevationsM[index] })));
+      const { gainM } = buildTrack(
+        points.map((point, index) => ({ ...point, terrainAltM: elevationsM[index] })),
+      );
 
-    await annotate(`gainM ${gainM.toFixed(0)} against ${oneWayGainM.toFixed(0)}`);
-    expect(getErrorPercent(gainM, oneWayGainM)).toBeLessThan(5);
-  });
+      await annotate(`gainM ${gainM.toFixed(0)} against ${oneWayGainM.toFixed(0)}`);
+      expect(getErrorPercent(gainM, oneWayGainM)).toBeLessThan(5);
+    },
+  );
 });

@@ -18,21 +18,32 @@ export const RIDGE_COURSE: Course = {
   trailId: 'ridge',
   routeType: 'point_to_point',
   positions: [offsetCoordinate(0, 0), offsetCoordinate(0, 5000)].map(toPosition),
-  elevationProfile: [{ distanceM: 0, elevationM: 2000 }, { distanceM: 5000, elevationM: 2500 }],
+  elevationProfile: [
+    { distanceM: 0, elevationM: 2000 },
+    { distanceM: 5000, elevationM: 2500 },
+  ],
 };
 
 /** A process with every permission and the location task, in which the app has not started. */
 export function createProcess(host?: Partial<HostServices>) {
   const services = createTestServices(host);
   const { location, notifications, pedometer } = services;
-  [location.foregroundPermission, location.backgroundPermission, notifications.permission, pedometer.permission].forEach((permission) => permission.setState('granted'));
+  [
+    location.foregroundPermission,
+    location.backgroundPermission,
+    notifications.permission,
+    pedometer.permission,
+  ].forEach((permission) => permission.setState('granted'));
   registerLocationTask(services);
   return services;
 }
 
 /** A new process on the same storage. It has its own clock, so the old one's timers stay dead. */
 export function killProcess(services: FakeServices, outageMs = 0) {
-  return createProcess({ ...services, clock: createFakeClock(services.clock.getNowMs() + outageMs) });
+  return createProcess({
+    ...services,
+    clock: createFakeClock(services.clock.getNowMs() + outageMs),
+  });
 }
 
 /** A hiker on RIDGE_COURSE, `startM` from its start. */

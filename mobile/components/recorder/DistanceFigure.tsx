@@ -54,10 +54,7 @@ function CourseProfile({ course }: { course: Course }): ReactElement {
 
 function TrackProfile(): ReactElement {
   const blocks = useLiveTrack((track) => track.blocks);
-  const profile = useMemo(
-    () => buildLiveProfile(blocks),
-    [blocks],
-  );
+  const profile = useMemo(() => buildLiveProfile(blocks), [blocks]);
   return <ElevationProfile variant="compact" profile={profile} />;
 }
 

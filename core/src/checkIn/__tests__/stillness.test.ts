@@ -1,4 +1,5 @@
-import { addNoise, offsetCoordinate, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
+import { addNoise } from '@lodgepole/dev/tracks/gpsNoise';
+import { offsetCoordinate, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
 import { expect, it } from 'vitest';
 
 import type { Fix } from '../../track/fix';
@@ -12,7 +13,9 @@ function getStillSinceS(fixes: Fix[]) {
 }
 
 it('stays still through GPS noise', () => {
-  expect(getStillSinceS(addNoise(restingFixes, { seed: 1, deviationM: 8, correlationTimeS: 20 }))).toBe(0);
+  expect(
+    getStillSinceS(addNoise(restingFixes, { seed: 1, deviationM: 8, correlationTimeS: 20 })),
+  ).toBe(0);
 });
 
 it('stays still through one stray fix outside 50 m', () => {
@@ -22,7 +25,9 @@ it('stays still through one stray fix outside 50 m', () => {
 });
 
 it('stays still through inaccurate fixes whose error explains their distance', () => {
-  const inaccurateFixes = restingFixes.slice(300).map((fix) => ({ ...fix, ...offsetCoordinate(200, 0), accuracyM: 150 }));
+  const inaccurateFixes = restingFixes
+    .slice(300)
+    .map((fix) => ({ ...fix, ...offsetCoordinate(200, 0), accuracyM: 150 }));
 
   expect(getStillSinceS([...restingFixes.slice(0, 300), ...inaccurateFixes])).toBe(0);
 });
@@ -36,15 +41,22 @@ it('follows a walking hiker', () => {
 });
 
 it('follows a walking hiker whose fixes are all inaccurate', () => {
-  expect(getStillSinceS(walkingFixes.map((fix) => ({ ...fix, accuracyM: 65 })))).toBeGreaterThan(420);
+  expect(getStillSinceS(walkingFixes.map((fix) => ({ ...fix, accuracyM: 65 })))).toBeGreaterThan(
+    420,
+  );
 });
 
 it('keeps the time of a stop 49 m out when the position later drifts past 50 m', () => {
-  const fixes = simulateLegs([{ durationS: 40, northM: 49 }, { durationS: 500 }, { durationS: 60, northM: 8 }], 0);
+  const fixes = simulateLegs(
+    [{ durationS: 40, northM: 49 }, { durationS: 500 }, { durationS: 60, northM: 8 }],
+    0,
+  );
 
   expect(getStillSinceS(fixes)).toBeLessThanOrEqual(40);
 });
 
 it('ignores repeated fixes', () => {
-  expect(getStillSinceS([...walkingFixes, ...walkingFixes.slice(0, 100)])).toBe(getStillSinceS(walkingFixes));
+  expect(getStillSinceS([...walkingFixes, ...walkingFixes.slice(0, 100)])).toBe(
+    getStillSinceS(walkingFixes),
+  );
 });

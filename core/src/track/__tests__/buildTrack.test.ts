@@ -1,4 +1,5 @@
-import { addNoise, type Leg, offsetCoordinate, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
+import { addNoise } from '@lodgepole/dev/tracks/gpsNoise';
+import { type Leg, offsetCoordinate, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
 import { median, range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
@@ -9,8 +10,15 @@ import type { TrackPoint } from '../fix';
 const KILOMETER_WALK: Leg = { durationS: 800, northM: 1000 };
 const NOISE = { seed: 1, deviationM: 3, correlationTimeS: 120 };
 
-function changePoints(points: TrackPoint[], startIndex: number, endIndex: number, getChange: (point: TrackPoint) => Partial<TrackPoint>) {
-  return points.map((point, index) => (index >= startIndex && index < endIndex ? { ...point, ...getChange(point) } : point));
+function changePoints(
+  points: TrackPoint[],
+  startIndex: number,
+  endIndex: number,
+  getChange: (point: TrackPoint) => Partial<TrackPoint>,
+) {
+  return points.map((point, index) =>
+    index >= startIndex && index < endIndex ? { ...point, ...getChange(point) } : point,
+  );
 }
 
 function expectBetween(value: number, min: number, max: number) {
@@ -19,31 +27,48 @@ function expectBetween(value: number, min: number, max: number) {
 }
 
 describe('distance', () => {
-  it.each([0.5, 1.25].flatMap((speedMps) => [0, 5, 20, 120].map((correlationTimeS) => ({ speedMps, correlationTimeS }))))(
+  it.each(
+    [0.5, 1.25].flatMap((speedMps) =>
+      [0, 5, 20, 120].map((correlationTimeS) => ({ speedMps, correlationTimeS })),
+    ),
+  )(
     'measures 1 km at $speedMps m/s within 5%, with 3 m noise correlated over $correlationTimeS s',
     ({ speedMps, correlationTimeS }) => {
       const points = simulateLegs([{ durationS: 1000 / speedMps, northM: 1000 }]);
 
-      expectBetween(buildTrack(addNoise(points, { ...NOISE, correlationTimeS })).distanceM, 950, 1050);
+      expectBetween(
+        buildTrack(addNoise(points, { ...NOISE, correlationTimeS })).distanceM,
+        950,
+        1050,
+      );
     },
   );
 
   it('adds a median of under 30 m in 30 minutes at rest', () => {
     const points = simulateLegs([{ durationS: 1800 }]);
 
-    const distancesM = range(15).map((seed) => buildTrack(addNoise(points, { ...NOISE, seed })).distanceM);
+    const distancesM = range(15).map(
+      (seed) => buildTrack(addNoise(points, { ...NOISE, seed })).distanceM,
+    );
 
     expect(median(distancesM)).toBeLessThan(30);
   });
 
   it('keeps 90% of the length of 40 m switchbacks', () => {
-    const legs = range(30).map((index) => ({ durationS: 40, eastM: 38.73 * (-1) ** index, northM: 10 }));
+    const legs = range(30).map((index) => ({
+      durationS: 40,
+      eastM: 38.73 * (-1) ** index,
+      northM: 10,
+    }));
 
     expectBetween(buildTrack(addNoise(simulateLegs(legs), NOISE)).distanceM, 1080, 1200);
   });
 
   it('adds nothing for fixes with accuracyM over 30', () => {
-    const points = simulateLegs([{ ...KILOMETER_WALK, riseM: 100 }]).map((point) => ({ ...point, accuracyM: 31 }));
+    const points = simulateLegs([{ ...KILOMETER_WALK, riseM: 100 }]).map((point) => ({
+      ...point,
+      accuracyM: 31,
+    }));
 
     expect(buildTrack(points)).toMatchObject({ distanceM: 0, gainM: 0, segments: [] });
   });
@@ -52,7 +77,12 @@ describe('distance', () => {
     { name: '5 km away', outlier: offsetCoordinate(5000, 0) },
     { name: 'at (0, 0)', outlier: { lat: 0, lon: 0 } },
   ])('after a first fix $name', ({ outlier }) => {
-    const points = changePoints(addNoise(simulateLegs([KILOMETER_WALK]), NOISE), 0, 1, () => outlier);
+    const points = changePoints(
+      addNoise(simulateLegs([KILOMETER_WALK]), NOISE),
+      0,
+      1,
+      () => outlier,
+    );
 
     it('measures the 1 km that follows', () => {
       expectBetween(buildTrack(points).distanceM, 950, 1050);
@@ -66,7 +96,9 @@ describe('distance', () => {
   });
 
   it.each([1, 20, Infinity])('adds nothing for a 300 m jump that lasts %d fixes', (fixCount) => {
-    const points = changePoints(simulateLegs([KILOMETER_WALK]), 400, 400 + fixCount, (point) => offsetCoordinate(300, 0, point));
+    const points = changePoints(simulateLegs([KILOMETER_WALK]), 400, 400 + fixCount, (point) =>
+      offsetCoordinate(300, 0, point),
+    );
 
     expectBetween(buildTrack(points).distanceM, 990, 1005);
   });
@@ -84,19 +116,34 @@ describe('distance', () => {
   it('bridges five minutes without fixes with a straight line', () => {
     const points = simulateLegs([KILOMETER_WALK]);
 
-    expect(buildTrack([...points.slice(0, 200), ...points.slice(500)]).distanceM).toBeCloseTo(1000, 0);
+    expect(buildTrack([...points.slice(0, 200), ...points.slice(500)]).distanceM).toBeCloseTo(
+      1000,
+      0,
+    );
   });
 
   it('does not bridge three hours without fixes', () => {
-    const points = simulateLegs([KILOMETER_WALK, { durationS: 3 * 3600, northM: 20_000 }, KILOMETER_WALK]);
+    const points = simulateLegs([
+      KILOMETER_WALK,
+      { durationS: 3 * 3600, northM: 20_000 },
+      KILOMETER_WALK,
+    ]);
 
-    expectBetween(buildTrack([...points.slice(0, 800), ...points.slice(-800)]).distanceM, 1990, 2000);
+    expectBetween(
+      buildTrack([...points.slice(0, 800), ...points.slice(-800)]).distanceM,
+      1990,
+      2000,
+    );
   });
 });
 
 describe('gain', () => {
   it.each([600, 1000, 4000])('counts a steady 300 m climb over %d m', (northM) => {
-    expectBetween(buildTrack(simulateLegs([{ durationS: northM, northM, riseM: 300 }])).gainM, 290, 310);
+    expectBetween(
+      buildTrack(simulateLegs([{ durationS: northM, northM, riseM: 300 }])).gainM,
+      290,
+      310,
+    );
   });
 
   it('counts a descent as loss', () => {
@@ -106,16 +153,31 @@ describe('gain', () => {
   });
 
   it('ignores rises under 3 m', () => {
-    const legs = range(10).map((index) => ({ durationS: 200, northM: 250, riseM: 2.5 * (-1) ** index }));
+    const legs = range(10).map((index) => ({
+      durationS: 200,
+      northM: 250,
+      riseM: 2.5 * (-1) ** index,
+    }));
 
     expect(buildTrack(simulateLegs(legs)).gainM).toBe(0);
   });
 
-  it.each([1, 20].flatMap((fixIntervalS) => [0, 200, 800].map((spikeIndex) => ({ fixIntervalS, spikeIndex }))))(
+  it.each(
+    [1, 20].flatMap((fixIntervalS) =>
+      [0, 200, 800].map((spikeIndex) => ({ fixIntervalS, spikeIndex })),
+    ),
+  )(
     'is 0 on a level track with one null and a +300 m altitude at $spikeIndex s, with a fix every $fixIntervalS s',
     ({ fixIntervalS, spikeIndex }) => {
-      const withSpike = changePoints(simulateLegs([KILOMETER_WALK]), spikeIndex, spikeIndex + 1, () => ({ altM: 2300 }));
-      const points = changePoints(withSpike, 400, 401, () => ({ altM: null })).filter((_point, index) => index % fixIntervalS === 0);
+      const withSpike = changePoints(
+        simulateLegs([KILOMETER_WALK]),
+        spikeIndex,
+        spikeIndex + 1,
+        () => ({ altM: 2300 }),
+      );
+      const points = changePoints(withSpike, 400, 401, () => ({ altM: null })).filter(
+        (_point, index) => index % fixIntervalS === 0,
+      );
 
       expect(buildTrack(points)).toMatchObject({ gainM: 0, lossM: 0 });
     },
@@ -136,19 +198,26 @@ describe('gain', () => {
   });
 
   describe('when terrain 30 m above the GPS datum comes and goes', () => {
-    const points = changePoints(simulateLegs([KILOMETER_WALK]), 200, 500, () => ({ terrainAltM: 2030 }));
+    const points = changePoints(simulateLegs([KILOMETER_WALK]), 200, 500, () => ({
+      terrainAltM: 2030,
+    }));
 
     it('adds no step to the totals', () => {
       expect(buildTrack(points)).toMatchObject({ gainM: 0, lossM: 0 });
     });
 
     it('puts the whole profile on the terrain datum', () => {
-      expect(new Set(buildTrack(points).profile.map(({ elevationM }) => elevationM))).toEqual(new Set([2030]));
+      expect(new Set(buildTrack(points).profile.map(({ elevationM }) => elevationM))).toEqual(
+        new Set([2030]),
+      );
     });
   });
 
   it('prefers terrain to a drifting GPS altitude', () => {
-    const points = addNoise(simulateLegs([KILOMETER_WALK]), NOISE).map((point) => ({ ...point, terrainAltM: 2000 }));
+    const points = addNoise(simulateLegs([KILOMETER_WALK]), NOISE).map((point) => ({
+      ...point,
+      terrainAltM: 2000,
+    }));
 
     expect(buildTrack(points).gainM).toBe(0);
   });

@@ -1,4 +1,5 @@
-import { addNoise, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
+import { addNoise } from '@lodgepole/dev/tracks/gpsNoise';
+import { simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
 import { expect, it } from 'vitest';
 
 import { buildTrack } from '../buildTrack';
@@ -6,23 +7,37 @@ import { getLiveTrackOverlays } from '../liveDrawing';
 import { buildOutline } from '../outline';
 import { listVertices, replaceVertices, sampleVertices } from '../vertexBlocks';
 
-const LEGS = [{ durationS: 2000, northM: 4000 }, { durationS: 2000, eastM: 4000 }];
-const { segments } = buildTrack(addNoise(simulateLegs(LEGS), { seed: 1, deviationM: 2, correlationTimeS: 120 }));
+const LEGS = [
+  { durationS: 2000, northM: 4000 },
+  { durationS: 2000, eastM: 4000 },
+];
+const { segments } = buildTrack(
+  addNoise(simulateLegs(LEGS), { seed: 1, deviationM: 2, correlationTimeS: 120 }),
+);
 const vertices = segments.flat();
 
 it('keeps the overlays of full blocks when a vertex is appended', () => {
   const blocks = replaceVertices([], 0, vertices.slice(0, 900));
   const overlays = getLiveTrackOverlays(blocks, 'light');
 
-  const newOverlays = getLiveTrackOverlays(replaceVertices(blocks, 900, vertices.slice(900, 901)), 'light');
+  const newOverlays = getLiveTrackOverlays(
+    replaceVertices(blocks, 900, vertices.slice(900, 901)),
+    'light',
+  );
 
-  expect(newOverlays.map((overlay, index) => overlay === overlays[index])).toEqual([true, true, false]);
+  expect(newOverlays.map((overlay, index) => overlay === overlays[index])).toEqual([
+    true,
+    true,
+    false,
+  ]);
 });
 
 it.each([0, 399, 400, 850])('truncates the blocks to %d vertices', (vertexCount) => {
   const blocks = replaceVertices([], 0, vertices);
 
-  expect(listVertices(replaceVertices(blocks, vertexCount, []))).toEqual(vertices.slice(0, vertexCount));
+  expect(listVertices(replaceVertices(blocks, vertexCount, []))).toEqual(
+    vertices.slice(0, vertexCount),
+  );
 });
 
 it('samples a bounded number of vertices that ends with the last', () => {

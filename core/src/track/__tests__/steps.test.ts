@@ -6,6 +6,9 @@ it('takes a plausible pedometer count', () => {
   expect(resolveSteps(4321, 3000)).toEqual({ steps: 4321, areStepsEstimated: false });
 });
 
-it.each([null, 0, 900, 50_000])('estimates 3 km at 0.75 m a step for a pedometer count of %s', (stepCount) => {
-  expect(resolveSteps(stepCount, 3000)).toEqual({ steps: 4000, areStepsEstimated: true });
-});
+it.each([null, 0, 900, 50_000])(
+  'estimates 3 km at 0.75 m a step for a pedometer count of %s',
+  (stepCount) => {
+    expect(resolveSteps(stepCount, 3000)).toEqual({ steps: 4000, areStepsEstimated: true });
+  },
+);

@@ -1,4 +1,5 @@
-import { addNoise, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
+import { addNoise } from '@lodgepole/dev/tracks/gpsNoise';
+import { simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -34,7 +35,11 @@ it('gives the same track for reversed and repeated points', () => {
 it('gives the same track with inaccurate fixes mixed in', () => {
   fc.assert(
     fc.property(pointsArbitrary, pointsArbitrary, (points, otherPoints) => {
-      const inaccuratePoints = otherPoints.map((point) => ({ ...point, timeMs: point.timeMs + 500, accuracyM: 65 }));
+      const inaccuratePoints = otherPoints.map((point) => ({
+        ...point,
+        timeMs: point.timeMs + 500,
+        accuracyM: 65,
+      }));
 
       expect(buildTrack([...points, ...inaccuratePoints])).toEqual(buildTrack(points));
     }),
@@ -50,9 +55,13 @@ it('continues identically from a JSON copy of its state', () => {
       points.slice(0, splitIndex).forEach((point) => addTrackPoint(filter, point));
       const restoredFilter = JSON.parse(JSON.stringify(filter));
 
-      const restoredVertices = points.slice(splitIndex).flatMap((point) => addTrackPoint(restoredFilter, point));
+      const restoredVertices = points
+        .slice(splitIndex)
+        .flatMap((point) => addTrackPoint(restoredFilter, point));
 
-      expect(restoredVertices).toEqual(points.slice(splitIndex).flatMap((point) => addTrackPoint(filter, point)));
+      expect(restoredVertices).toEqual(
+        points.slice(splitIndex).flatMap((point) => addTrackPoint(filter, point)),
+      );
     }),
     PARAMETERS,
   );

@@ -3,7 +3,12 @@ import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createProcess, killProcess, RIDGE_COURSE, startRecording } from '../../../__tests__/support/recordingPhone';
+import {
+  createProcess,
+  killProcess,
+  RIDGE_COURSE,
+  startRecording,
+} from '../../../__tests__/support/recordingPhone';
 import { renderWithServices } from '../../../__tests__/support/renderWithServices';
 import { finishHike } from '../../../lib/recording/finishHike';
 import { isHikeInProgress } from '../../../lib/recording/recordingStore';
@@ -42,7 +47,10 @@ describe('Recorder', () => {
   });
 
   it('keeps recording when Stop is not confirmed', async () => {
-    const services = await renderWithServices(<RecorderScreen />, (await startRecording()).services);
+    const services = await renderWithServices(
+      <RecorderScreen />,
+      (await startRecording()).services,
+    );
 
     await pressButton('Stop');
     await pressButton('Keep hiking');
@@ -94,7 +102,10 @@ describe('Check-in prompt', () => {
     [20, '2:00'],
     [22, 'Nobody else has been told.'],
   ])('after %d minutes shows "%s"', async (durationMin, text) => {
-    const services = await renderWithServices(<CheckInPromptHost />, (await startRecording()).services);
+    const services = await renderWithServices(
+      <CheckInPromptHost />,
+      (await startRecording()).services,
+    );
 
     await act(async () => services.clock.advanceTime(durationMin * MS_PER_MINUTE));
 

@@ -3,7 +3,12 @@ import type { FakeServices } from '@lodgepole/dev/fakes/services';
 import { noop } from 'es-toolkit';
 import { expect, it, vi } from 'vitest';
 
-import { fillDisk, killProcess, listDeliveredIds, startRecording } from '../../../__tests__/support/recordingPhone';
+import {
+  fillDisk,
+  killProcess,
+  listDeliveredIds,
+  startRecording,
+} from '../../../__tests__/support/recordingPhone';
 import { finishHike } from '../../recording/finishHike';
 import { pauseHike } from '../../recording/pause';
 import { getSettingsStore } from '../../settings/settingsStore';
@@ -16,7 +21,9 @@ function getPhase(services: FakeServices) {
 }
 
 function listPendingDelaysMin({ clock, notifications }: FakeServices) {
-  return notifications.store.getState().pending.map(({ deliverAtMs = 0 }) => (deliverAtMs - clock.getNowMs()) / MS_PER_MINUTE);
+  return notifications.store
+    .getState()
+    .pending.map(({ deliverAtMs = 0 }) => (deliverAtMs - clock.getNowMs()) / MS_PER_MINUTE);
 }
 
 async function startPrompt() {

@@ -1,15 +1,23 @@
-import { addNoise, offsetCoordinate, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
+import { buildTrack } from '@lodgepole/core/track/buildTrack';
+import type { Fix } from '@lodgepole/core/track/fix';
+import { buildOutline } from '@lodgepole/core/track/outline';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '@lodgepole/core/units/time';
+import type { FakeServices } from '@lodgepole/dev/fakes/services';
+import { addNoise } from '@lodgepole/dev/tracks/gpsNoise';
+import { offsetCoordinate, simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
 import { chunk, noop } from 'es-toolkit';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { buildTrack } from '@lodgepole/core/track/buildTrack';
-import { buildOutline } from '@lodgepole/core/track/outline';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '@lodgepole/core/units/time';
-import type { FakeServices } from '@lodgepole/dev/fakes/services';
-import type { Fix } from '@lodgepole/core/track/fix';
-
-import { createProcess, createRidgeHiker, fillDisk, killProcess, listDeliveredIds, RIDGE_COURSE, startRecording } from '../../../__tests__/support/recordingPhone';
+import {
+  createProcess,
+  createRidgeHiker,
+  fillDisk,
+  killProcess,
+  listDeliveredIds,
+  RIDGE_COURSE,
+  startRecording,
+} from '../../../__tests__/support/recordingPhone';
 import { readHike } from '../../hikes/readHike';
 import { readTrack, readTrackPoints } from '../../hikes/readTrack';
 import { startApp } from '../../startup/startApp';
@@ -35,9 +43,14 @@ describe('a recorded hike', () => {
     await finishHike(services);
 
     expect(readHike(services, hikeId)).toMatchObject({
-      state: 'finished', name: 'Ridge Trail', trailId: 'ridge', durationS: 800,
-      distanceM: expect.closeTo(1000, -1), gainM: expect.closeTo(100, 0),
-      steps: expect.closeTo(1389, -1), areStepsEstimated: false,
+      state: 'finished',
+      name: 'Ridge Trail',
+      trailId: 'ridge',
+      durationS: 800,
+      distanceM: expect.closeTo(1000, -1),
+      gainM: expect.closeTo(100, 0),
+      steps: expect.closeTo(1389, -1),
+      areStepsEstimated: false,
     });
   });
 
@@ -59,7 +72,11 @@ describe('a recorded hike', () => {
     await hiker.walk(300);
     await finishHike(services);
 
-    expect(readHike(services, hikeId)).toMatchObject({ distanceM: expect.closeTo(600, -1), durationS: 480, steps: expect.closeTo(833, -1) });
+    expect(readHike(services, hikeId)).toMatchObject({
+      distanceM: expect.closeTo(600, -1),
+      durationS: 480,
+      steps: expect.closeTo(833, -1),
+    });
     expect(readTrack(services, hikeId).segments).toHaveLength(2);
   });
 
@@ -72,21 +89,33 @@ describe('a recorded hike', () => {
   });
 
   it('has the same totals and outline for batched, repeated and out-of-order fixes', async () => {
-    const legs = [{ durationS: 200, northM: 250, riseM: 40 }, { durationS: 60 }, { durationS: 200, eastM: 200, riseM: -20 }];
+    const legs = [
+      { durationS: 200, northM: 250, riseM: 40 },
+      { durationS: 60 },
+      { durationS: 200, eastM: 200, riseM: -20 },
+    ];
     const points = addNoise(simulateLegs(legs), { seed: 1, deviationM: 3, correlationTimeS: 20 });
     const batches = [...chunk(points, 17), ...chunk(points.slice(100, 300), 50)];
     const { distanceM, gainM, lossM, segments } = buildTrack(points);
 
     await fc.assert(
-      fc.asyncProperty(fc.shuffledSubarray(batches, { minLength: batches.length }), async (shuffledBatches) => {
-        const { services, hikeId } = await startRecording();
-        services.clock.advanceTime(8 * MS_PER_MINUTE);
+      fc.asyncProperty(
+        fc.shuffledSubarray(batches, { minLength: batches.length }),
+        async (shuffledBatches) => {
+          const { services, hikeId } = await startRecording();
+          services.clock.advanceTime(8 * MS_PER_MINUTE);
 
-        await emitBatches(services, shuffledBatches);
-        await finishHike(services);
+          await emitBatches(services, shuffledBatches);
+          await finishHike(services);
 
-        expect(readHike(services, hikeId)).toMatchObject({ distanceM, gainM, lossM, outline: buildOutline(segments) });
-      }),
+          expect(readHike(services, hikeId)).toMatchObject({
+            distanceM,
+            gainM,
+            lossM,
+            outline: buildOutline(segments),
+          });
+        },
+      ),
       { seed: 20270717, numRuns: 10 },
     );
   });
@@ -122,7 +151,10 @@ describe('steps', () => {
     await hiker.walk(300);
     await finishHike(services);
 
-    expect(readHike(services, hikeId)).toMatchObject({ steps: expect.closeTo(400, -1), areStepsEstimated: true });
+    expect(readHike(services, hikeId)).toMatchObject({
+      steps: expect.closeTo(400, -1),
+      areStepsEstimated: true,
+    });
   });
 
   it('are summed over the unpaused intervals of a step history', async () => {
@@ -174,7 +206,11 @@ describe('after the process is killed', () => {
     await finishInterruptedHike(reopened);
 
     expect(readTrackPoints(reopened, hikeId)).toHaveLength(240);
-    expect(readHike(reopened, hikeId)).toMatchObject({ endedAtMs: services.clock.getNowMs(), durationS: 240, distanceM: expect.closeTo(300, -1) });
+    expect(readHike(reopened, hikeId)).toMatchObject({
+      endedAtMs: services.clock.getNowMs(),
+      durationS: 240,
+      distanceM: expect.closeTo(300, -1),
+    });
   });
 
   it('finds a finished hike that was not saved', async () => {

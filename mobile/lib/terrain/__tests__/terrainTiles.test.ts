@@ -11,16 +11,22 @@ import { readTrack, readTrackPoints } from '../../hikes/readTrack';
 function encodeLevelTile(elevationM: number) {
   const elevationsM = new Float32Array(TERRAIN_PIXEL_COUNT).fill(elevationM);
   const pixels = encodeTerrainPixels({ elevationsM, surfaceM: elevationsM });
-  return sharp(pixels, { raw: { width: 256, height: 256, channels: 3 } }).png().toBuffer();
+  return sharp(pixels, { raw: { width: 256, height: 256, channels: 3 } })
+    .png()
+    .toBuffer();
 }
 
 function serveTile(data: Uint8Array) {
-  return vi.spyOn(axios, 'get').mockResolvedValue({ data, headers: { 'content-type': 'image/png' } });
+  return vi
+    .spyOn(axios, 'get')
+    .mockResolvedValue({ data, headers: { 'content-type': 'image/png' } });
 }
 
 async function recordWalk() {
   const { services, hiker, hikeId } = await startRecording();
-  getCatalogVersionStore(services).setState({ version: { dataVersion: 'v1', trailCount: 0, credits: [] } });
+  getCatalogVersionStore(services).setState({
+    version: { dataVersion: 'v1', trailCount: 0, credits: [] },
+  });
   await hiker.walk(100);
   return { points: readTrackPoints(services, hikeId), track: readTrack(services, hikeId) };
 }

@@ -10,8 +10,8 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { getRealDataDirectory } from '../../catalog/dataSource';
 import { openRealCatalog } from '../../catalog/realCatalog';
 import type { DevServer } from '../../server/openDevServer';
-import { readGpxTrackPoints } from '../gpxTrackPoints';
 import { addNoise } from '../gpsNoise';
+import { readGpxTrackPoints } from '../gpxTrackPoints';
 import { simulateWalk } from '../simulateTrack';
 
 async function buildFixtureTrack(name: string) {

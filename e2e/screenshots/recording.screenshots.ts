@@ -33,7 +33,7 @@ test('recorder warnings and recovery', async ({ app, hiker, page, capture }) => 
     notifications: 'denied',
   } as const;
   await startTrailHike({ app, hiker, page }, { permissions }, 'Captain Josephine');
-  await hiker.walk(300);
+  await hiker.walk(4600);
   await capture('recorder-warning');
   await page.getByRole('button', { name: 'See all' }).click();
   await capture('recorder-warnings');

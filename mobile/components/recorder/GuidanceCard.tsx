@@ -23,9 +23,9 @@ export function GuidanceCard(): ReactElement {
   return (
     <FloatingCard style={styles.card}>
       <IconButton
-        icon="chevron-down"
+        icon="chevron-back"
         variant="plain"
-        accessibilityLabel="Minimize the recorder"
+        accessibilityLabel="Back, and keep recording"
         onPress={goBack}
       />
       <View style={styles.columns}>

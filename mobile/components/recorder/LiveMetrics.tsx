@@ -3,6 +3,7 @@ import { toElevationQuantity } from '@lodgepole/core/units/length';
 import { formatNumber } from '@lodgepole/core/units/quantity';
 import { formatStopwatch } from '@lodgepole/core/units/time';
 import type { ReactElement } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useLiveTrack } from '../../lib/recording/liveTrack';
@@ -12,7 +13,11 @@ import { useElapsedTimeS } from '../../lib/recording/useElapsedTimeS';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { MetricRow } from '../ui/MetricRow';
 
+/** The narrowest screen on which a long hike's four figures fit in one row at full size. */
+const MIN_FULL_SIZE_WIDTH = 410;
+
 export function LiveMetrics(): ReactElement {
+  const { width } = useSafeAreaFrame();
   const units = useUnits();
   const elapsedTimeS = useElapsedTimeS();
   const filter = useLiveTrack((track) => track.filter);
@@ -23,6 +28,7 @@ export function LiveMetrics(): ReactElement {
   );
   return (
     <MetricRow
+      isDense={width < MIN_FULL_SIZE_WIDTH}
       metrics={[
         { label: 'Time', value: formatStopwatch(elapsedTimeS) },
         { label: 'Gain', ...toElevationQuantity(gainM, units) },
@@ -30,7 +36,7 @@ export function LiveMetrics(): ReactElement {
           label: 'Elevation',
           ...(elevationM === null ? { value: '–' } : toElevationQuantity(elevationM, units)),
         },
-        { label: areStepsEstimated ? 'Steps, estimated' : 'Steps', value: formatNumber(steps) },
+        { label: areStepsEstimated ? 'Steps,\nestimated' : 'Steps', value: formatNumber(steps) },
       ]}
     />
   );

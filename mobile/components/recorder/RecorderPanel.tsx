@@ -41,7 +41,7 @@ export function RecorderPanel({ onFinish }: { onFinish: () => void }): ReactElem
           <WayBackChip />
         </View>
         <IconButton
-          icon={isExpanded ? 'chevron-collapse' : 'chevron-expand'}
+          icon={isExpanded ? 'chevron-down' : 'chevron-up'}
           variant="plain"
           accessibilityLabel={isExpanded ? 'Show more map' : 'Show all figures'}
           onPress={() => setIsExpanded(!isExpanded)}
@@ -101,6 +101,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.background,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
   button: { flexGrow: 1, minWidth: 130 },
 }));

@@ -54,11 +54,7 @@ function KnownLocation({ fix }: { fix: Fix }): ReactElement {
       <ListRow
         icon="location-outline"
         tone={isStale ? 'warning' : 'accent'}
-        title={
-          <Text variant="cardTitle" isTabular>
-            {formatCoordinates(fix)}
-          </Text>
-        }
+        title={<Text variant="sectionTitle">{formatCoordinates(fix)}</Text>}
         subtitle={`${subject}, within ${formatElevation(fix.accuracyM, units)}`}
         control={
           <IconButton

@@ -15,25 +15,31 @@ interface MetricRowProps {
   metrics: Metric[];
   /** Aligns the columns of rows that are stacked. */
   hasEqualColumns?: boolean;
+  /** Smaller figures and gaps, so that four fit in a card on a small phone. */
+  isDense?: boolean;
 }
 
 /** Figures side by side. They wrap onto a second line at large text sizes. */
-export function MetricRow({ metrics, hasEqualColumns = false }: MetricRowProps): ReactElement {
+export function MetricRow({
+  metrics,
+  hasEqualColumns = false,
+  isDense = false,
+}: MetricRowProps): ReactElement {
   const styles = useStyles();
   const minWidth = `${Math.floor(100 / metrics.length)}%` as const;
   return (
     <View style={styles.clip}>
-      <View style={styles.row}>
+      <View style={[styles.row, isDense && styles.denseRow]}>
         {metrics.map(({ label, value, unit }) => (
           <View
             key={label}
             accessible
             role="group"
             aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
-            style={[styles.metric, hasEqualColumns && { minWidth }]}
+            style={[styles.metric, isDense && styles.denseMetric, hasEqualColumns && { minWidth }]}
           >
             <View style={styles.figure}>
-              <Text variant="metric" isTabular>
+              <Text variant={isDense ? 'cardTitle' : 'metric'} isTabular>
                 {value}
               </Text>
               {unit !== undefined && (
@@ -63,5 +69,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },
+  denseRow: { marginLeft: -SPACING.sm - 1 },
+  denseMetric: { paddingLeft: SPACING.sm },
   figure: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 }));

@@ -23,7 +23,7 @@ const LEVELS: Level[] = [
     difficulty: 'hard',
     minScore: 120,
     minLengthM: 15 * METERS_PER_MILE,
-    steepClimb: { minGainM: 300, minGrade: 0.18 },
+    steepClimb: { minGainM: 200, minGrade: 0.18 },
   },
   {
     difficulty: 'moderate',

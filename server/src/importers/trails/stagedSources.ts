@@ -1,3 +1,4 @@
+import type { Position } from '@lodgepole/core/geo/coordinates';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
@@ -23,6 +24,11 @@ export const TRAIL_FORMATS = new Map<DatasetFormat, TrailFormat>([
   ['usfs-trails', { read: readUsfsTrails, precisionM: 15 }],
   ['usgs-trails', { read: readUsgsTrails, precisionM: 20 }],
 ]);
+
+type SourceFeatures = ReturnType<SourceReader>;
+
+/** No trail runs straight this far. Such a segment leads to a misplaced vertex, often at 0,0. */
+const MAX_SEGMENT_LENGTH_DEG = 1;
 
 const COLUMN_NAMES = [
   'source_rank',
@@ -52,17 +58,40 @@ export async function stageSources(context: ImportContext): Promise<void> {
   `.execute(context.database);
 
   let sourceRank = 0;
-  await readDatasetFiles(context, [...TRAIL_FORMATS.keys()], async (filePath, { format }) => {
+  await readDatasetFiles(context, [...TRAIL_FORMATS.keys()], async (filePath, { id, format }) => {
     const trailFormat = TRAIL_FORMATS.get(format);
     if (!trailFormat) throw new RangeError(`format ${format} is not in TRAIL_FORMATS`);
-    const features = trailFormat.read(filePath, context.bbox);
+    const features = skipCorruptLines(trailFormat.read(filePath, context.bbox), (count) =>
+      context.progress.reportWarning(
+        `Dataset "${id}": skipped ${count} line(s) with a jump of over ${MAX_SEGMENT_LENGTH_DEG}° between two vertices.`,
+      ),
+    );
     const rows = generateRows(features, [sourceRank++, trailFormat.precisionM]);
     await copyRows(context.pool, 'staged_features', COLUMN_NAMES, rows);
   });
 }
 
+function hasJump(positions: Position[]): boolean {
+  return positions.some(([lon, lat], index) => {
+    const [nextLon, nextLat] = positions[index + 1] ?? [lon, lat];
+    return Math.max(Math.abs(nextLon - lon), Math.abs(nextLat - lat)) > MAX_SEGMENT_LENGTH_DEG;
+  });
+}
+
+async function* skipCorruptLines(
+  features: SourceFeatures,
+  reportSkipped: (count: number) => void,
+): SourceFeatures {
+  let skippedCount = 0;
+  for await (const feature of features) {
+    if (hasJump(feature.positions)) skippedCount++;
+    else yield feature;
+  }
+  if (skippedCount > 0) reportSkipped(skippedCount);
+}
+
 async function* generateRows(
-  features: ReturnType<SourceReader>,
+  features: SourceFeatures,
   sourceValues: CopyValue[],
 ): AsyncGenerator<CopyValue[]> {
   for await (const feature of features) yield [...sourceValues, ...toFeatureValues(feature)];

@@ -50,7 +50,7 @@ export async function createTrailTables(database: Database): Promise<void> {
       start_node_id integer NOT NULL,
       end_node_id integer NOT NULL,
       component_id integer NOT NULL,
-      -- Never less than the length of geom, and more where the source line was simplified.
+      -- Exceeds the length of geom where the source gives a surveyed length.
       length_m double precision NOT NULL,
       -- A PathKind.
       kind text NOT NULL,

@@ -82,6 +82,7 @@ describe('parseTrailName', () => {
 describe('getNameKey', () => {
   it.each([
     ['Bayview Trail', 'Bay View Trail'],
+    ['Lily Pond Trail', 'Lilly Pond Trail'],
     ["Cloud's Rest Trail", 'Clouds Rest Trail'],
     ['Cañon Lakes Trail', 'Canon Lake Trail'],
   ])('is equal for %s and %s', (name, otherName) => {

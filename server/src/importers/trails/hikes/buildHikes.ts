@@ -14,6 +14,7 @@ import {
 import type { NetworkLine } from '../network/networkLine';
 import type { ShortestPathTree } from '../network/shortestPaths';
 import { buildApproachTree, findApproach } from './approach';
+import { isClimbingRoute } from './climbingRoutes';
 import { assignEdgesToTrails, removeAliases } from './distinctTrails';
 import { groupEdgesByName } from './edgeNames';
 import { buildNamedTrails, type NamedTrail } from './namedTrails';
@@ -46,7 +47,8 @@ export function buildTrailNetwork(lines: NetworkLine[], accessPoints: AccessPoin
   const conflation = conflateLines(lines);
   const edges = buildGraph(conflation, accessPoints);
   const edgeGroups = groupEdgesByName(edges, conflation.duplicateLines);
-  const trails = removeAliases(edgeGroups.flatMap(buildNamedTrails));
+  const namedTrails = edgeGroups.flatMap(buildNamedTrails);
+  const trails = removeAliases(namedTrails.filter(({ walk }) => !isClimbingRoute(walk)));
   const trailByEdge = assignEdgesToTrails(trails);
   const approachTree = buildApproachTree(new Set(edges));
   const hikes = trails.map((trail) => buildHike(trail, approachTree, trailByEdge));

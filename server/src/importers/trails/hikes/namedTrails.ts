@@ -50,7 +50,6 @@ export function buildNamedTrails(namedEdges: NamedEdges): NamedTrail[] {
     const bestSources = sources.filter(({ line }) => line.sourceRank === sourceRank);
     const name = findPrevailingValue(bestSources, 'name');
     if (name === null || getWalkLengthM(walk) < MIN_TRAIL_LENGTH_M) return [];
-    if (isBehindScramble(edges)) return [];
     return {
       name,
       trailNumber: findPrevailingValue(sources, 'trailNumber'),
@@ -59,17 +58,6 @@ export function buildNamedTrails(namedEdges: NamedEdges): NamedTrail[] {
       walk: /\bLoop( Trail)?$/.test(name) ? closeLoop(walk) : walk,
     };
   });
-}
-
-/** A named line that only a climbers' approach leads to is a climbing route. */
-function isBehindScramble(edges: Set<GraphEdge>): boolean {
-  const nodes = [...getEdgeNodes(edges)];
-  const entryEdges = nodes.flatMap((node) => node.edges).filter((edge) => !edges.has(edge));
-  return (
-    entryEdges.length > 0 &&
-    entryEdges.every(({ line }) => line.kind === 'scramble') &&
-    nodes.every(({ access }) => access === null)
-  );
 }
 
 /** The non-null value of `field` that covers the greatest length. */

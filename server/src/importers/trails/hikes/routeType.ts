@@ -1,7 +1,6 @@
 import type { RouteType } from '@lodgepole/core/api/trails';
 
 import {
-  getEdgeNodes,
   getWalkEdges,
   getWalkEnds,
   getWalkLengthM,
@@ -9,7 +8,7 @@ import {
   isClosedWalk,
   type Walk,
 } from '../network/graph';
-import { avoidEdges, buildShortestPathTree } from '../network/shortestPaths';
+import { exploreFrom } from '../network/shortestPaths';
 import type { ApproachedWalk } from './approach';
 
 /** Paths around a summit or along a shore lead this far past a trail's end, and nowhere else. */
@@ -29,12 +28,7 @@ export function getRouteType({ approach, walk }: ApproachedWalk): RouteType {
 /** Whether the only way on from the end of `walk` is back along it. */
 export function isDeadEnd(walk: Walk): boolean {
   const [, endNode] = getWalkEnds(walk);
-  const getCost = avoidEdges(getWalkEdges(walk));
-  const tree = buildShortestPathTree([endNode], getCost, { maxCost: MAX_DEAD_END_EXTENT_M });
-  const onwardEdges = [...tree.keys()]
-    .flatMap(({ edges }) => edges)
-    .filter((edge) => Number.isFinite(getCost(edge)));
-  const leadsFarther = [...getEdgeNodes(onwardEdges)].some((node) => !tree.has(node));
+  const { tree, leadsFarther } = exploreFrom(endNode, getWalkEdges(walk), MAX_DEAD_END_EXTENT_M);
   const hasExit = [...tree.values()].some(
     ({ node, cost }) => hasPublicAccess(node) && cost <= MAX_EXIT_DISTANCE_M,
   );

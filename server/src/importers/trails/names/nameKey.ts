@@ -17,7 +17,10 @@ export function getKeyWords(name: string): string[] {
 
 /** Equal for spellings of one name, such as "Bayview Trail" and "Bay View". */
 export function getNameKey(name: string): string {
-  return getKeyWords(name).join('');
+  // A doubled letter is the commonest difference between two spellings.
+  return getKeyWords(name)
+    .join('')
+    .replace(/(\p{L})\1+/gu, '$1');
 }
 
 /** Whether `name` has every key word of `otherName`. */

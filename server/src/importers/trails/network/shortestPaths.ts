@@ -59,3 +59,19 @@ export function restrictToEdges(edges: Set<GraphEdge>): (edge: GraphEdge) => num
 export function avoidEdges(edges: Set<GraphEdge>): (edge: GraphEdge) => number {
   return (edge) => (edges.has(edge) || edge.line.kind === 'scramble' ? Infinity : edge.lengthM);
 }
+
+/** The nodes within `maxDistanceM` on foot without `avoidedEdges`, and whether a path goes on. */
+export function exploreFrom(
+  origin: GraphNode,
+  avoidedEdges: Set<GraphEdge>,
+  maxDistanceM: number,
+): { tree: ShortestPathTree; leadsFarther: boolean } {
+  const getCost = avoidEdges(avoidedEdges);
+  const tree = buildShortestPathTree([origin], getCost, { maxCost: maxDistanceM });
+  const leadsFarther = [...tree.keys()].some((node) =>
+    node.edges.some(
+      (edge) => Number.isFinite(getCost(edge)) && !tree.has(createStep(edge, node).to),
+    ),
+  );
+  return { tree, leadsFarther };
+}

@@ -47,3 +47,17 @@ describe('trail ids', () => {
     expect(await importIds(['30,0 30,15000'])).toEqual(firstIds);
   });
 });
+
+describe('source lines', () => {
+  it('skips a line with a misplaced vertex, and warns', async () => {
+    const content = buildGeoJson([
+      buildLineFeature({ TRAIL_NAME: 'RIDGE' }, '0,0 0,900 0,-4000000'),
+    ]);
+
+    const { warnings } = await testServer.importDatasets([
+      await testServer.writeDataset('usfs-trails', 'usfs.geojson', content),
+    ]);
+
+    expect(warnings).toEqual([expect.stringContaining('"usfs.geojson": skipped 1 line(s)')]);
+  });
+});

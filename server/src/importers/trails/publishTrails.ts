@@ -88,7 +88,8 @@ async function insertTrails(database: Database): Promise<void> {
         SELECT areas.name
         FROM staged_areas AS areas
         WHERE ST_Intersects(areas.geom, centroid)
-        ORDER BY area_m2
+        -- Hikers know Yosemite National Park better than the wilderness within it.
+        ORDER BY kind <> 'park', area_m2
         LIMIT 1
       ) AS area_name,
       (

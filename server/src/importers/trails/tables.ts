@@ -73,6 +73,10 @@ export async function finishTrailTables(database: Database): Promise<void> {
   await sql`
     DROP TABLE staged_trails, staged_edges;
     CREATE INDEX ON trails USING gist (mercator_geom);
+    -- Few trails match these filters, so a search of the full index would visit most rows.
+    CREATE INDEX ON trails USING gist (mercator_geom) WHERE gain_m IS NOT NULL;
+    CREATE INDEX ON trails USING gist (mercator_geom) WHERE difficulty = 'easy';
+    CREATE INDEX ON trails USING gist (mercator_geom) WHERE difficulty <> 'moderate';
     CREATE INDEX ON trails USING gist (geom);
     CREATE INDEX ON trail_edges USING gist (geom);
     ANALYZE trails, trail_nodes, trail_edges, trail_components;

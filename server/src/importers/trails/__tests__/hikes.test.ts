@@ -19,6 +19,12 @@ describe('named trails', () => {
     expect(hikes).toMatchObject([{ lineLengthM: 5000 }, { lineLengthM: 900 }]);
   });
 
+  it('does not list a short piece that a gap cuts off', () => {
+    const { hikes } = describeNetwork([VALLEY, buildLine('Valley Trail', '0,5100 0,5300')]);
+
+    expect(hikes).toMatchObject([{ lineLengthM: 5000 }]);
+  });
+
   it('joins two pieces over a stretch that bears another name', () => {
     const network = describeNetwork([
       VALLEY,

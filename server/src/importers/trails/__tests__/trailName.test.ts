@@ -18,6 +18,7 @@ describe('parseTrailName', () => {
   it.each([
     ['LAKE OF THE WOODS', 'Lake of the Woods Trail'],
     ["FISHERMAN'S POINT", "Fisherman's Point Trail"],
+    ["HENRY'S FORK", "Henry's Fork Trail"],
     ['MCCONNELL LAKE', 'McConnell Lake Trail'],
     ["O'BRIEN CREEK", "O'Brien Creek Trail"],
     ['WELCH-DICKEY', 'Welch-Dickey Trail'],
@@ -29,20 +30,30 @@ describe('parseTrailName', () => {
     expect(parseTrailName(sourceName).name).toBe(expected);
   });
 
-  it.each(['Rose Creek Loop', 'Crawford Path', 'Brunel Spur A', 'Tioga Road', 'The Narrows'])(
-    'appends nothing to %s',
-    (sourceName) => {
-      expect(parseTrailName(sourceName).name).toBe(sourceName);
-    },
-  );
+  it.each([
+    'Rose Creek Loop',
+    'Crawford Path',
+    'Brunel Spur A',
+    'Tioga Road',
+    'The Narrows',
+    'Trail of the Cedars',
+  ])('appends nothing to %s', (sourceName) => {
+    expect(parseTrailName(sourceName).name).toBe(sourceName);
+  });
 
   it.each([
     ['Kentucky Trail (Segment F)', 'Kentucky Trail'],
     ['Millman Pond Trail Section 3', 'Millman Pond Trail'],
     ['Towpath, Milepost 65-66 (065.00)', 'Towpath'],
+    ['CARSON EMIGRANT N.R.T.', 'Carson Emigrant Trail'],
+    ['PACIFIC CREST_SISKIYOU', 'Pacific Crest Trail'],
     ['DEER MOUNTAIN NATIONAL RECREAT', 'Deer Mountain Trail'],
   ])('drops the administrative part of %s', (sourceName, expected) => {
     expect(parseTrailName(sourceName).name).toBe(expected);
+  });
+
+  it('appends "Trail" to a place that is named after a trail', () => {
+    expect(parseTrailName('TRAIL CREEK').name).toBe('Trail Creek Trail');
   });
 
   it('keeps a warning in parentheses', () => {

@@ -27,7 +27,7 @@ async function importIds(lines: string[], bbox: Bbox | null = null) {
 
 describe('trail ids', () => {
   it('derives an id from the name and the position, with more digits for a near namesake', async () => {
-    expect(await importIds(['0,0 0,1000', '100,400 100,600'])).toEqual([
+    expect(await importIds(['0,0 0,1000', '100,300 100,700'])).toEqual([
       'ridge-trail-9qf8j',
       expect.stringMatching(/^ridge-trail-9qf8j\w{4}$/),
     ]);

@@ -11,7 +11,12 @@ import {
   reverseWalk,
   type Walk,
 } from '../network/graph';
-import { buildShortestPathTree, type ShortestPathTree, traceWalk } from '../network/shortestPaths';
+import {
+  buildShortestPathTree,
+  getWalkingCostM,
+  type ShortestPathTree,
+  traceWalk,
+} from '../network/shortestPaths';
 import type { AccessKind } from '../sources/sourceLine';
 
 /** With a longer approach, the trail is a part of a backpacking trip and not a hike. */
@@ -30,7 +35,7 @@ const START_PENALTIES_M: Record<AccessKind, number> = {
   service_road: 1500,
 };
 /** An unnamed path is often a steep shortcut that nobody maintains or signs. */
-const UNNAMED_PATH_WEIGHT = 2;
+const UNNAMED_PATH_WEIGHT = 1.5;
 /** An approach that bears the trail's name is the usual one, unless it is this much longer. */
 const MAX_NAMESAKE_LENGTH_RATIO = 2;
 
@@ -50,10 +55,10 @@ export function buildApproachTree(edges: Set<GraphEdge>): ShortestPathTree {
   return buildShortestPathTree(accessNodes, getCost, { getOriginCost: getStartPenaltyM });
 }
 
-function getApproachCostM({ lengthM, line }: GraphEdge): number {
-  if (line.kind === 'scramble') return Infinity;
-  const isUnnamedPath = line.kind === 'path' && line.name === null && line.trailNumber === null;
-  return isUnnamedPath ? UNNAMED_PATH_WEIGHT * lengthM : lengthM;
+function getApproachCostM(edge: GraphEdge): number {
+  const { kind, name, trailNumber } = edge.line;
+  const isUnnamedPath = kind === 'path' && name === null && trailNumber === null;
+  return getWalkingCostM(edge) * (isUnnamedPath ? UNNAMED_PATH_WEIGHT : 1);
 }
 
 function getStartPenaltyM({ access }: GraphNode): number {

@@ -15,7 +15,7 @@ import type { NetworkLine } from '../network/networkLine';
 import type { ShortestPathTree } from '../network/shortestPaths';
 import { buildApproachTree, findApproach } from './approach';
 import { isClimbingRoute } from './climbingRoutes';
-import { assignEdgesToTrails, removeAliases } from './distinctTrails';
+import { assignEdgesToTrails, removeAliases, removeFragments } from './distinctTrails';
 import { groupEdgesByName } from './edgeNames';
 import { buildNamedTrails, type NamedTrail } from './namedTrails';
 import { getRouteType, isDeadEnd } from './routeType';
@@ -47,7 +47,7 @@ export function buildTrailNetwork(lines: NetworkLine[], accessPoints: AccessPoin
   const conflation = conflateLines(lines);
   const edges = buildGraph(conflation, accessPoints);
   const edgeGroups = groupEdgesByName(edges, conflation.duplicateLines);
-  const namedTrails = edgeGroups.flatMap(buildNamedTrails);
+  const namedTrails = edgeGroups.map(buildNamedTrails).flatMap(removeFragments);
   const trails = removeAliases(namedTrails.filter(({ walk }) => !isClimbingRoute(walk)));
   const trailByEdge = assignEdgesToTrails(trails);
   const approachTree = buildApproachTree(new Set(edges));

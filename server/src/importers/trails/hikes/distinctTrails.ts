@@ -1,12 +1,41 @@
+import { toLatLon } from '@lodgepole/core/geo/coordinates';
+import { getDistanceToLineM } from '@lodgepole/core/geo/distanceToLine';
 import { sortBy, uniq } from 'es-toolkit';
 import { DefaultMap } from 'mnemonist';
 
 import { getKeyWords, includesName } from '../names/nameKey';
-import { getWalkEdges, type GraphEdge, sumEdgeLengthsM } from '../network/graph';
+import {
+  getWalkEdges,
+  getWalkEnds,
+  getWalkLengthM,
+  getWalkPositions,
+  type GraphEdge,
+  sumEdgeLengthsM,
+} from '../network/graph';
 import type { NamedTrail } from './namedTrails';
 
 /** Two sources rarely agree on where a trail ends, so the overlap is never complete. */
 const MIN_SHARED_FRACTION = 0.75;
+
+const MAX_FRAGMENT_LENGTH_M = 300;
+const MAX_FRAGMENT_GAP_M = 250;
+
+/** Drops each short piece that only a gap separates from a longer one of `namesakes`. */
+export function removeFragments(namesakes: NamedTrail[]): NamedTrail[] {
+  return namesakes.filter(
+    (trail) =>
+      getWalkLengthM(trail.walk) > MAX_FRAGMENT_LENGTH_M ||
+      !namesakes.some((other) => isFragmentOf(trail, other)),
+  );
+}
+
+function isFragmentOf(trail: NamedTrail, other: NamedTrail): boolean {
+  if (getWalkLengthM(other.walk) <= getWalkLengthM(trail.walk)) return false;
+  const otherPositions = getWalkPositions(other.walk);
+  return getWalkEnds(trail.walk).some(
+    ({ position }) => getDistanceToLineM(toLatLon(position), otherPositions) <= MAX_FRAGMENT_GAP_M,
+  );
+}
 
 /** Drops each trail that is another one under a different name. Returns the best rank first. */
 export function removeAliases(trails: NamedTrail[]): NamedTrail[] {

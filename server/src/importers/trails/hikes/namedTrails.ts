@@ -12,7 +12,12 @@ import {
   type Walk,
 } from '../network/graph';
 import type { NetworkLine } from '../network/networkLine';
-import { avoidEdges, buildShortestPathTree, traceWalk } from '../network/shortestPaths';
+import {
+  avoidEdges,
+  buildShortestPathTree,
+  getWalkingCostM,
+  traceWalk,
+} from '../network/shortestPaths';
 import type { NamedEdges } from './edgeNames';
 import { findMainWalk } from './mainWalk';
 
@@ -22,6 +27,9 @@ const MIN_TRAIL_LENGTH_M = 100;
 /** A piece joins the next one over other paths for up to its own length, within these limits. */
 const MIN_LINK_LIMIT_M = 200;
 const MAX_LINK_LIMIT_M = 3000;
+
+/** The way back to the start of a loop may retrace up to a third of it. */
+const RETRACED_LENGTH_WEIGHT = 3;
 
 export interface NamedTrail {
   name: string;
@@ -96,7 +104,9 @@ function linkPieces(pieces: Set<GraphEdge>[]): Set<GraphEdge>[] {
 /** A trail that is called a loop often relies on a shorter stretch of another to close. */
 function closeLoop(walk: Walk): Walk {
   const [startNode, endNode] = getWalkEnds(walk);
-  const getCost = avoidEdges(getWalkEdges(walk));
+  const ownEdges = getWalkEdges(walk);
+  const getCost = (edge: GraphEdge): number =>
+    getWalkingCostM(edge) * (ownEdges.has(edge) ? RETRACED_LENGTH_WEIGHT : 1);
   const tree = buildShortestPathTree([endNode], getCost, { maxCost: getWalkLengthM(walk) });
   return [...walk, ...traceWalk(tree, startNode)];
 }

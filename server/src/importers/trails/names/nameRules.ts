@@ -1,7 +1,7 @@
 /** Publishers often record a line's use or status in its name and nowhere else. */
 
 const CLOSED_NAME =
-  /\b(private|proposed|decommiss?ioned|obliterated|under construction)\b|[(-] ?closed\b|\bclosed$/i;
+  /\b(private|proposed|decommiss?ioned|obliterated|under construction)\b|(^|[(-] ?)closed\b|\bclosed$/i;
 const STREET_NAME = /\b(sidewalks?|crosswalks?|bike lanes?)\b/i;
 const SNOW_NAME =
   /\b(sno(w ?)?mo(biles?)?|smt|snowshoe (trail|loop)|ski|nordic|x-?c|x-country)\b|\b(winter|snow|sm)( trail| route| only)?\)?$/i;

@@ -38,11 +38,27 @@ const TRAIL_NUMBERS = [
 const SEGMENT_LABELS = [
   /\((?!unmaintained|washed out)[^)]*(\)|$)/gi,
   /\b(section|segment|seg|part|phase|pts?)\.? (\d[\d-]*|[A-Z]|[IV]+)$/i,
+  // PACIFIC CREST_SISKIYOU
+  /(?<= .*)_.*$/,
   /, mile(post)? \d.*$/i,
 ];
 
-/** Also matches what is left of it in a name that was cut short. */
-const DESIGNATION = /\b(national|nat'?l\.?) (scenic|historic|rec\w*\.?)( t\w*)?(?= -|$)/i;
+/** Also matches "N.R.T.", and what is left of it in a name that was cut short. */
+const DESIGNATION =
+  /\b((national|nat'?l\.?) (scenic|historic|rec\w*\.?)( t\w*)?|n\.[rs]\.t\.?)(?= -|$)/i;
+
+const PART_SEPARATOR = / -+ ?|-+ |--+|(?<=trail)-/gi;
+/** After the period of "Mt.Tallac" and "N.Fork", but not within "C.C.C." */
+const MISSING_SPACE = /(?<=\p{L}{2}\.)(?=\p{L})|(?<=\b\p{L}\.)(?=\p{L}{2})/gu;
+/** Only at the start or before "Fork": elsewhere it is a person's initial. */
+const DIRECTION_INITIAL = /^[nsew]\.? (?=\p{L}{2})|(?<=^| )[nsewm]\.? (?=fo?r?k\b)/giu;
+/** "Mt" is "Mount" before a name, and "Mountain" after one. */
+const TRAILING_MOUNT = /(?<=\p{L} )mt\.?(?= ?\/| (trail|trl?|loop|spur|route|road|rd)\b|$)/iu;
+const SURNAME_PREFIX = /^(mc|o['’])(\p{L})(?=\p{L}*[aeiouy])/iu;
+/** "The Narrows" and "Trail of the Cedars" are complete, unlike "Trail Creek". */
+const COMPLETE_NAME_START = /^(The|(Trail|Path|Road|Route) (to|of|from|[A-Z]|\d+))\b/;
+/** A letter, a number or a warning that follows "Trail", as in "Pearl Trail 2". */
+const NAME_SUFFIX = /((?<!\b(?:to|Point|Highway)) (?:[A-Z]|[A-Z]?\d{1,2}[A-Z]?)| \(.*\))?$/;
 
 /** Turns a publisher's name, such as `MT. TALLAC (17E33)`, into one for display. */
 export function parseTrailName(sourceName: string, sourceNumber = ''): TrailName {
@@ -64,21 +80,28 @@ function removeSegmentLabels(text: string): string {
 }
 
 function formatName(text: string): string {
-  const parts = (text === text.toUpperCase() ? text.toLowerCase() : text)
-    .replace(/_| -+ ?|-+ |--+|(?<=trail)-/gi, ' - ')
-    .replace(/(?<=\p{L}{2}\.)(?=\p{L})|(?<=\b\p{L}\.)(?=\p{L}{2})/gu, ' ')
-    .replace(/\bcut[ -]off\b/gi, 'cutoff')
-    .replace(DESIGNATION, 'Trail')
-    .replace(/^([nsew])\.? (?=\p{L}{2})|\b([nsewm])\.? (?=fo?r?k\b)/giu, expandDirection)
-    .replace(/[\p{L}\p{N}'’]+\.?/gu, formatWord)
-    .replace(/( trail|,) trail\b/gi, ' Trail')
-    .replace(/ st\.?$/i, ' Street')
-    .replace(/ dr\.?$/i, ' Drive')
-    .replace(/(?<=\p{L}) Mount(?= ?\/| (trail|loop|spur|route|road)\b|$)/iu, ' Mountain')
+  const spacedText = (text === text.toUpperCase() ? text.toLowerCase() : text)
+    .replaceAll('_', ' ')
+    .replace(PART_SEPARATOR, ' - ')
+    .replace(MISSING_SPACE, ' ');
+  const parts = expandAbbreviations(spacedText)
     .split(' - ')
     .map((part) => titleCase(collapseSpaces(part), { smallWords: LOWER_CASE_WORDS }));
   // "PCT - PACIFIC CREST" says the same thing twice.
   return uniqBy(parts.filter(Boolean), getNameKey).join(' - ');
+}
+
+function expandAbbreviations(text: string): string {
+  return text
+    .replace(DESIGNATION, 'Trail')
+    .replace(DIRECTION_INITIAL, expandDirection)
+    .replace(TRAILING_MOUNT, 'Mountain')
+    .replace(/\bcut[ -]off\b/gi, 'Cutoff')
+    .replace(/ st\.?$/i, ' Street')
+    .replace(/ dr\.?$/i, ' Drive')
+    .replace(/^cr(?= \d)/i, 'County Road')
+    .replace(/[\p{L}\p{N}'’]+\.?/gu, formatWord)
+    .replace(/( trail|,) trail\b/gi, ' Trail');
 }
 
 function expandDirection(initial: string): string {
@@ -90,14 +113,17 @@ function formatWord(word: string): string {
   const isCode = /\d/.test(bareWord) && !/^\d+(st|nd|rd|th)$/.test(bareWord);
   if (isCode || ACRONYMS.has(bareWord) || /^\p{L}\.$/u.test(word)) return word.toUpperCase();
   if (LOWER_CASE_WORDS.has(bareWord)) return word.toLowerCase();
-  return (
-    EXPANSION_BY_ABBREVIATION.get(bareWord) ??
-    word
-      .replace(/(?<=['’])S$/, 's')
-      .replace(/^(mc|o['’])(\p{L})(?=\p{L}{2})/iu, (_match, prefix: string, letter: string) =>
-        titleCase(prefix).concat(letter.toUpperCase()),
-      )
-  );
+  return EXPANSION_BY_ABBREVIATION.get(bareWord) ?? correctInnerCase(word);
+}
+
+/** "Devil's", "McConnell" and "O'Brien". */
+function correctInnerCase(word: string): string {
+  return word
+    .replace(/(?<=['’])S$/, 's')
+    .replace(
+      SURNAME_PREFIX,
+      (_match, prefix: string, letter: string) => titleCase(prefix) + letter.toUpperCase(),
+    );
 }
 
 function isDistinctive(name: string): boolean {
@@ -110,10 +136,8 @@ function appendRouteNoun(name: string): string {
   // A designator, as in "Brunel Spur A", follows the noun.
   const lastWord = words.findLast((word) => /^\p{L}{2,}$/u.test(word)) ?? '';
   const hasRouteNoun =
-    FINAL_ROUTE_NOUNS.has(lastWord) || words.some((word) => ROUTE_NOUNS.has(word));
-  if (hasRouteNoun || words[0] === 'the') return name;
-  return name.replace(
-    /((?<!\b(?:to|Point|Highway)) (?:[A-Z]|[A-Z]?\d{1,2}[A-Z]?)| \(.*\))?$/,
-    ' Trail$1',
-  );
+    FINAL_ROUTE_NOUNS.has(lastWord) ||
+    [lastWord, ...words.slice(1)].some((word) => ROUTE_NOUNS.has(word));
+  if (hasRouteNoun || COMPLETE_NAME_START.test(name)) return name;
+  return name.replace(NAME_SUFFIX, ' Trail$1');
 }

@@ -20,6 +20,7 @@ export const EXPANSION_BY_ABBREVIATION = new Map(
     cr: 'Creek',
     crk: 'Creek',
     cyn: 'Canyon',
+    disp: 'Dispersed',
     ext: 'Extension',
     fk: 'Fork',
     fnst: 'Florida Trail',

@@ -55,9 +55,14 @@ export function restrictToEdges(edges: Set<GraphEdge>): (edge: GraphEdge) => num
   return (edge) => (edges.has(edge) ? edge.lengthM : Infinity);
 }
 
+/** The length of `edge`, or Infinity for a scramble, which no hike may include. */
+export function getWalkingCostM({ lengthM, line }: GraphEdge): number {
+  return line.kind === 'scramble' ? Infinity : lengthM;
+}
+
 /** A cost function for walks that use neither `edges` nor a scramble. */
 export function avoidEdges(edges: Set<GraphEdge>): (edge: GraphEdge) => number {
-  return (edge) => (edges.has(edge) || edge.line.kind === 'scramble' ? Infinity : edge.lengthM);
+  return (edge) => (edges.has(edge) ? Infinity : getWalkingCostM(edge));
 }
 
 /** The nodes within `maxDistanceM` on foot without `avoidedEdges`, and whether a path goes on. */

@@ -12,7 +12,7 @@ import {
 } from './searchIndex';
 import { findCorrections } from './spelling';
 
-const MAX_HITS_PER_SECTION = 20;
+export const MAX_HITS_PER_SECTION = 20;
 const MAX_CANDIDATES_PER_EXPRESSION = 50;
 
 /** With this many hits as typed, the text is taken to be spelled as intended. */

@@ -1,0 +1,29 @@
+import type { Place } from '../api/search';
+import type { Trail, TrailDetail } from '../api/trails';
+import type { SelectRows } from '../search/searchIndex';
+
+/** The type of the `json` column of each table of a `catalog` file. */
+export interface PackRecords {
+  trails: Trail;
+  trail_details: TrailDetail;
+  places: Place;
+}
+
+/** The records that exist, in the order of `ids`. Each comes from the first catalog that has it. */
+export async function listPackRecords<Table extends keyof PackRecords>(
+  catalogs: SelectRows[],
+  table: Table,
+  ids: string[],
+): Promise<PackRecords[Table][]> {
+  const recordsById = new Map<string, PackRecords[Table]>();
+  for (const selectRows of catalogs) {
+    const missingIds = ids.filter((id) => !recordsById.has(id));
+    if (missingIds.length === 0) break;
+    const rows = await selectRows<{ id: string; json: string }>(
+      `SELECT id, json FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(missingIds)],
+    );
+    for (const { id, json } of rows) recordsById.set(id, JSON.parse(json) as PackRecords[Table]);
+  }
+  return ids.map((id) => recordsById.get(id)).filter((record) => record !== undefined);
+}

@@ -1,0 +1,35 @@
+import { omit, orderBy, uniqBy } from 'es-toolkit';
+
+import type { SearchResponse } from '../api/search';
+import type { LatLon } from '../geo/coordinates';
+import { findHits, MAX_HITS_PER_SECTION, type SearchHits } from '../search/findHits';
+import type { SearchSection, SelectRows } from '../search/searchIndex';
+import { listPackRecords, type PackRecords } from './packRecords';
+
+/** The answer of `GET /search`, among the trails and places of `catalogs`. Each appears once. */
+export async function searchPacks(
+  catalogs: SelectRows[],
+  text: string,
+  origin: LatLon | null,
+): Promise<SearchResponse> {
+  const packHits = await Promise.all(catalogs.map((catalog) => findHits(catalog, text, origin)));
+  const trails = await loadSection(catalogs, packHits, 'trails');
+  return {
+    trails: trails.map((trail) => omit(trail, ['geometry', 'trailhead', 'viaNames'])),
+    places: await loadSection(catalogs, packHits, 'places'),
+  };
+}
+
+async function loadSection<Section extends SearchSection>(
+  catalogs: SelectRows[],
+  packHits: SearchHits[],
+  section: Section,
+): Promise<PackRecords[Section][]> {
+  const sectionHits = packHits.flatMap((hits) => hits[section]);
+  const rankedHits = uniqBy(orderBy(sectionHits, ['score'], ['desc']), ({ id }) => id);
+  const distancesById = new Map(
+    rankedHits.slice(0, MAX_HITS_PER_SECTION).map(({ id, distanceM }) => [id, distanceM]),
+  );
+  const records = await listPackRecords(catalogs, section, [...distancesById.keys()]);
+  return records.map((record) => ({ ...record, distanceM: distancesById.get(record.id) }));
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { bboxSchema, latLonSchema, lineStringSchema } from '../geo/coordinates';
 import { bboxQuerySchema, latLonQuerySchema, numberParameterSchema } from './queryParameters';
+import { conditionReportSchema } from './reports';
 
 const MAX_TRAIL_LIMIT = 200;
 const DEFAULT_NEARBY_LIMIT = 30;
@@ -36,6 +37,7 @@ export const trailSummarySchema = z.object({
   bbox: bboxSchema,
   ratingAvg: z.number().nullable(),
   ratingCount: z.number().int(),
+  /** The `thumbnailUrl` of each photo. */
   photoUrls: z.array(z.string()),
   /** Distance from the request's `lat` and `lon`, where it has them. */
   distanceM: z.number().optional(),
@@ -52,9 +54,23 @@ export const trailSchema = trailSummarySchema.extend({
 });
 export type Trail = z.infer<typeof trailSchema>;
 
+const trailPhotoSchema = z.object({
+  /** Relative to the API's base URL, like `thumbnailUrl`. */
+  url: z.string(),
+  thumbnailUrl: z.string(),
+  credit: z.string(),
+  license: z.string(),
+});
+export type TrailPhoto = z.infer<typeof trailPhotoSchema>;
+
 export const trailDetailSchema = trailSchema.extend({
   /** Spans `lengthM`, so it includes an out-and-back return. Empty where `gainM` is null. */
   elevationProfile: z.array(profilePointSchema),
+  photos: z.array(trailPhotoSchema),
+  /** Newest first. */
+  reports: z.array(conditionReportSchema),
+  /** The server's time, so that a wrong phone clock does not age `reports`. Saved copies lack it. */
+  servedAt: z.iso.datetime().optional(),
 });
 export type TrailDetail = z.infer<typeof trailDetailSchema>;
 
@@ -91,8 +107,8 @@ const trailFiltersSchema = z
   .partial();
 export type TrailFilters = z.infer<typeof trailFiltersSchema>;
 
-/** Both ascend. */
-export const trailSortSchema = z.enum(['distance', 'length']);
+/** `distance` and `length` ascend. `rating` descends, with unrated trails last. */
+export const trailSortSchema = z.enum(['distance', 'length', 'rating']);
 export type TrailSort = z.infer<typeof trailSortSchema>;
 
 /** Selects the `limit` nearest trails that match the filters, and orders them by `sort`. */

@@ -18,6 +18,8 @@ export function buildTrail(overrides: Partial<TrailDetail> = {}): TrailDetail {
     ratingAvg: null,
     ratingCount: 0,
     photoUrls: [],
+    photos: [],
+    reports: [],
     geometry: {
       type: 'LineString',
       coordinates: [

@@ -13,6 +13,7 @@ import { OptionRow } from './OptionRow';
 const SORT_LABELS: Record<TrailSort, string> = {
   distance: 'Nearest first',
   length: 'Shortest first',
+  rating: 'Top rated',
 };
 
 /** The label shares one line with the sheet's title. */

@@ -1,4 +1,5 @@
 import { deleteExpiredRateLimitsJob } from '../rateLimits/rateLimit';
+import { deleteExpiredReportsJob } from '../reports/deleteExpiredReportsJob';
 import type { Job } from './job';
 
-export const JOBS: Job[] = [deleteExpiredRateLimitsJob];
+export const JOBS: Job[] = [deleteExpiredRateLimitsJob, deleteExpiredReportsJob];

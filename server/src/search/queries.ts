@@ -20,7 +20,7 @@ export async function listTrailsById(
     FROM ${catalog.getTable('trails')} AS trails
     WHERE trails.id = ANY(${ids})
   `.execute(database);
-  return rows.map(toTrailSummary);
+  return rows.map((row) => toTrailSummary(catalog, row));
 }
 
 export async function listPlacesById(

@@ -7,26 +7,29 @@ import type {
   TrailsInBboxQuery,
 } from '@lodgepole/core/api/trails';
 import { toLatLon } from '@lodgepole/core/geo/coordinates';
-import { sortBy } from 'es-toolkit';
+import { sortTrails } from '@lodgepole/core/trails/sortTrails';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { listTrailPhotos } from '../photos/photoIndex';
 import { toTrailSummary, TRAIL_SUMMARY_COLUMNS, type TrailSummaryRow } from './trailSummary';
 
 type TrailRow = TrailSummaryRow & Pick<Trail, 'geometry' | 'viaNames'> & { hasTrailhead: boolean };
 
 const TRAIL_COLUMNS = sql`${TRAIL_SUMMARY_COLUMNS}, trails.has_trailhead, trails.via_names`;
 
-function toTrail({ geometry, viaNames, hasTrailhead, ...summaryRow }: TrailRow): Trail {
+function toTrail(catalog: Catalog, row: TrailRow): Trail {
+  const { geometry, viaNames, hasTrailhead, ...summaryRow } = row;
   const [start] = geometry.coordinates;
   const trailhead = hasTrailhead && start ? toLatLon(start) : null;
-  return { ...toTrailSummary(summaryRow), geometry, trailhead, viaNames };
+  return { ...toTrailSummary(catalog, summaryRow), geometry, trailhead, viaNames };
 }
 
 /** `rows` holds one row more than `limit` if more trails match. */
-function toTrailList(rows: TrailRow[], limit: number): TrailListResponse {
-  return { trails: rows.slice(0, limit).map(toTrail), isTruncated: rows.length > limit };
+function toTrailList(catalog: Catalog, rows: TrailRow[], limit: number): TrailListResponse {
+  const trails = rows.slice(0, limit).map((row) => toTrail(catalog, row));
+  return { trails, isTruncated: rows.length > limit };
 }
 
 function buildFilterCondition(filters: TrailFilters): RawBuilder<unknown> {
@@ -45,7 +48,7 @@ export async function findTrail(
   database: Database,
   catalog: Catalog,
   trailId: string,
-): Promise<TrailDetail | null> {
+): Promise<Omit<TrailDetail, 'reports'> | null> {
   const { rows } = await sql<TrailRow & Pick<TrailDetail, 'elevationProfile'>>`
     SELECT ${TRAIL_COLUMNS}, ST_AsGeoJSON(geom)::json AS geometry, elevation_profile
     FROM ${catalog.getTable('trails')}
@@ -53,7 +56,7 @@ export async function findTrail(
   `.execute(database);
   if (!rows[0]) return null;
   const { elevationProfile, ...row } = rows[0];
-  return { ...toTrail(row), elevationProfile };
+  return { ...toTrail(catalog, row), elevationProfile, photos: listTrailPhotos(catalog, trailId) };
 }
 
 /** The trails whose line enters `bbox`, longest first. */
@@ -70,7 +73,7 @@ export async function listTrailsInBbox(
     ORDER BY length_m DESC, id
     LIMIT ${limit + 1}
   `.execute(database);
-  return toTrailList(rows, limit);
+  return toTrailList(catalog, rows, limit);
 }
 
 /** The trails whose line passes nearest to the point. */
@@ -98,6 +101,6 @@ export async function listNearbyTrails(
     -- Hikes that share an approach are equally near, and the one that stays nearest leads.
     ORDER BY distance_m, ST_Distance(trails.centroid, ${point}), id
   `.execute(database);
-  const { trails, isTruncated } = toTrailList(rows, limit);
-  return { trails: sort === 'length' ? sortBy(trails, ['lengthM']) : trails, isTruncated };
+  const { trails, isTruncated } = toTrailList(catalog, rows, limit);
+  return { trails: sortTrails(trails, sort), isTruncated };
 }

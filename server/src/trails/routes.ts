@@ -10,11 +10,12 @@ import { z } from 'zod';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
+import { listRecentReports } from '../reports/queries';
 import { findTrail, listNearbyTrails, listTrailsInBbox } from './queries';
 
 export function registerTrailRoutes(
   server: ApiServer,
-  { database, catalogs }: ServerDependencies,
+  { database, catalogs, getNow }: ServerDependencies,
 ): void {
   server.get(
     '/trails',
@@ -44,7 +45,7 @@ export function registerTrailRoutes(
     '/trails/:id',
     {
       schema: {
-        summary: 'One trail, with its full line and elevation profile',
+        summary: 'One trail, with its full line, elevation profile, photos and recent reports',
         params: z.object({ id: trailIdSchema }),
         response: { 200: trailDetailSchema },
       },
@@ -52,7 +53,9 @@ export function registerTrailRoutes(
     async ({ params }) => {
       const trail = await findTrail(database, await catalogs.getLive(), params.id);
       if (!trail) throw new ApiError('not_found', `No trail has id ${params.id}`);
-      return trail;
+      const now = getNow();
+      const reports = await listRecentReports(database, [trail.id], now);
+      return { ...trail, reports, servedAt: now.toISOString() };
     },
   );
 }

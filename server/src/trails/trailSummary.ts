@@ -1,6 +1,10 @@
 import type { TrailSummary } from '@lodgepole/core/api/trails';
 import { sql } from 'kysely';
 
+import type { Catalog } from '../catalog/catalog';
+import { listTrailPhotos } from '../photos/photoIndex';
+import { RATING_COLUMNS } from '../ratings/queries';
+
 /** Selects a `TrailSummaryRow` from a table or alias named `trails`. */
 export const TRAIL_SUMMARY_COLUMNS = sql`
   trails.id,
@@ -13,11 +17,13 @@ export const TRAIL_SUMMARY_COLUMNS = sql`
   trails.difficulty,
   trails.route_type,
   trails.bbox,
-  json_build_object('lat', ST_Y(trails.centroid), 'lon', ST_X(trails.centroid)) AS centroid
+  json_build_object('lat', ST_Y(trails.centroid), 'lon', ST_X(trails.centroid)) AS centroid,
+  ${RATING_COLUMNS}
 `;
 
-export type TrailSummaryRow = Omit<TrailSummary, 'ratingAvg' | 'ratingCount' | 'photoUrls'>;
+export type TrailSummaryRow = Omit<TrailSummary, 'photoUrls'>;
 
-export function toTrailSummary(row: TrailSummaryRow): TrailSummary {
-  return { ...row, ratingAvg: null, ratingCount: 0, photoUrls: [] };
+export function toTrailSummary(catalog: Catalog, row: TrailSummaryRow): TrailSummary {
+  const photoUrls = listTrailPhotos(catalog, row.id).map((photo) => photo.thumbnailUrl);
+  return { ...row, photoUrls };
 }

@@ -13,6 +13,11 @@ import type { ApiServer } from '../http/apiServer';
 import { listRecentReports } from '../reports/queries';
 import { findTrail, listNearbyTrails, listTrailsInBbox } from './queries';
 
+/** Validating the thousands of positions of a list takes three times as long as its query. */
+function compilePlainSerializer(): (response: unknown) => string {
+  return (response) => JSON.stringify(response);
+}
+
 export function registerTrailRoutes(
   server: ApiServer,
   { database, catalogs, getNow }: ServerDependencies,
@@ -25,6 +30,7 @@ export function registerTrailRoutes(
         querystring: trailsInBboxQuerySchema,
         response: { 200: trailListResponseSchema },
       },
+      serializerCompiler: compilePlainSerializer,
     },
     async ({ query }) => listTrailsInBbox(database, await catalogs.getLive(), query),
   );
@@ -37,6 +43,7 @@ export function registerTrailRoutes(
         querystring: nearbyTrailsQuerySchema,
         response: { 200: trailListResponseSchema },
       },
+      serializerCompiler: compilePlainSerializer,
     },
     async ({ query }) => listNearbyTrails(database, await catalogs.getLive(), query),
   );

@@ -1,4 +1,8 @@
-import type { TrailDetail, TrailListResponse } from '@lodgepole/core/api/trails';
+import {
+  type TrailDetail,
+  type TrailListResponse,
+  trailListResponseSchema,
+} from '@lodgepole/core/api/trails';
 import { getBbox } from '@lodgepole/core/geo/bbox';
 import { toLatLon, toPosition } from '@lodgepole/core/geo/coordinates';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -152,6 +156,12 @@ describe('GET /trails/nearby', () => {
       { name: 'Valley Trail', distanceM: 100 },
       { name: 'Mount Echo Trail', distanceM: 1800 },
     ]);
+  });
+
+  it('answers with exactly the fields of its schema', async () => {
+    const response = await requestNearby([0, 0]);
+
+    expect(response).toEqual(trailListResponseSchema.parse(response));
   });
 
   it('sorts by length', async () => {

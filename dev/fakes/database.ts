@@ -1,13 +1,25 @@
-import type { SqlDatabase, SqlValue } from '@lodgepole/mobile/lib/platform/database';
+import type {
+  ReadOnlyDatabase,
+  SqlDatabase,
+  SqlValue,
+} from '@lodgepole/mobile/lib/platform/database';
 import BetterSqlite3 from 'better-sqlite3';
 
-/** Real SQLite for tests and benchmarks in Node. */
-export function openNodeDatabase(filePath = ':memory:'): SqlDatabase {
-  const connection = new BetterSqlite3(filePath);
+function toSqlDatabase(connection: BetterSqlite3.Database): SqlDatabase {
   return {
     executeScript: (script) => void connection.exec(script),
     execute: (statement, parameters = []) => void connection.prepare(statement).run(parameters),
     selectRows: <Row>(statement: string, parameters: SqlValue[] = []) =>
       connection.prepare<[SqlValue[]], Row>(statement).all(parameters),
   };
+}
+
+/** Real SQLite for tests and benchmarks in Node. */
+export function openNodeDatabase(filePath = ':memory:'): SqlDatabase {
+  return toSqlDatabase(new BetterSqlite3(filePath));
+}
+
+export function deserializeNodeDatabase(bytes: Uint8Array): ReadOnlyDatabase {
+  const connection = new BetterSqlite3(Buffer.from(bytes), { readonly: true });
+  return { ...toSqlDatabase(connection), close: () => void connection.close() };
 }

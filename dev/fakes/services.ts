@@ -6,7 +6,7 @@ import { createFakeBattery, type FakeBattery } from './battery';
 import { createFakeBilling, type FakeBilling } from './billing';
 import type { FakeClock } from './clock';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './documentPicker';
-import { createFakeFiles, type FakeFiles } from './files';
+import type { FakeFiles } from './files';
 import { createFakeHealth, type FakeHealth } from './health';
 import { createFakeLocation, type FakeLocation } from './location';
 import { createFakeMapView, type FakeMapView } from './mapView';
@@ -37,7 +37,7 @@ export interface FakeServices extends Services {
 /** The services that outlive the app's process, and that differ between Node and the browser. */
 export type HostServices = Pick<
   FakeServices,
-  'apiBaseUrl' | 'clock' | 'database' | 'keyValueStore' | 'secureStore'
+  'apiBaseUrl' | 'clock' | 'database' | 'files' | 'keyValueStore' | 'secureStore'
 >;
 
 /** Used by both the tests and the browser preview, so it imports nothing from Node or the DOM. */
@@ -49,7 +49,6 @@ export function createFakeServices(host: HostServices): FakeServices {
     battery: createFakeBattery(),
     billing: createFakeBilling({ ...host, system }),
     documentPicker: createFakeDocumentPicker(),
-    files: createFakeFiles(),
     haptics: { playEffect: noop },
     health: createFakeHealth(),
     location: createFakeLocation(),

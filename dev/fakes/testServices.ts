@@ -1,5 +1,6 @@
 import { createFakeClock } from './clock';
-import { openNodeDatabase } from './database';
+import { deserializeNodeDatabase, openNodeDatabase } from './database';
+import { createFakeFiles } from './files';
 import { createMemoryKeyValueStore } from './keyValueStore';
 import { createFakeServices, type FakeServices, type HostServices } from './services';
 
@@ -15,6 +16,7 @@ export function createTestServices(host: Partial<HostServices> = {}): FakeServic
     apiBaseUrl: host.apiBaseUrl ?? UNREACHABLE_API_BASE_URL,
     clock: host.clock ?? createFakeClock(),
     database: host.database ?? openNodeDatabase(),
+    files: host.files ?? createFakeFiles({ deserializeDatabase: deserializeNodeDatabase }),
     keyValueStore: host.keyValueStore ?? createMemoryKeyValueStore(),
     secureStore: host.secureStore ?? createMemoryKeyValueStore(),
   });

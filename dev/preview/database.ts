@@ -1,6 +1,10 @@
-import type { SqlDatabase, SqlValue } from '@lodgepole/mobile/lib/platform/database';
+import type {
+  ReadOnlyDatabase,
+  SqlDatabase,
+  SqlValue,
+} from '@lodgepole/mobile/lib/platform/database';
 import type { Database, default as initializeSqlite, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { once, throttle } from 'es-toolkit';
+import { noop, once, throttle } from 'es-toolkit';
 import * as indexedDb from 'idb-keyval';
 
 const SQLITE_MODULE_URL = '/vendor/sqlite3.mjs';
@@ -68,4 +72,12 @@ export async function openBrowserDatabase(): Promise<BrowserDatabase> {
   // A transaction is synchronous, so a microtask never sees one half done.
   const scheduleSave = throttle(() => queueMicrotask(() => void save()), SAVE_INTERVAL_MS);
   return { ...toSqlDatabase(connection, scheduleSave), save };
+}
+
+export async function loadDatabaseDeserializer(): Promise<(bytes: Uint8Array) => ReadOnlyDatabase> {
+  const sqlite = await loadSqlite();
+  return (bytes) => {
+    const connection = openConnection(sqlite, bytes);
+    return { ...toSqlDatabase(connection, noop), close: () => connection.close() };
+  };
 }

@@ -4,6 +4,7 @@ import { createPreviewClock } from './clock';
 import { API_BASE_URL } from './config';
 import { type BrowserDatabase, openBrowserDatabase } from './database';
 import { pickBrowserDocument } from './documentPicker';
+import { openBrowserFiles } from './files';
 import type { MapInspector } from './map/mapInspector';
 import { createBrowserMapView, fetchBundledAsset } from './map/mapServices';
 import { listPermissions } from './permissions';
@@ -21,6 +22,7 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     apiBaseUrl: API_BASE_URL,
     clock: createPreviewClock(),
     database,
+    files: await openBrowserFiles(),
     keyValueStore: createLocalKeyValueStore('app.'),
     secureStore: createLocalKeyValueStore('secure.'),
   });

@@ -3,9 +3,16 @@ import { useStore } from 'zustand';
 
 import type { SimulatedHiker } from '../../fakes/hiker';
 import type { FakeServices } from '../../fakes/services';
-import { Checkbox, PanelSection } from './controls';
+import { Checkbox, PanelSection, Select } from './controls';
 
 const LOW_BATTERY_LEVEL = 0.08;
+
+const CAPACITY_OPTIONS = [
+  { value: 32e9, label: '32 GB' },
+  { value: 220e6, label: '220 MB' },
+  { value: 150e6, label: '150 MB' },
+  { value: 0, label: 'None' },
+];
 
 interface PhoneSectionProps {
   services: FakeServices;
@@ -13,12 +20,13 @@ interface PhoneSectionProps {
 }
 
 export function PhoneSection({ services, hiker }: PhoneSectionProps): ReactElement {
-  const { network, location, battery, system } = services;
+  const { network, location, battery, files, system } = services;
   const { isOnline } = useStore(network.store);
   const isLocationEnabled = useStore(location.store, (state) => state.isEnabled);
   const isLocationPrecise = useStore(location.store, (state) => state.isPrecise);
   const hasGpsSignal = useStore(hiker.store, (state) => state.hasGpsSignal);
   const { level } = useStore(battery.store);
+  const { capacityBytes } = useStore(files.store);
 
   const changeLocationSetting: typeof location.setStatus = (status) => {
     location.setStatus(status);
@@ -53,6 +61,12 @@ export function PhoneSection({ services, hiker }: PhoneSectionProps): ReactEleme
         onChange={(isLow) =>
           battery.setStatus(isLow ? { level: LOW_BATTERY_LEVEL } : battery.store.getInitialState())
         }
+      />
+      <Select
+        label="Free space"
+        options={CAPACITY_OPTIONS}
+        value={capacityBytes}
+        onChange={(value) => files.store.setState({ capacityBytes: value })}
       />
     </PanelSection>
   );

@@ -10,3 +10,7 @@ export interface SqlDatabase {
   execute(statement: string, parameters?: SqlValue[]): void;
   selectRows<Row>(statement: string, parameters?: SqlValue[]): Row[];
 }
+
+export interface ReadOnlyDatabase extends Pick<SqlDatabase, 'selectRows'> {
+  close(): void;
+}

@@ -1,4 +1,4 @@
-import { createFakeFiles } from '@lodgepole/dev/fakes/files';
+import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { strToU8, zipSync } from 'fflate';
 import { expect, it, vi } from 'vitest';
 
@@ -9,7 +9,7 @@ const GLYPH_BYTES = strToU8('glyphs');
 const ARCHIVE = zipSync({ 'glyphs/0-255.pbf': GLYPH_BYTES });
 
 function createFiles() {
-  return { ...createFakeFiles(), readBundledAsset: vi.fn().mockResolvedValue(ARCHIVE) };
+  return { ...createTestServices().files, readBundledAsset: vi.fn().mockResolvedValue(ARCHIVE) };
 }
 
 it('extracts the archives under the returned URI', async () => {

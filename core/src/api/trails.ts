@@ -26,7 +26,7 @@ export const trailSummarySchema = z.object({
   areaName: z.string().nullable(),
   /** Two-letter postal code. */
   state: z.string().nullable(),
-  /** Round trip for an out-and-back trail, like `gainM`. */
+  /** Round trip for an out-and-back trail, like `gainM`. A surveyed length can exceed the line's. */
   lengthM: z.number(),
   /** Null where no elevation data covers the trail. */
   gainM: z.number().nullable(),

@@ -68,6 +68,7 @@ export async function listTrailsInBbox(
   const { rows } = await sql<TrailRow>`
     SELECT ${TRAIL_COLUMNS}, ST_AsGeoJSON(simplified_geom)::json AS geometry
     FROM ${catalog.getTable('trails')}
+    -- ST_Envelope turns a box without area into a valid point or line.
     WHERE ST_Intersects(geom, ST_Envelope(ST_MakeEnvelope(${sql.join(bbox)}, 4326)))
       AND ${buildFilterCondition(filters)}
     ORDER BY length_m DESC, id

@@ -25,13 +25,13 @@ const BUFFER_DEG = 0.05;
 /** A trail this long shows from the first zoom. Each further zoom halves the length. */
 const FIRST_ZOOM_TRAIL_LENGTH_M = 16_000;
 /** From this zoom, every path shows. */
-const ALL_PATHS_ZOOM = 12;
+const ALL_PATHS_ZOOM = 11;
 
 type LineProperties = { minZoom: number; id?: string; name?: string; difficulty?: Difficulty };
 
 export const trailTilesStage: ImportStage = {
   title: 'Trail tiles',
-  version: 1,
+  version: 2,
   async run({ catalog, database, progress }) {
     await stageMapLines(database);
     const rootTiles = await listRootTiles(database);

@@ -13,7 +13,7 @@ import { createTrailTables, finishTrailTables } from './tables';
 /** Builds the trail graph and the list of trails. docs/trails.md describes the rules. */
 export const trailsStage: ImportStage = {
   title: 'Trails',
-  version: 4,
+  version: 5,
   async run(context) {
     const { catalog, database, progress } = context;
     await createTrailTables(database);

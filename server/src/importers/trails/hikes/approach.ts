@@ -21,6 +21,8 @@ import type { AccessKind } from '../sources/sourceLine';
 
 /** With a longer approach, the trail is a part of a backpacking trip and not a hike. */
 const MAX_APPROACH_LENGTH_M = 15_000;
+/** A trail that leaves the road data may well start at a road of its own. */
+const MAX_APPROACH_WITHOUT_ROAD_DATA_M = 300;
 
 /** An approach that joins a trail past its end skips a part of it, up to half and up to this. */
 const MAX_SKIPPED_LENGTH_M = 5000;
@@ -85,15 +87,15 @@ function findCheapestApproach(walk: Walk, approachTree: ShortestPathTree): Appro
   const lengthM = getWalkLengthM(walk);
   const getSkippedLengthM = (option: ApproachedWalk): number =>
     lengthM - getWalkLengthM(option.walk);
-  // Beyond the road data, a trail may well start at a road of its own.
   const hasRoadData = walk.every(({ edge }) => edge.line.hasRoadData);
+  const maxLengthM = hasRoadData ? MAX_APPROACH_LENGTH_M : MAX_APPROACH_WITHOUT_ROAD_DATA_M;
 
   const options = isClosedWalk(walk)
     ? listLoopEntries(walk, approachTree)
     : [walk, reverseWalk(walk)].flatMap((path) => findPathEntry(path, approachTree) ?? []);
   const validOptions = options.filter(
     (option) =>
-      getWalkLengthM(option.approach) <= (hasRoadData ? MAX_APPROACH_LENGTH_M : 0) &&
+      getWalkLengthM(option.approach) <= maxLengthM &&
       getSkippedLengthM(option) <= Math.min(lengthM / 2, MAX_SKIPPED_LENGTH_M),
   );
   const bestOption = minBy(validOptions, (option) => {

@@ -31,7 +31,7 @@ export interface Hike {
   routeType: RouteType;
   /** Whether `walk` starts at a road or a mapped trailhead. */
   hasTrailhead: boolean;
-  /** Whether the far end is as good a start, for all that the roads tell. */
+  /** Whether the known roads and trailheads favor neither end as the start. */
   isReversible: boolean;
   viaNames: string[];
 }

@@ -82,6 +82,7 @@ function linkPieces(pieces: Set<GraphEdge>[]): Set<GraphEdge>[] {
   const pieceByNode = new Map<GraphNode, Set<GraphEdge>>();
   for (const piece of pieces) getEdgeNodes(piece).forEach((node) => pieceByNode.set(node, piece));
 
+  // Shortest first. A piece that has grown is added again, because it now reaches farther.
   const pendingPieces = new Set(sortBy(pieces, [sumEdgeLengthsM]));
   for (const piece of pendingPieces) {
     pendingPieces.delete(piece);

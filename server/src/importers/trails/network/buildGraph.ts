@@ -82,9 +82,11 @@ function isCoincident([start, end]: [Location, Location]): boolean {
 /** Returns a lookup that gives one node to all the locations that `junctions` link. */
 function createNodes(junctions: Junction[]): (location: Location) => GraphNode {
   const locations = [...new Set(junctions.flat())];
-  const indexes = new DefaultMap<Location, number>((_location, size) => size);
+  const indexes = new Map(locations.map((location, index) => [location, index]));
   const groups = new StaticDisjointSet(locations.length);
-  for (const [first, second] of junctions) groups.union(indexes.get(first), indexes.get(second));
+  for (const [first, second] of junctions) {
+    groups.union(indexes.get(first) ?? 0, indexes.get(second) ?? 0);
+  }
 
   const nodes = new DefaultMap<Location, GraphNode>((location) => ({
     position: getPosition(location),

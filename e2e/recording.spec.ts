@@ -9,7 +9,7 @@ test('finds a trail, records it through a check-in, and keeps the hike after a r
   const trail = await app.findTrail('Mirror Lake');
   await app.open('/search');
   await hiker.setTrail(trail);
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('mirror lake');
+  await page.getByRole('searchbox').fill('mirror lake');
   await page.getByRole('button', { name: trail.name }).first().click();
   await page.getByRole('button', { name: 'Start hike here' }).click();
   await page.getByText('to the turnaround').waitFor();
@@ -22,7 +22,7 @@ test('finds a trail, records it through a check-in, and keeps the hike after a r
   await page.getByRole('button', { name: 'Done' }).waitFor();
   await app.restart('/hikes');
 
-  await expect(page.getByRole('button', { name: trail.name })).toBeVisible();
+  await expect(page.getByRole('button', { name: `${trail.name},` })).toBeVisible();
 });
 
 test('acceptance check 4: a 1 km walk shows its distance and steps, and saves to the health store', async ({

@@ -2,6 +2,7 @@ import { toPosition } from '@lodgepole/core/geo/coordinates';
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { type Fix, hasPosition } from '@lodgepole/core/track/fix';
 import { findIntervalIndex } from '@lodgepole/core/track/intervals';
+import { chunk } from 'es-toolkit';
 
 import { getAppDatabase } from '../database/appDatabase';
 import { dismissNotice } from '../notifications/notices';
@@ -10,6 +11,9 @@ import { getLocalElevationModel } from '../terrain/terrainTiles';
 import { updateLiveTrack } from './liveTrack';
 import { type ActiveHike, getRecordingStore, writeRecordingState } from './recordingStore';
 import { getStorageFailureStore, tryWrite } from './storageFailure';
+
+/** A full disk fails only at the commit, so this bounds the work of each failed attempt. */
+const MAX_FIXES_PER_COMMIT = 120;
 
 /** Work that is not yet in the database. After a failed write, it waits here for the next one. */
 interface Backlog {
@@ -29,9 +33,9 @@ export function clearBacklog(services: Services): void {
 }
 
 /** A repeated fix is stored once. */
-function insertUnwrittenFixes(services: Services, { id, intervals }: ActiveHike): void {
+function insertFixes(services: Services, { id, intervals }: ActiveHike, fixes: Fix[]): void {
   const backlog = getBacklog(services);
-  for (const { timeMs, lat, lon, altM, accuracyM } of backlog.unwrittenFixes) {
+  for (const { timeMs, lat, lon, altM, accuracyM } of fixes) {
     getAppDatabase(services).execute(
       `INSERT OR IGNORE INTO track_points (hike_id, time_ms, lat, lon, alt_m, accuracy_m, interval_index)
        VALUES (?, ?, ?, ?, ?, ?, ?)`,
@@ -43,7 +47,7 @@ function insertUnwrittenFixes(services: Services, { id, intervals }: ActiveHike)
 
 /** Stores and filters whatever is outstanding. Throws where the database refuses. */
 export function flushBacklog(services: Services, hike: ActiveHike): void {
-  insertUnwrittenFixes(services, hike);
+  insertFixes(services, hike, getBacklog(services).unwrittenFixes);
   updateLiveTrack(services, hike.id, getBacklog(services).unfilteredFromMs);
 }
 
@@ -95,14 +99,17 @@ export async function recordFixes(services: Services, fixes: Fix[]): Promise<voi
   if (newFixes.length === 0) return;
 
   const backlog = getBacklog(services);
-  newFixes.forEach((fix) => backlog.unwrittenFixes.push(fix));
-  if (!tryWrite(services, () => insertUnwrittenFixes(services, hike))) return;
-  const writtenFixes = backlog.unwrittenFixes.splice(0);
+  const pendingFixes = [...backlog.unwrittenFixes, ...newFixes];
+  const isWritten = chunk(pendingFixes, MAX_FIXES_PER_COMMIT).every((batch) =>
+    tryWrite(services, () => insertFixes(services, hike, batch)),
+  );
+  backlog.unwrittenFixes = isWritten ? [] : pendingFixes;
+  if (!isWritten) return;
 
-  const elevationsM = await sampleTerrain(services, writtenFixes);
+  const elevationsM = await sampleTerrain(services, pendingFixes);
   if (store.getState().hike?.id !== hike.id) return;
   const isFiltered = tryWrite(services, () => {
-    writeTerrain(services, hike.id, writtenFixes, elevationsM);
+    writeTerrain(services, hike.id, pendingFixes, elevationsM);
     updateLiveTrack(services, hike.id, backlog.unfilteredFromMs);
   });
   if (!isFiltered) return;

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   cards: { paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
   // At large text sizes the panel scrolls rather than covering the whole map.
-  uncoveredArea: { flexGrow: 1, minHeight: 130, pointerEvents: 'none' },
+  uncoveredArea: { flexGrow: 1, minHeight: 112, pointerEvents: 'none' },
 });

@@ -37,7 +37,7 @@ test('map without trails', async ({ app, page, capture }) => {
   await capture('map-location-denied');
 
   await page.route(NEARBY_URL, (route) => route.abort());
-  await dragBy(page.getByRole('img', { name: 'Topographic map' }), { x: 60 });
+  await dragBy(page.getByRole('img', { name: 'Topographic map' }), { y: -60 });
   await page.getByText('Couldn’t load trails').waitFor();
   await capture('map-error');
 
@@ -51,7 +51,7 @@ test('map without trails', async ({ app, page, capture }) => {
   await page.route(NEARBY_URL, (route) =>
     route.fulfill({ json: { trails: [], isTruncated: false } }),
   );
-  await dragBy(page.getByRole('img', { name: 'Topographic map' }), { x: -60 });
+  await dragBy(page.getByRole('img', { name: 'Topographic map' }), { y: -30 });
   await page.getByText('No trails around here').waitFor();
   await capture('map-empty');
 });

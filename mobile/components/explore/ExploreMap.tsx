@@ -1,9 +1,9 @@
-import type { MapPadding } from '@lodgepole/core/map/camera';
+import type { CameraTarget, MapPadding } from '@lodgepole/core/map/camera';
 import { buildTrailOverlay } from '@lodgepole/core/map/overlays/lineOverlays';
 import { buildPinOverlay, buildUserOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
 import type { Fix } from '@lodgepole/core/track/fix';
 import { compact } from 'es-toolkit';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import type { MapPress } from '../../lib/map/mapPress';
 import { useServices } from '../../lib/services';
@@ -14,10 +14,13 @@ import { usePublishSelectedTrail } from '../../lib/trails/usePublishSelectedTrai
 import type { TrailCards } from '../../lib/trails/useTrailCards';
 import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
 
+/** Keeps a framed trail above the Record button and the credits. */
+const BOTTOM_CLEARANCE = 44;
+
 interface ExploreMapProps {
   cards: TrailCards;
   userLocation: Fix | null;
-  padding: Partial<MapPadding>;
+  padding: Pick<MapPadding, 'top' | 'bottom'>;
 }
 
 export function ExploreMap({ cards, userLocation, padding }: ExploreMapProps): ReactElement {
@@ -31,7 +34,10 @@ export function ExploreMap({ cards, userLocation, padding }: ExploreMapProps): R
   const highlightedTrail = useTrail(selectedTrail?.id ?? null).data ?? selectedTrail;
   usePublishSelectedTrail(highlightedTrail);
 
-  useEffect(() => mapRef.current?.moveCamera(cameraTarget), [cameraTarget]);
+  const moveCamera = useEffectEvent((target: CameraTarget) =>
+    mapRef.current?.moveCamera(target, { padding: { bottom: padding.bottom + BOTTOM_CLEARANCE } }),
+  );
+  useEffect(() => moveCamera(cameraTarget), [cameraTarget]);
 
   useEffect(() => {
     if (userLocation) openAtLocation(userLocation);

@@ -28,7 +28,7 @@ export function NoTrailsCard({ cards }: { cards: TrailCards }): ReactElement {
       <MessageCard
         icon="compass-outline"
         title="Where do you want to hike?"
-        message="Move the map to see the trails there."
+        message="Move the map to see trails."
         action={searchAction}
       />
     );
@@ -72,7 +72,7 @@ export function NoTrailsCard({ cards }: { cards: TrailCards }): ReactElement {
     <MessageCard
       icon="trail-sign-outline"
       title="No trails around here"
-      message="Move the map to look somewhere else."
+      message="Move the map to look elsewhere."
       action={searchAction}
     />
   );

@@ -33,6 +33,8 @@ export function SearchResults({ search, hasDistances }: SearchResultsProps): Rea
 
   const { text, trails, places } = data;
   if (trails.length === 0 && places.length === 0) {
+    // An empty result for an earlier text must not read as the answer to the current one.
+    if (search.isSearching) return <ResultsSkeleton />;
     return (
       <EmptyState
         icon="search-outline"

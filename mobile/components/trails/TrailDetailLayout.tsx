@@ -26,9 +26,14 @@ export function TrailDetailLayout({ renderMap, children }: TrailDetailLayoutProp
   return (
     <View style={styles.layout}>
       <View style={[styles.map, { height: maxMapHeight + RADIUS.card }]}>
-        {renderMap({ top: insets.top, bottom: RADIUS.card + (isScrolled ? overlap : 0) })}
+        {renderMap({
+          top: insets.top + SPACING.xl,
+          bottom: RADIUS.card + (isScrolled ? overlap : 0),
+        })}
       </View>
       <ScrollView
+        // Lets a hardware keyboard scroll a page that has no control.
+        tabIndex={0}
         bounces={false}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}

@@ -106,6 +106,16 @@ it('says when nothing matches', async () => {
   expect(screen.getByText('No trails or places match')).toBeOnTheScreen();
 });
 
+it('withdraws the no-match message while a newer search is pending', async () => {
+  jest.mocked(searchCatalog).mockResolvedValue({ trails: [], places: [] });
+  await renderWithServices(<SearchScreen />);
+  await searchFor('zzz');
+
+  await typeText('lake');
+
+  expect(screen.queryByText('No trails or places match')).toBeNull();
+});
+
 it('replaces earlier results with the failure of a newer search', async () => {
   await renderWithServices(<SearchScreen />);
   await searchFor('summit');

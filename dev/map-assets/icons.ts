@@ -1,4 +1,10 @@
 import { COLORS, type ColorScheme, DIFFICULTY_COLORS } from '@lodgepole/core/design/colors';
+import {
+  LAND_PALETTES,
+  LAND_PATTERNS,
+  type LandPatternName,
+  PATTERN_SIZE,
+} from '@lodgepole/core/land/appearance';
 import type { SpriteName } from '@lodgepole/core/map/assets';
 import { MAP_PALETTES } from '@lodgepole/core/map/palette';
 
@@ -34,10 +40,25 @@ function drawEndpoint(color: string, symbol: string): Icon {
   };
 }
 
+/** The nested SVG clips the strokes that extend beyond the tile. */
+function drawPattern(name: LandPatternName, scheme: ColorScheme): Icon {
+  const { path, width, color, opacity } = LAND_PATTERNS[name];
+  return {
+    width: PATTERN_SIZE,
+    height: PATTERN_SIZE,
+    body: `<svg width="${PATTERN_SIZE}" height="${PATTERN_SIZE}">
+      <path d="${path}" fill="none" stroke="${LAND_PALETTES[scheme][color]}" stroke-width="${width}" stroke-opacity="${opacity}" stroke-linecap="round"/></svg>`,
+  };
+}
+
 export function drawIcons(scheme: ColorScheme): Record<SpriteName, Icon> {
   const { label, halo, minorLabel } = MAP_PALETTES[scheme];
   const passPath = 'M2.5 3Q8 7.5 13.5 3M2.5 11Q8 6.5 13.5 11';
   return {
+    hatch: drawPattern('hatch', scheme),
+    crosshatch: drawPattern('crosshatch', scheme),
+    dots: drawPattern('dots', scheme),
+    stripes: drawPattern('stripes', scheme),
     peak: {
       width: 16,
       height: 14,

@@ -112,6 +112,7 @@ export const landListResponseSchema = z.object({
 });
 export type LandListResponse = z.infer<typeof landListResponseSchema>;
 
+export type LandCoverage = LandListResponse['coverage'];
 export const landCoverageResponseSchema = landListResponseSchema.pick({ coverage: true });
 
 const landStretchSchema = z.object({

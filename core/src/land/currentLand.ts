@@ -15,6 +15,21 @@ export interface CurrentLand extends Ownership {
 
 const GRID_STEPS_PER_DEGREE = 50;
 
+/** Keeps a bbox that is already on the grid from growing through rounding. */
+const GRID_TOLERANCE = 1e-9;
+
+/** The smallest bbox of whole 0.02° grid squares that holds `bbox`. It suits a cache key. */
+export function expandToGrid([west, south, east, north]: Bbox): Bbox {
+  const expandRange = (min: number, max: number): [number, number] => {
+    const start = Math.floor(min * GRID_STEPS_PER_DEGREE + GRID_TOLERANCE);
+    const end = Math.max(Math.ceil(max * GRID_STEPS_PER_DEGREE - GRID_TOLERANCE), start + 1);
+    return [start / GRID_STEPS_PER_DEGREE, end / GRID_STEPS_PER_DEGREE];
+  };
+  const [minLon, maxLon] = expandRange(west, east);
+  const [minLat, maxLat] = expandRange(south, north);
+  return [minLon, minLat, maxLon, maxLat];
+}
+
 /**
  * The bbox whose cells `findCurrentLand` and `advanceEntryWarning` need: the square of a 0.02°
  * grid that holds `point`, and the eight around it. It changes only every 2 km or so, which makes

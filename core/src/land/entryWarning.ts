@@ -16,6 +16,9 @@ const RESET_DISTANCE_M = 250;
 /** A less accurate fix cannot tell whether the hiker is within `WARNING_DISTANCE_M`. */
 const MAX_ACCURACY_M = 100;
 
+/** No land farther than this from a fix affects a warning. */
+export const MAX_SEARCH_RADIUS_M = RESET_DISTANCE_M + MAX_ACCURACY_M;
+
 /** Added to the accuracy of a fix before it counts as inside, for the error of the boundary. */
 const ENTRY_MARGIN_M = 25;
 
@@ -82,7 +85,7 @@ function advanceAccess(
 /**
  * Warns once on the approach to private land, and once for closed land, however many parcels
  * line the trail. A hiker who follows the boundary far beyond that warning and then crosses it is
- * told once more. `cells` must cover `getNeighborhoodBbox(fix)`.
+ * told once more. `cells` must cover `MAX_SEARCH_RADIUS_M` around the fix.
  */
 export function advanceEntryWarning(
   state: EntryWarningState,
@@ -98,6 +101,11 @@ export function advanceEntryWarning(
     if (warning) return { state: nextState, warning };
   }
   return { state: nextState, warning: null };
+}
+
+/** The warning that applies at `fix`, whether or not it has been given before. */
+export function findEntryWarning(cells: LandCell[], fix: LandFix): EntryWarning | null {
+  return advanceEntryWarning({}, cells, fix).warning;
 }
 
 export function describeEntryWarning(

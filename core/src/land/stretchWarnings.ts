@@ -29,12 +29,16 @@ const WARNING_TEMPLATES: { kind: WarningKind; land: string; detail: string }[] =
   },
 ];
 
+export function formatStretchLength(lengthM: number, units: UnitSystem): string {
+  return formatProximity(Math.max(lengthM, MIN_DISPLAYED_LENGTH_M), units);
+}
+
 /** One warning for each kind that the line has, with its total length. */
 export function listStretchWarnings(stretches: LandStretch[], units: UnitSystem): StretchWarning[] {
   return WARNING_TEMPLATES.flatMap(({ kind, land, detail }) => {
     const matches = stretches.filter(({ warning }) => warning === kind);
     if (matches.length === 0) return [];
-    const lengthM = Math.max(sumBy(matches, getStretchLengthM), MIN_DISPLAYED_LENGTH_M);
-    return { kind, headline: `Crosses ${formatProximity(lengthM, units)} of ${land}`, detail };
+    const length = formatStretchLength(sumBy(matches, getStretchLengthM), units);
+    return { kind, headline: `Crosses ${length} of ${land}`, detail };
   });
 }

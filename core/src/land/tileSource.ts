@@ -19,6 +19,8 @@ export const LAND_LAYERS = {
   designation: 'designation',
   /** Points. `name`; `owner_class`, which designations lack; `rank`, from 1 for the largest. */
   label: 'label',
+  /** Polygons of the area that an ownership dataset covers. */
+  coverage: 'covered_area',
   /** Polygons of the area that no ownership dataset covers. */
   noData: 'no_data',
 } as const;

@@ -1,5 +1,6 @@
 import type { LandAccess, LandDesignation, LandParcel } from '../api/land';
 import { getAgency } from './agencies';
+import type { Ownership } from './cellSearch';
 import { OWNER_CLASSES } from './ownerClasses';
 
 export interface LandWording {
@@ -62,6 +63,21 @@ export function getParcelTitle(parcel: LandParcel, designations: LandDesignation
     ({ kind, manager }) => kind === 'proclamation' && manager === parcel.owner,
   );
   return parcel.name ?? agencyBoundary?.name ?? OWNER_CLASSES[parcel.ownerClass].title;
+}
+
+export function getOwnershipTitle(
+  { status, parcel }: Ownership,
+  designations: LandDesignation[] = [],
+): string {
+  if (parcel) return getParcelTitle(parcel, designations);
+  return status === 'no_record' ? 'No owner on record' : 'Ownership not mapped';
+}
+
+/** The source and its year, with the disclaimer. */
+export function describeSource(parcel: LandParcel | null): string {
+  if (!parcel) return `${BOUNDARY_DISCLAIMER}.`;
+  const { credit, publishedAt } = parcel.source;
+  return `${credit}, ${publishedAt.slice(0, 'YYYY'.length)}. ${BOUNDARY_DISCLAIMER}.`;
 }
 
 export function getManagerName({ manager, managerName }: LandParcel): string | null {

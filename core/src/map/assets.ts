@@ -1,4 +1,5 @@
 import type { ColorScheme } from '../design/colors';
+import type { LandPatternName } from '../land/appearance';
 import type { PoiKind } from './tileSources';
 
 /** Each is a directory of glyph ranges. The names have no spaces because they are parts of URLs. */
@@ -21,7 +22,16 @@ export type OverviewKind =
   | 'city';
 
 export type SpriteName =
-  PoiKind | 'peak' | 'pass' | 'falls' | 'town' | 'shield' | 'start' | 'finish' | 'pin';
+  | PoiKind
+  | LandPatternName
+  | 'peak'
+  | 'pass'
+  | 'falls'
+  | 'town'
+  | 'shield'
+  | 'start'
+  | 'finish'
+  | 'pin';
 
 /** The sprite sheet holds each icon once per color scheme. */
 export function getSpriteId(name: SpriteName, scheme: ColorScheme): string {

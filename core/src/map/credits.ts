@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import type { Credit } from '../api/version';
+import { LAND_SOURCE } from '../land/tileSource';
 import { MAX_OVERVIEW_DETAIL_ZOOM } from './style/overviewLayers';
 import { BASEMAP_SOURCE, MIN_PLACE_LABEL_ZOOM } from './tileSources';
 
@@ -13,7 +14,7 @@ export const OVERVIEW_CREDITS: MapCredit[] = [
   { kind: 'places', credit: 'GeoNames', license: 'CC-BY-4.0' },
 ];
 
-const MAP_CREDIT_KINDS: Credit['kind'][] = ['basemap', 'trails', 'elevation', 'places'];
+const MAP_CREDIT_KINDS: Credit['kind'][] = ['basemap', 'trails', 'elevation', 'places', 'land'];
 
 const SHORT_NAMES_BY_PUBLISHER = {
   OpenStreetMap: '© OpenStreetMap',
@@ -22,6 +23,8 @@ const SHORT_NAMES_BY_PUBLISHER = {
   'Forest Service': 'USFS',
   'National Park Service': 'NPS',
   'Census Bureau': 'Census',
+  'Bureau of Land Management': 'BLM',
+  CPAD: 'CPAD',
   Mapzen: 'Mapzen',
   NASA: 'NASA',
 };
@@ -41,10 +44,14 @@ function shortenCredit({ credit }: MapCredit): string[] {
   return shortNames.length > 0 ? shortNames : [credit];
 }
 
+function getMinZoom(kind: Credit['kind']): number {
+  return (kind === 'land' ? LAND_SOURCE : BASEMAP_SOURCE).minZoom;
+}
+
 /** The short names of the sources that are drawn at `zoom`. */
 export function formatCreditLine(catalogCredits: MapCredit[], zoom: number): string {
   const tileCredits = MAP_CREDIT_KINDS.flatMap((kind) =>
-    catalogCredits.filter((credit) => credit.kind === kind && zoom >= BASEMAP_SOURCE.minZoom),
+    catalogCredits.filter((credit) => credit.kind === kind && zoom >= getMinZoom(kind)),
   );
   const overviewCredits = OVERVIEW_CREDITS.filter(({ kind }) =>
     kind === 'places'

@@ -16,12 +16,14 @@ export interface MapOverlay {
   id: string;
   data: GeoJSON;
   layers: OverlayLayer[];
+  /** Layers on sources of the map style, for example to highlight a feature of its tiles. */
+  tileLayers?: LayerSpecification[];
 }
 
 /** An invisible layer of the style, directly below its labels. */
 export const LABEL_ANCHOR_LAYER_ID = 'label-anchor';
 
 /** Lines and fills go below the style's labels. Markers, which get no ID, go on top. */
-export function getBeforeLayerId({ type }: OverlayLayer): string | undefined {
+export function getBeforeLayerId({ type }: Pick<LayerSpecification, 'type'>): string | undefined {
   return type === 'line' || type === 'fill' ? LABEL_ANCHOR_LAYER_ID : undefined;
 }

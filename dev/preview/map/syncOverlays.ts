@@ -17,7 +17,10 @@ function syncSources(map: MapLibreMap, previous: MapOverlay[], next: MapOverlay[
 /** Changes the overlays of a loaded style from `previous` to `next`. */
 export function syncOverlays(map: MapLibreMap, previous: MapOverlay[], next: MapOverlay[]): void {
   const [previousLayers = [], nextLayers = []] = [previous, next].map((overlays) =>
-    overlays.flatMap(({ id, layers }) => layers.map((layer) => ({ ...layer, source: id }))),
+    overlays.flatMap(({ id, layers, tileLayers = [] }) => [
+      ...tileLayers,
+      ...layers.map((layer) => ({ ...layer, source: id })),
+    ]),
   );
   if (isEqual(previousLayers, nextLayers)) {
     syncSources(map, previous, next);

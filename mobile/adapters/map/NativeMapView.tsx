@@ -1,6 +1,7 @@
 import { toLatLon, toPosition } from '@lodgepole/core/geo/coordinates';
 import { type Camera, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@lodgepole/core/map/camera';
-import { getBeforeLayerId, type MapOverlay } from '@lodgepole/core/map/overlay';
+import { getBeforeLayerId, type MapOverlay, type OverlayLayer } from '@lodgepole/core/map/overlay';
+import type { MapStyle } from '@lodgepole/core/map/style/mapStyle';
 import {
   Camera as MapLibreCamera,
   type CameraRef,
@@ -25,14 +26,19 @@ function toCamera({ center, zoom, bearing }: NativeCamera): Camera {
   return { center: toLatLon(center), zoom, bearingDeg: bearing };
 }
 
+function renderLayer(layer: OverlayLayer | MapStyle['layers'][number]): ReactElement {
+  return <Layer key={layer.id} {...(layer as LayerProps)} beforeId={getBeforeLayerId(layer)} />;
+}
+
 /** Memoized because `GeoJSONSource` serializes its data on every render. */
-const Overlay = memo(function Overlay({ id, data, layers }: MapOverlay): ReactElement {
+const Overlay = memo(function Overlay({ id, data, layers, tileLayers }: MapOverlay): ReactElement {
   return (
-    <GeoJSONSource id={id} data={data}>
-      {layers.map((layer) => (
-        <Layer key={layer.id} {...(layer as LayerProps)} beforeId={getBeforeLayerId(layer)} />
-      ))}
-    </GeoJSONSource>
+    <>
+      {tileLayers?.map(renderLayer)}
+      <GeoJSONSource id={id} data={data}>
+        {layers.map(renderLayer)}
+      </GeoJSONSource>
+    </>
   );
 });
 

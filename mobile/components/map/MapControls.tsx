@@ -18,11 +18,18 @@ import { ScaleBar } from './ScaleBar';
 /** Leaves room for a button in the opposite corner of a 360-point screen. */
 const MAX_CAPTION_WIDTH = 184;
 
+interface MapControlsProps {
+  controller: CameraController;
+  /** Whether the map draws land ownership, whose sources are then credited. */
+  hasLand: boolean;
+}
+
 /** The compass, scale bar and credits. Only this part of a map renders while the camera moves. */
-export function MapControls({ controller }: { controller: CameraController }): ReactElement | null {
+export function MapControls({ controller, hasLand }: MapControlsProps): ReactElement | null {
   const styles = useStyles();
   const { camera, size, padding } = useStore(controller.store);
-  const credits = useCatalogVersion()?.credits ?? [];
+  const credits =
+    useCatalogVersion()?.credits.filter(({ kind }) => hasLand || kind !== 'land') ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!camera || !size) return null;
 

@@ -1,4 +1,5 @@
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
+import type { LandStyle } from '@lodgepole/core/land/appearance';
 import type {
   Camera,
   CameraTarget,
@@ -46,6 +47,8 @@ interface TopoMapProps {
   initialCamera: CameraTarget;
   /** Memoize each overlay: its data is sent to the renderer whenever its identity changes. */
   overlays?: MapOverlay[];
+  /** Draws land ownership. Screens use `LandMap`, which also says where land is missing. */
+  land?: LandStyle | null;
   /** Covered edges. Camera targets, the viewport, the compass and the credits stay inside them. */
   padding?: Partial<MapPadding>;
   /** When false, touches pass through to the parent, for example a scroll view. */
@@ -65,6 +68,7 @@ export function TopoMap({
   ref,
   initialCamera,
   overlays = NO_OVERLAYS,
+  land = null,
   padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   isInteractive = true,
   accessibilityLabel = 'Topographic map',
@@ -76,7 +80,7 @@ export function TopoMap({
 }: TopoMapProps): ReactElement {
   const { MapView } = useServices().mapView;
   const styles = useStyles();
-  const { mapStyle, hasFailed, retry } = useMapStyle();
+  const { mapStyle, hasFailed, retry } = useMapStyle(land);
   const viewRef = useRef<MapViewHandle>(null);
   const isGestureActive = useRef(false);
   const [controller] = useState(() => createCameraController(initialCamera));
@@ -160,7 +164,7 @@ export function TopoMap({
       {hasFailed ? (
         <MapFailure padding={{ top, right, bottom, left }} onRetry={retry} />
       ) : (
-        <MapControls controller={controller} />
+        <MapControls controller={controller} hasLand={land !== null} />
       )}
     </View>
   );

@@ -1,4 +1,10 @@
-import { DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
+import {
+  DURATION_MS,
+  FLOATING_SHADOW,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '@lodgepole/core/design/layout';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,7 +24,7 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   overline?: string;
   onClose: () => void;
-  /** Leaves the screen behind undimmed, for a sheet whose controls change the map. */
+  /** Leaves the top of the screen in view and undimmed, for a sheet whose controls change the map. */
   hasClearBackdrop?: boolean;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
@@ -68,6 +74,7 @@ export function Sheet({
           <Animated.View
             style={[
               styles.sheet,
+              hasClearBackdrop && styles.lowSheet,
               { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
               slideStyle,
             ]}
@@ -104,6 +111,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  lowSheet: { maxHeight: '68%', boxShadow: FLOATING_SHADOW },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
   content: { paddingHorizontal: SCREEN_MARGIN, gap: SPACING.md },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg, gap: SPACING.sm },

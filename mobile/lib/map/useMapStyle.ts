@@ -2,6 +2,7 @@ import glyphsArchive from '@lodgepole/core/assets/map/glyphs.zip';
 import archiveHashes from '@lodgepole/core/assets/map/hashes.json';
 import overviewArchive from '@lodgepole/core/assets/map/overview.zip';
 import spritesArchive from '@lodgepole/core/assets/map/sprites.zip';
+import type { LandStyle } from '@lodgepole/core/land/appearance';
 import { buildMapStyle, type MapStyle } from '@lodgepole/core/map/style/mapStyle';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -25,7 +26,7 @@ interface MapStyleState {
   retry: () => void;
 }
 
-export function useMapStyle(): MapStyleState {
+export function useMapStyle(land: LandStyle | null): MapStyleState {
   const { files } = useServices();
   const { scheme } = useTheme();
   const units = useUnits();
@@ -41,8 +42,8 @@ export function useMapStyle(): MapStyleState {
     gcTime: Infinity,
   });
   const mapStyle = useMemo(
-    () => (assetsUrl ? buildMapStyle({ scheme, units, tileSets, assetsUrl }) : null),
-    [scheme, units, tileSets, assetsUrl],
+    () => (assetsUrl ? buildMapStyle({ scheme, units, tileSets, assetsUrl, land }) : null),
+    [scheme, units, tileSets, assetsUrl, land],
   );
   return { mapStyle, hasFailed: isLoadingError, retry: () => void refetch() };
 }

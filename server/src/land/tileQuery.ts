@@ -114,6 +114,10 @@ export async function queryLandTile(
       FROM ${catalog.getTable('land_coverage')}
       WHERE geom && ST_Transform(${bounds}, 4326)
     ),
+    covered_area AS (
+      SELECT ${toTileGeometry(sql`geom`)} AS geom
+      FROM coverage
+    ),
     no_data AS (
       SELECT ${toTileGeometry(sql`coalesce(ST_Difference(${bounds}, geom), ${bounds})`)} AS geom
       FROM coverage
@@ -122,6 +126,7 @@ export async function queryLandTile(
       ${encodeLayer('parcels', LAND_LAYERS.parcel)}
       || ${encodeLayer('designations', LAND_LAYERS.designation)}
       || ${encodeLayer('labels', LAND_LAYERS.label)}
+      || ${encodeLayer('covered_area', LAND_LAYERS.coverage)}
       || ${encodeLayer('no_data', LAND_LAYERS.noData)} AS data
   `.execute(database);
   return rows[0]?.data ?? Buffer.alloc(0);

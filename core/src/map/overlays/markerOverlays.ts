@@ -84,14 +84,15 @@ export function buildScrubOverlay(position: Position): MapOverlay {
 export function buildPinOverlay(
   place: LatLon & { name?: string },
   scheme: ColorScheme,
+  id = 'pin',
 ): MapOverlay {
   const { label, halo } = MAP_PALETTES[scheme];
   return {
-    id: 'pin',
+    id,
     data: buildPointFeature(toPosition(place), { name: place.name ?? '' }),
     layers: [
       {
-        id: 'pin-symbol',
+        id: `${id}-symbol`,
         type: 'symbol',
         layout: {
           'icon-image': getSpriteId('pin', scheme),

@@ -1,10 +1,17 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 
 import type { ColorScheme } from '../../design/colors';
+import type { LandStyle } from '../../land/appearance';
 import type { UnitSystem } from '../../units/length';
 import { LABEL_ANCHOR_LAYER_ID } from '../overlay';
 import { MAP_PALETTES } from '../palette';
 import { getGroundColor } from './expressions';
+import {
+  buildLandFillLayers,
+  buildLandLabelLayer,
+  buildLandLineLayers,
+  getLandBasePalette,
+} from './landLayers';
 import {
   buildOverviewBorderLayers,
   buildOverviewGroundLayers,
@@ -22,7 +29,13 @@ import {
   buildLandcoverLayers,
   buildTerrainGroundLayer,
 } from './terrainLayers';
-import { bindLayers, buildSources, type TileSet } from './tileSet';
+import {
+  bindLandLayers,
+  bindLayers,
+  buildLandSources,
+  buildSources,
+  type TileSet,
+} from './tileSet';
 import { buildTrailLabelLayers, buildTrailLayers } from './trailLayers';
 import { buildStreamLabelLayer, buildWaterLayers } from './waterLayers';
 
@@ -38,44 +51,62 @@ interface ThumbnailStyleOptions {
 interface MapStyleOptions extends ThumbnailStyleOptions {
   /** The directory, without a trailing slash, of the extracted archives of `core/assets/map`. */
   assetsUrl: string;
+  /** Draws land ownership in place of the land cover. */
+  land?: LandStyle | null;
 }
 
 function buildReliefLayers(context: StyleContext): TileLayer[] {
-  return [
-    buildCoverageLayer(context),
-    // Area colors belong here, between the ground and the hillshade.
-    ...buildLandcoverLayers(context),
-    buildHillshadeLayer(context),
-    buildContourLayer(context),
-  ];
-}
-
-/** From the least to the most important, since a later layer wins a collision. */
-function buildLabelLayers(context: StyleContext): TileLayer[] {
-  return [
-    buildContourLabelLayer(context),
-    buildStreamLabelLayer(context),
-    ...buildRoadLabelLayers(context),
-    ...buildTrailLabelLayers(context),
-    ...buildPoiLayers(context),
-    ...buildPlaceLabelLayers(context),
-  ];
+  return [buildHillshadeLayer(context), buildContourLayer(context)];
 }
 
 /** Each tile set after the first starts with opaque ground, so translucent layers never add up. */
 function stackTileSets(
-  layers: TileLayer[],
-  tileSets: TileSet[],
   context: StyleContext,
+  { tileSets, land }: MapStyleOptions,
+): MapStyle['layers'] {
+  return tileSets.flatMap((tileSet, index) => [
+    ...bindLayers(index > 0 ? [buildTerrainGroundLayer(context)] : [], [tileSet]),
+    ...bindLayers([buildCoverageLayer(context)], [tileSet]),
+    ...(land
+      ? bindLandLayers(buildLandFillLayers(context, land), [tileSet])
+      : bindLayers(buildLandcoverLayers(context), [tileSet])),
+    ...bindLayers(buildReliefLayers(context), [tileSet]),
+  ]);
+}
+
+/**
+ * From the least to the most important, since a later layer wins a collision. The copies of a
+ * label in overlapping tile sets collide too, so only one is drawn.
+ */
+function buildLabelLayers(
+  context: StyleContext,
+  { tileSets, land }: MapStyleOptions,
 ): MapStyle['layers'] {
   return [
-    ...bindLayers(layers, tileSets.slice(0, 1)),
-    ...bindLayers([buildTerrainGroundLayer(context), ...layers], tileSets.slice(1)),
+    ...bindLayers(
+      [
+        buildContourLabelLayer(context),
+        buildStreamLabelLayer(context),
+        ...buildRoadLabelLayers(context),
+      ],
+      tileSets,
+    ),
+    ...bindLandLayers(land ? [buildLandLabelLayer(context, land)] : [], tileSets),
+    ...bindLayers(
+      [
+        ...buildTrailLabelLayers(context),
+        ...buildPoiLayers(context),
+        ...buildPlaceLabelLayers(context),
+      ],
+      tileSets,
+    ),
   ];
 }
 
-export function buildMapStyle({ scheme, units, tileSets, assetsUrl }: MapStyleOptions): MapStyle {
-  const context = { scheme, units, palette: MAP_PALETTES[scheme] };
+export function buildMapStyle(options: MapStyleOptions): MapStyle {
+  const { scheme, units, tileSets, assetsUrl, land } = options;
+  const palette = land ? getLandBasePalette(scheme) : MAP_PALETTES[scheme];
+  const context = { scheme, units, palette };
   return {
     version: 8,
     glyphs: `${assetsUrl}/glyphs/{fontstack}/{range}.pbf`,
@@ -83,6 +114,7 @@ export function buildMapStyle({ scheme, units, tileSets, assetsUrl }: MapStyleOp
     sources: {
       [OVERVIEW_SOURCE_ID]: { type: 'geojson', data: `${assetsUrl}/overview.geojson`, maxzoom: 10 },
       ...Object.fromEntries(tileSets.flatMap(buildSources)),
+      ...Object.fromEntries(land ? tileSets.flatMap(buildLandSources) : []),
     },
     layers: [
       {
@@ -91,13 +123,13 @@ export function buildMapStyle({ scheme, units, tileSets, assetsUrl }: MapStyleOp
         paint: { 'background-color': getGroundColor(context.palette) },
       },
       ...buildOverviewGroundLayers(context),
-      ...stackTileSets(buildReliefLayers(context), tileSets, context),
+      ...stackTileSets(context, options),
       ...bindLayers([...buildWaterLayers(context), ...buildRoadLayers(context)], tileSets),
+      ...bindLandLayers(land ? buildLandLineLayers(context, land) : [], tileSets),
       ...bindLayers(buildTrailLayers(context), tileSets),
       ...buildOverviewBorderLayers(context),
       { id: LABEL_ANCHOR_LAYER_ID, type: 'background', layout: { visibility: 'none' } },
-      // The copies of a label in overlapping tile sets collide, so only one is drawn.
-      ...bindLayers(buildLabelLayers(context), tileSets),
+      ...buildLabelLayers(context, options),
       ...buildOverviewLabelLayers(context),
     ],
   };
@@ -112,6 +144,8 @@ export function buildThumbnailStyle({ scheme, units, tileSets }: ThumbnailStyleO
     layers: bindLayers(
       [
         buildTerrainGroundLayer(context),
+        buildCoverageLayer(context),
+        ...buildLandcoverLayers(context),
         ...buildReliefLayers(context),
         ...buildWaterLayers(context),
         ...buildRoadLayers(context),

@@ -1,5 +1,6 @@
 import type { LayerSpecification, SourceSpecification } from '@maplibre/maplibre-gl-style-spec';
 
+import { LAND_SOURCE } from '../../land/tileSource';
 import {
   BASEMAP_SOURCE,
   getTileUrlTemplate,
@@ -23,6 +24,8 @@ export interface TileSet {
   id: string;
   basemap: TileLocation;
   terrain: TileLocation;
+  /** Absent from a region that was saved without land. */
+  land?: TileLocation;
 }
 
 export function buildServerTileSet(apiBaseUrl: string, dataVersion: string): TileSet {
@@ -35,6 +38,7 @@ export function buildServerTileSet(apiBaseUrl: string, dataVersion: string): Til
     id: 'server',
     basemap: locateSource(BASEMAP_SOURCE),
     terrain: locateSource(TERRAIN_SOURCE),
+    land: locateSource(LAND_SOURCE),
   };
 }
 
@@ -46,6 +50,10 @@ export function buildSources({ id, basemap, terrain }: TileSet): [string, Source
   ];
 }
 
+export function buildLandSources({ id, land }: TileSet): [string, SourceSpecification][] {
+  return land ? [[`land@${id}`, { type: 'vector', ...land }]] : [];
+}
+
 /** Repeats `layers` for each tile set, as `<layer ID>@<tile set ID>`. */
 export function bindLayers(layers: TileLayer[], tileSets: TileSet[]): LayerSpecification[] {
   return tileSets.flatMap(({ id }) =>
@@ -55,6 +63,15 @@ export function bindLayers(layers: TileLayer[], tileSets: TileSet[]): LayerSpeci
       source: `${layer['source-layer'] ? 'basemap' : 'terrain'}@${id}`,
     })),
   );
+}
+
+/** Like `bindLayers`, on the land source of each tile set that has one. */
+export function bindLandLayers(layers: TileLayer[], tileSets: TileSet[]): LayerSpecification[] {
+  return tileSets
+    .filter(({ land }) => land)
+    .flatMap(({ id }) =>
+      layers.map((layer) => ({ ...layer, id: `${layer.id}@${id}`, source: `land@${id}` })),
+    );
 }
 
 /** The IDs that `bindLayers` gave to the layer `layerId`. */

@@ -1,0 +1,70 @@
+import type { LandCell } from '@lodgepole/core/api/land';
+import { getProhibitedAccess } from '@lodgepole/core/land/access';
+import { describeCurrentLand, findCurrentLand } from '@lodgepole/core/land/currentLand';
+import { findEntryWarning } from '@lodgepole/core/land/entryWarning';
+import { ACCESS_LABELS } from '@lodgepole/core/land/wording';
+import type { Fix } from '@lodgepole/core/track/fix';
+import { formatProximity } from '@lodgepole/core/units/length';
+import { type ReactElement, useMemo } from 'react';
+
+import { useNeighborhood } from '../../lib/land/useNeighborhood';
+import { useIsRecording } from '../../lib/recording/recordingStore';
+import { useUnits } from '../../lib/settings/settingsStore';
+import { Icon } from '../ui/Icon';
+import { MapBadge } from './MapBadge';
+import { OwnershipSwatch } from './Swatch';
+
+interface CurrentLandBadgeProps {
+  fix: Fix;
+  onPress: () => void;
+}
+
+/** Tells a recording hiker not to expect a warning before private land. */
+function NoWarningsBadge({ reason }: { reason: string }): ReactElement | null {
+  if (!useIsRecording()) return null;
+  return (
+    <MapBadge
+      symbol={<Icon name="notifications-off-outline" size={18} color="textSecondary" />}
+      title="No private land alerts"
+      detail={reason}
+    />
+  );
+}
+
+function LoadedBadge({
+  cells,
+  fix,
+  onPress,
+}: CurrentLandBadgeProps & { cells: LandCell[] }): ReactElement {
+  const units = useUnits();
+  const land = useMemo(() => findCurrentLand(cells, fix), [cells, fix]);
+  const warning = useMemo(() => findEntryWarning(cells, fix), [cells, fix]);
+  if (land.status === 'no_data') return <NoWarningsBadge reason="No land data where you are" />;
+
+  const badge = {
+    symbol: <OwnershipSwatch ownership={land} />,
+    title: describeCurrentLand(land),
+    onPress,
+  };
+  const boundaryNote = land.isNearBoundary ? 'Near a boundary' : undefined;
+  if (getProhibitedAccess(land.parcel))
+    return <MapBadge {...badge} tone="error" detail={boundaryNote} />;
+  if (warning) {
+    const detail = boundaryNote
+      ? `${boundaryNote} with ${warning.access} land`
+      : `${ACCESS_LABELS[warning.access]} land ${formatProximity(warning.distanceM, units)} away`;
+    const symbol = <Icon name="warning" size={18} color="warningText" />;
+    return <MapBadge {...badge} tone="warning" symbol={symbol} detail={detail} />;
+  }
+  // Without a parcel, the title does not say that it describes the hiker's position.
+  return (
+    <MapBadge {...badge} detail={boundaryNote ?? (land.parcel ? undefined : 'Where you are now')} />
+  );
+}
+
+/** Whose land the hiker is on, and any boundary or private land close by. */
+export function CurrentLandBadge({ fix, onPress }: CurrentLandBadgeProps): ReactElement | null {
+  const { cells, hasFailed } = useNeighborhood(fix);
+  if (cells) return <LoadedBadge cells={cells} fix={fix} onPress={onPress} />;
+  return hasFailed ? <NoWarningsBadge reason="Land here isn’t loaded" /> : null;
+}

@@ -1,0 +1,49 @@
+import type { LandStretch } from '@lodgepole/core/api/land';
+import { SPACING } from '@lodgepole/core/design/layout';
+import { getStretchLengthM } from '@lodgepole/core/land/stretches';
+import { formatStretchLength } from '@lodgepole/core/land/stretchWarnings';
+import { describeAccess, getOwnershipTitle } from '@lodgepole/core/land/wording';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUnits } from '../../lib/settings/settingsStore';
+import { Text } from '../ui/Text';
+import { OwnershipSwatch } from './Swatch';
+
+const WARNING_COLORS = {
+  private: 'errorText',
+  closed: 'errorText',
+  no_record: 'warningText',
+} as const;
+
+function getAccessLabel({ status, parcel }: LandStretch): string {
+  if (parcel) return describeAccess(parcel).headline;
+  return status === 'no_record' ? 'May be private' : 'Access unknown';
+}
+
+export function StretchRow({ stretch }: { stretch: LandStretch }): ReactElement {
+  const { startM, warning } = stretch;
+  const units = useUnits();
+  const start = startM === 0 ? 'from the start' : `after ${formatStretchLength(startM, units)}`;
+  return (
+    <View accessible testID="land-stretch" style={styles.row}>
+      <OwnershipSwatch ownership={stretch} />
+      <View style={styles.text}>
+        <Text variant="bodySmall" weight="medium">
+          {getOwnershipTitle(stretch)}
+        </Text>
+        <Text variant="footnote" color={warning ? WARNING_COLORS[warning] : 'textMuted'}>
+          {getAccessLabel(stretch)} · {start}
+        </Text>
+      </View>
+      <Text variant="bodySmall" weight="semibold" isTabular>
+        {formatStretchLength(getStretchLengthM(stretch), units)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -5,6 +5,7 @@ import type { Fix } from '@lodgepole/core/track/fix';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
+import type { LandInspector } from '../../lib/land/useLandInspector';
 import type { MapPress } from '../../lib/map/mapPress';
 import { useServices } from '../../lib/services';
 import { useTheme } from '../../lib/theme/theme';
@@ -12,7 +13,8 @@ import { useExplore } from '../../lib/trails/exploreStore';
 import { useTrail } from '../../lib/trails/trailQueries';
 import { usePublishSelectedTrail } from '../../lib/trails/usePublishSelectedTrail';
 import type { TrailCards } from '../../lib/trails/useTrailCards';
-import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
+import { LandMap } from '../land/LandMap';
+import type { TopoMapHandle } from '../map/TopoMap';
 
 /** Keeps a framed trail above the Record button and the credits. */
 const BOTTOM_CLEARANCE = 44;
@@ -20,10 +22,16 @@ const BOTTOM_CLEARANCE = 44;
 interface ExploreMapProps {
   cards: TrailCards;
   userLocation: Fix | null;
+  landInspector: LandInspector;
   padding: Pick<MapPadding, 'top' | 'bottom'>;
 }
 
-export function ExploreMap({ cards, userLocation, padding }: ExploreMapProps): ReactElement {
+export function ExploreMap({
+  cards,
+  userLocation,
+  landInspector,
+  padding,
+}: ExploreMapProps): ReactElement {
   const { trails, selectedTrail } = cards;
   const { scheme } = useTheme();
   const { haptics } = useServices();
@@ -54,15 +62,18 @@ export function ExploreMap({ cards, userLocation, padding }: ExploreMapProps): R
   const pinOverlay = useMemo(() => place && buildPinOverlay(place, scheme), [place, scheme]);
   const userOverlay = useMemo(() => userLocation && buildUserOverlay(userLocation), [userLocation]);
 
-  function handlePress({ trailId }: MapPress): void {
+  function handlePress({ coordinate, trailId }: MapPress): void {
+    if (landInspector.isLayerOn) return landInspector.selectPoint({ coordinate, trailId });
     if (trailId === null) return;
     haptics.playEffect('selection');
     selectLine(trailId, { hasCard: trails.some(({ id }) => id === trailId) });
   }
 
   return (
-    <TopoMap
+    <LandMap
       ref={mapRef}
+      inspector={landInspector}
+      userLocation={userLocation}
       initialCamera={cameraTarget}
       overlays={compact([trailOverlay, userOverlay, pinOverlay])}
       padding={padding}

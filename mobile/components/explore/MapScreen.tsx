@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useLandInspector } from '../../lib/land/useLandInspector';
 import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useTrailCards } from '../../lib/trails/useTrailCards';
+import { LandCard } from '../land/LandCard';
+import { MapLayersButton } from '../layers/MapLayersButton';
 import { ExploreMap } from './ExploreMap';
 import { LocateButton } from './LocateButton';
 import { MapControls } from './MapControls';
@@ -14,6 +17,7 @@ import { RecordButton } from './RecordButton';
 export function MapScreen(): ReactElement {
   const cards = useTrailCards();
   const userLocation = useUserLocation();
+  const landInspector = useLandInspector();
   const sheetTop = useSharedValue(useSafeAreaFrame().height);
   const [paddingTop, setPaddingTop] = useState(0);
   const [paddingBottom, setPaddingBottom] = useState(DEFAULT_SHEET_HEIGHT);
@@ -22,20 +26,35 @@ export function MapScreen(): ReactElement {
       <ExploreMap
         cards={cards}
         userLocation={userLocation}
+        landInspector={landInspector}
         padding={{ top: paddingTop, bottom: paddingBottom }}
       />
       <MapControls onCoveredHeightChange={setPaddingTop}>
+        <MapLayersButton />
         <LocateButton userLocation={userLocation} />
       </MapControls>
-      <RecordButton sheetTop={sheetTop} />
-      <NearbySheet
-        cards={cards}
-        userLocation={userLocation}
-        animatedTop={sheetTop}
-        onCoveredHeightChange={setPaddingBottom}
-      />
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.trailControls,
+          landInspector.selection && styles.hidden,
+        ]}
+      >
+        <RecordButton sheetTop={sheetTop} />
+        <NearbySheet
+          cards={cards}
+          userLocation={userLocation}
+          animatedTop={sheetTop}
+          onCoveredHeightChange={setPaddingBottom}
+        />
+      </View>
+      <LandCard inspector={landInspector} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  trailControls: { pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+});

@@ -10,21 +10,25 @@ import { compact } from 'es-toolkit';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { LandInspector } from '../../lib/land/useLandInspector';
 import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useLiveTrack } from '../../lib/recording/liveTrack';
 import { useRecording } from '../../lib/recording/recordingStore';
 import { useTheme } from '../../lib/theme/theme';
-import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
+import { LandMap } from '../land/LandMap';
+import { MapLayersButton } from '../layers/MapLayersButton';
+import type { TopoMapHandle } from '../map/TopoMap';
 import { IconButton } from '../ui/IconButton';
 
 /** Shows the next few hundred meters of trail. */
 const TRACKING_ZOOM = 14;
 
-export function RecorderMap({
-  padding,
-}: {
+interface RecorderMapProps {
+  landInspector: LandInspector;
   padding: { top: number; bottom: number };
-}): ReactElement {
+}
+
+export function RecorderMap({ landInspector, padding }: RecorderMapProps): ReactElement {
   const { scheme } = useTheme();
   const mapRef = useRef<TopoMapHandle>(null);
   const fix = useUserLocation();
@@ -32,6 +36,7 @@ export function RecorderMap({
   // The way back lies under the track, so it needs no line of its own.
   const course = useRecording((state) => (state.wayBack ? null : state.course));
   const [isTracking, setIsTracking] = useState(true);
+  const isInspecting = landInspector.selection !== null;
   const hasZoomedIn = useRef(false);
 
   const courseOverlay = useMemo(
@@ -46,13 +51,13 @@ export function RecorderMap({
 
   const { lat, lon } = fix ?? {};
   useEffect(() => {
-    if (!isTracking || lat === undefined || lon === undefined) return;
+    if (!isTracking || isInspecting || lat === undefined || lon === undefined) return;
     mapRef.current?.moveCamera(
       { center: { lat, lon }, zoom: TRACKING_ZOOM },
       { isAnimated: hasZoomedIn.current },
     );
     hasZoomedIn.current = true;
-  }, [isTracking, lat, lon]);
+  }, [isTracking, isInspecting, lat, lon]);
 
   function showWholeHike(): void {
     const positions = compact([...listVertices(blocks), fix]).map(toPosition);
@@ -66,15 +71,19 @@ export function RecorderMap({
   );
   return (
     <>
-      <TopoMap
+      <LandMap
         ref={mapRef}
+        inspector={landInspector}
+        userLocation={fix}
         accessibilityLabel="Map of your hike"
         initialCamera={fix ? { center: fix, zoom: TRACKING_ZOOM } : { bbox: overviewBbox }}
         overlays={overlays}
         padding={padding}
+        onPress={landInspector.isLayerOn ? landInspector.selectPoint : undefined}
         onGestureStart={() => setIsTracking(false)}
       />
-      <View style={[styles.controls, { top: padding.top + SPACING.sm }]}>
+      <View style={[styles.controls, { top: padding.top + SPACING.sm, bottom: padding.bottom }]}>
+        <MapLayersButton />
         <IconButton
           icon={isTracking ? 'navigate' : 'navigate-outline'}
           variant={isTracking ? 'mapActive' : 'map'}
@@ -95,5 +104,14 @@ export function RecorderMap({
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', right: SPACING.md, gap: SPACING.sm },
+  // On a small phone, the buttons that do not fit above the panel wrap into a second column.
+  controls: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
 });

@@ -3,9 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLandInspector } from '../../lib/land/useLandInspector';
 import { finishHike } from '../../lib/recording/finishHike';
 import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useFinishHike } from '../../lib/recording/useFinishHike';
+import { LandCard } from '../land/LandCard';
 import { Screen } from '../ui/Screen';
 import { GuidanceCard } from './GuidanceCard';
 import { IdleRecorder } from './IdleRecorder';
@@ -24,6 +26,7 @@ export function RecorderScreen(): ReactElement {
 function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const landInspector = useLandInspector();
   const [padding, setPadding] = useState({ top: 0, bottom: 0 });
 
   function measureUncoveredArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -32,7 +35,7 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <RecorderMap padding={padding} />
+      <RecorderMap landInspector={landInspector} padding={padding} />
       <View
         style={[
           StyleSheet.absoluteFill,
@@ -46,8 +49,9 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
         <GuidanceCard />
         <RecorderWarnings />
         <View style={styles.uncoveredArea} onLayout={measureUncoveredArea} />
-        <RecorderPanel onFinish={onFinish} />
+        {!landInspector.selection && <RecorderPanel onFinish={onFinish} />}
       </View>
+      <LandCard inspector={landInspector} bottomInset={insets.bottom} />
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { useStartHike } from '../../lib/recording/useStartHike';
 import { deleteRoute, renameRoute } from '../../lib/routes/routeActions';
 import { useServices } from '../../lib/services';
 import { ROUTE_TYPE_LABELS } from '../../lib/trails/trailLabels';
+import { RouteLandSection } from '../land/LandSection';
 import { NameField } from '../summary/NameField';
 import { SummaryHeader } from '../summary/SummaryHeader';
 import { ActionBar } from '../ui/ActionBar';
@@ -41,6 +42,7 @@ export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
       <ScreenContent>
         <NameField label="Route name" draft={nameDraft} />
         <RouteOverview route={route} />
+        <RouteLandSection route={route} />
         <ListGroup>
           <ListRow
             icon="share-outline"

@@ -6,6 +6,8 @@ import { toDistanceQuantity, toElevationQuantity } from '@lodgepole/core/units/l
 import { toDurationQuantity } from '@lodgepole/core/units/time';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { useRouteStretches } from '../../lib/land/landQueries';
+import { useStretchWarningOverlay } from '../../lib/land/useStretchWarningOverlay';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { useTheme } from '../../lib/theme/theme';
 import { ElevationProfile } from '../elevation/ElevationProfile';
@@ -22,10 +24,16 @@ export function RouteOverview({ route }: { route: PlannedRoute }): ReactElement 
   const [scrubDistanceM, setScrubDistanceM] = useState<number | null>(null);
   const line = useMemo(() => measureLine(geometry.coordinates), [geometry]);
   const lineOverlay = useMemo(() => buildRouteOverlay(line.positions, scheme), [line, scheme]);
+  const warningOverlay = useStretchWarningOverlay(line.positions, useRouteStretches(route).data);
   const durationS = getTypicalDurationS({ lengthM: distanceM, gainM });
   return (
     <>
-      <SummaryMap line={line} lineOverlay={lineOverlay} scrubDistanceM={scrubDistanceM} />
+      <SummaryMap
+        line={line}
+        lineOverlay={lineOverlay}
+        underlay={warningOverlay}
+        scrubDistanceM={scrubDistanceM}
+      />
       <Card>
         <MetricRow
           metrics={[

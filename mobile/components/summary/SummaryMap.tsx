@@ -4,6 +4,7 @@ import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { getPositionAlong, type MeasuredLine } from '@lodgepole/core/geo/measuredLine';
 import type { MapOverlay } from '@lodgepole/core/map/overlay';
 import { buildScrubOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
+import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,19 +26,27 @@ function getFramedBbox({ positions }: MeasuredLine): Bbox {
 interface SummaryMapProps {
   line: MeasuredLine;
   lineOverlay: MapOverlay;
+  /** Drawn below the line. */
+  underlay?: MapOverlay;
   scrubDistanceM: number | null;
 }
 
 /** A still map of a line, with a button that opens it full screen. */
-export function SummaryMap({ line, lineOverlay, scrubDistanceM }: SummaryMapProps): ReactElement {
+export function SummaryMap({
+  line,
+  lineOverlay,
+  underlay,
+  scrubDistanceM,
+}: SummaryMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const height = Math.round(useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION);
   const [isExpanded, setIsExpanded] = useState(false);
   const camera = useMemo(() => ({ bbox: getFramedBbox(line) }), [line]);
   const overlays = useMemo(() => {
-    if (scrubDistanceM === null) return [lineOverlay];
-    return [lineOverlay, buildScrubOverlay(getPositionAlong(line, scrubDistanceM))];
-  }, [line, lineOverlay, scrubDistanceM]);
+    const lineOverlays = compact([underlay, lineOverlay]);
+    if (scrubDistanceM === null) return lineOverlays;
+    return [...lineOverlays, buildScrubOverlay(getPositionAlong(line, scrubDistanceM))];
+  }, [line, lineOverlay, underlay, scrubDistanceM]);
 
   return (
     <View style={{ height }}>

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { buildTrailGpxPath } from '../../lib/gpx/gpxPaths';
 import { useExportGpx } from '../../lib/gpx/useExportGpx';
+import { TrailLandSection } from '../land/LandSection';
 import { ActionBar } from '../ui/ActionBar';
 import { IconButton } from '../ui/IconButton';
 import { StartHikeButton } from './StartHikeButton';
@@ -43,6 +44,7 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <TrailHeading trail={trail} />
         <TrailFigures trail={trail} />
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
+        <TrailLandSection trail={trail} />
         {trail.trailhead && <TrailheadSection trailhead={trail.trailhead} />}
       </TrailDetailLayout>
       <TrailTopBar>

@@ -9,6 +9,8 @@ import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 
+import { useTrailStretches } from '../../lib/land/landQueries';
+import { useStretchWarningOverlay } from '../../lib/land/useStretchWarningOverlay';
 import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useTheme } from '../../lib/theme/theme';
 import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
@@ -44,6 +46,8 @@ export function TrailMap({ trail, scrubDistanceM, padding, onPress }: TrailMapPr
     mapRef.current?.moveCamera({ bbox: trail.bbox });
   }, [scrubPosition, trail.bbox]);
 
+  const stretches = useTrailStretches(trail).data;
+  const warningOverlay = useStretchWarningOverlay(trail.geometry.coordinates, stretches);
   const trailOverlay = useMemo(() => buildTrailOverlay(trail, scheme), [trail, scheme]);
   const userOverlay = useMemo(() => userLocation && buildUserOverlay(userLocation), [userLocation]);
   const scrubOverlay = useMemo(
@@ -55,7 +59,7 @@ export function TrailMap({ trail, scrubDistanceM, padding, onPress }: TrailMapPr
     <TopoMap
       ref={mapRef}
       initialCamera={{ bbox: trail.bbox }}
-      overlays={compact([trailOverlay, userOverlay, scrubOverlay])}
+      overlays={compact([warningOverlay, trailOverlay, userOverlay, scrubOverlay])}
       padding={padding}
       accessibilityLabel={`Map of ${trail.name}`}
       onPress={onPress}

@@ -1,6 +1,7 @@
 import type { Fix } from '@lodgepole/core/track/fix';
 
 import { updateCheckIn } from '../checkIn/checkInTimer';
+import { warnBeforeEntry } from '../land/warnBeforeEntry';
 import { updateCoursePosition } from '../recording/following';
 import { remindToResume } from '../recording/pause';
 import { pollPhoneStatus } from '../recording/phoneStatus';
@@ -18,6 +19,7 @@ const FIX_CONSUMERS: FixConsumer[] = [
   recordFixes,
   updateCheckIn,
   updateCoursePosition,
+  warnBeforeEntry,
   remindToResume,
   pollPhoneStatus,
 ];

@@ -2,6 +2,7 @@ import type { CheckIn } from '@lodgepole/core/checkIn/checkIn';
 import type { Stillness } from '@lodgepole/core/checkIn/stillness';
 import type { Course } from '@lodgepole/core/following/course';
 import { type Following, INITIAL_FOLLOWING } from '@lodgepole/core/following/following';
+import type { EntryWarningState } from '@lodgepole/core/land/entryWarning';
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import type { RecordingInterval } from '@lodgepole/core/track/intervals';
 import { createStore, useStore } from 'zustand';
@@ -26,6 +27,7 @@ export interface RecordingState {
   /** Followed in place of `course` while it is set. */
   wayBack: Course | null;
   following: Following;
+  landWarnings: EntryWarningState;
   /** Null until the pedometer has reported in that way. */
   watchedStepCount: number | null;
   historyStepCount: number | null;
@@ -38,6 +40,7 @@ export const IDLE_STATE: RecordingState = {
   course: null,
   wayBack: null,
   following: INITIAL_FOLLOWING,
+  landWarnings: {},
   watchedStepCount: null,
   historyStepCount: null,
 };

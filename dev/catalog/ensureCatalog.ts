@@ -7,7 +7,7 @@ import type { Database } from '@lodgepole/server/database/connection';
 import { importCatalog } from '@lodgepole/server/importers/importCatalog';
 import type { Dataset } from '@lodgepole/server/importers/manifest';
 import { reportToTerminal } from '@lodgepole/server/importers/progress';
-import { IMPORT_STAGES } from '@lodgepole/server/importers/stages';
+import { IMPORT_PHASES } from '@lodgepole/server/importers/stages';
 
 import type { DataSource } from './dataSource';
 
@@ -18,7 +18,8 @@ interface CatalogLocation {
 }
 
 function computeFingerprint(datasets: Dataset[], { bbox }: DataSource): string {
-  const stageVersions = IMPORT_STAGES.map(({ title, version }) => [title, version]);
+  const stages = IMPORT_PHASES.flatMap((phase) => [...phase.stages, phase.concurrentStage]);
+  const stageVersions = stages.map(({ title, version }) => [title, version]);
   return createHash('sha256')
     .update(JSON.stringify({ datasets, bbox, stageVersions }))
     .digest('hex');

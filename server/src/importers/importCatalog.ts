@@ -15,7 +15,8 @@ import { connectDatabase, type Database } from '../database/connection';
 import { OperatorError } from '../errors';
 import { type Dataset, listCredits } from './manifest';
 import type { ProgressReporter } from './progress';
-import { IMPORT_STAGES } from './stages';
+import { runPhase } from './runPhase';
+import { IMPORT_PHASES } from './stages';
 
 /** The live catalog, and the one before it for apps that still hold its tile URLs. */
 const RETAINED_CATALOG_COUNT = 2;
@@ -76,10 +77,8 @@ async function runStages(catalog: Catalog, options: ImportOptions): Promise<void
   });
   const { database, pool } = connection;
   try {
-    for (const stage of IMPORT_STAGES) {
-      await reportProgress(stage.title, (progress) =>
-        stage.run({ catalog, database, pool, datasets, bbox, progress }),
-      );
+    for (const phase of IMPORT_PHASES) {
+      await runPhase(phase, { catalog, database, pool, datasets, bbox }, reportProgress);
     }
   } finally {
     await connection.close();

@@ -14,13 +14,26 @@ export type ProgressReporter = (
   run: (progress: StageProgress) => Promise<string>,
 ) => Promise<void>;
 
+/** Stages that run at the same time share one spinner. */
+const spinner = ora({ discardStdin: false });
+const statusesByTitle = new Map<string, string>();
+
+function renderStatuses(): void {
+  spinner.text = [...statusesByTitle.values()].join(' · ');
+  if (statusesByTitle.size === 0) spinner.stop();
+  else if (process.stderr.isTTY && !spinner.isSpinning) spinner.start();
+}
+
 export const reportToTerminal: ProgressReporter = async (title, run) => {
   const startedAtMs = performance.now();
-  const spinner = ora({ text: title, discardStdin: false }).start();
+  statusesByTitle.set(title, title);
+  // Without a terminal, this prints the title as a line.
+  spinner.start(title);
   try {
     const summary = await run({
       setStatus: (status) => {
-        spinner.text = `${title}: ${status}`;
+        statusesByTitle.set(title, `${title}: ${status}`);
+        renderStatuses();
       },
       reportWarning: (message) => {
         spinner.clear();
@@ -30,6 +43,7 @@ export const reportToTerminal: ProgressReporter = async (title, run) => {
     const durationS = (performance.now() - startedAtMs) / MS_PER_SECOND;
     spinner.succeed(`${title}: ${summary} (${durationS.toFixed(1)} s)`);
   } finally {
-    spinner.stop();
+    statusesByTitle.delete(title);
+    renderStatuses();
   }
 };

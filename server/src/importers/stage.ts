@@ -17,6 +17,14 @@ export interface ImportContext {
   /** Limits the import to what intersects it. */
   bbox: Bbox | null;
   progress: StageProgress;
+  /** Aborts when a stage that runs at the same time fails. */
+  signal: AbortSignal;
+}
+
+/** The part of the context that a child process can receive. */
+export interface FileImportContext extends Pick<ImportContext, 'datasets' | 'bbox'> {
+  catalog: Pick<Catalog, 'directory'>;
+  progress: Pick<StageProgress, 'setStatus'>;
 }
 
 /** One step of an import. It creates its tables and files even when it has no dataset. */
@@ -28,9 +36,16 @@ export interface ImportStage {
   run(context: ImportContext): Promise<string>;
 }
 
+export interface ImportPhase {
+  /** They run in order. */
+  stages: ImportStage[];
+  /** Runs at the same time as `stages`. */
+  concurrentStage: ImportStage;
+}
+
 /** Reads each file of the given formats in manifest order, and names the file that fails. */
 export async function readDatasetFiles(
-  { datasets, progress }: ImportContext,
+  { datasets, progress }: FileImportContext,
   formats: DatasetFormat[],
   readFile: (filePath: string, dataset: Dataset) => Promise<void>,
 ): Promise<void> {

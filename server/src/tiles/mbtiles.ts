@@ -89,17 +89,20 @@ export async function writeMbtiles<Result>(
 /** An MBTiles file that every catalog has in its directory. */
 export interface CatalogTileset {
   write<Result>(
-    catalog: Catalog,
+    catalog: Pick<Catalog, 'directory'>,
     write: (writer: MbtilesWriter) => Promise<Result>,
   ): Promise<Result>;
   /** Opens the file once. It closes when the catalog is garbage-collected. */
-  getReader(catalog: Catalog): MbtilesReader;
+  getReader(catalog: Pick<Catalog, 'directory'>): MbtilesReader;
 }
 
 export function defineCatalogTileset(name: string, format: 'pbf' | 'png'): CatalogTileset {
-  const getFilePath = (catalog: Catalog): string => path.join(catalog.directory, `${name}.mbtiles`);
+  const getFilePath = (catalog: Pick<Catalog, 'directory'>): string =>
+    path.join(catalog.directory, `${name}.mbtiles`);
   return {
     write: (catalog, write) => writeMbtiles(getFilePath(catalog), { name, format }, write),
-    getReader: memoizeWeakly((catalog: Catalog) => openMbtiles(getFilePath(catalog))),
+    getReader: memoizeWeakly((catalog: Pick<Catalog, 'directory'>) =>
+      openMbtiles(getFilePath(catalog)),
+    ),
   };
 }

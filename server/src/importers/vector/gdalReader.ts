@@ -1,17 +1,14 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { open, readdir } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
-import { pathToFileURL } from 'node:url';
 
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 
+import { forkModule } from '../forkModule';
 import type { SourceFeature } from './sourceFeature';
 
 const CONVERTER_PATH = path.join(import.meta.dirname, 'gdalConverter.ts');
-const TYPESCRIPT_LOADER_URL = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 export interface ConversionRequest {
   filePath: string;
@@ -22,8 +19,7 @@ export interface ConversionRequest {
 
 /** GDAL blocks its thread and never returns memory, so it runs in a child process. */
 async function runConverter(request: ConversionRequest): Promise<void> {
-  const child = fork(CONVERTER_PATH, [JSON.stringify(request)], {
-    execArgv: ['--import', TYPESCRIPT_LOADER_URL],
+  const child = forkModule(CONVERTER_PATH, request, {
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
   });
   const [errorText] = await Promise.all([child.stderr && text(child.stderr), once(child, 'close')]);

@@ -3,43 +3,40 @@ import { formatNumber } from '@lodgepole/core/units/quantity';
 
 import type { MbtilesWriter } from '../../tiles/mbtiles';
 import { TERRAIN_TILESET } from '../../tiles/tilesets';
-import { type ImportContext, type ImportStage, readDatasetFiles, toDatasetError } from '../stage';
+import { type FileImportContext, readDatasetFiles, toDatasetError } from '../stage';
 import { createBlockCache, type DemFile, openDemFile } from './demFile';
 import { fillEdgeTiles } from './fillEdgeTiles';
 import { renderPyramid } from './pyramid';
 import { type RenderedTile, writeTerrainTiles } from './terrainTiles';
 
-export const terrainStage: ImportStage = {
-  title: 'Terrain',
-  version: 2,
-  async run(context) {
-    const blockCache = createBlockCache();
-    const files: DemFile[] = [];
-    try {
-      await readDatasetFiles(context, ['dem'], async (filePath, dataset) => {
-        const file = await openDemFile(filePath, blockCache);
-        files.push({
-          ...file,
-          // Pixels are read later, tile by tile, and a failure then must name the dataset too.
-          readWindow: (window) =>
-            file.readWindow(window).catch((error: unknown) => {
-              throw toDatasetError(dataset, filePath, error);
-            }),
-        });
+/** Returns a summary for the progress report. */
+export async function writeTerrainTileset(context: FileImportContext): Promise<string> {
+  const blockCache = createBlockCache();
+  const files: DemFile[] = [];
+  try {
+    await readDatasetFiles(context, ['dem'], async (filePath, dataset) => {
+      const file = await openDemFile(filePath, blockCache);
+      files.push({
+        ...file,
+        // Pixels are read later, tile by tile, and a failure then must name the dataset too.
+        readWindow: (window) =>
+          file.readWindow(window).catch((error: unknown) => {
+            throw toDatasetError(dataset, filePath, error);
+          }),
       });
-      const tileCount = await TERRAIN_TILESET.write(context.catalog, (writer) =>
-        writeTiles(context, files, writer),
-      );
-      return `${formatNumber(tileCount)} tiles`;
-    } finally {
-      await Promise.all(files.map((file) => file.close()));
-    }
-  },
-};
+    });
+    const tileCount = await TERRAIN_TILESET.write(context.catalog, (writer) =>
+      writeTiles(context, files, writer),
+    );
+    return `${formatNumber(tileCount)} tiles`;
+  } finally {
+    await Promise.all(files.map((file) => file.close()));
+  }
+}
 
 /** Returns the number of tiles written. */
 async function writeTiles(
-  { bbox, progress }: ImportContext,
+  { bbox, progress }: FileImportContext,
   files: DemFile[],
   writer: MbtilesWriter,
 ): Promise<number> {

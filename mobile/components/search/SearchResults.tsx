@@ -7,6 +7,7 @@ import type { Search } from '../../lib/search/useSearch';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { LoadFailure } from '../ui/LoadFailure';
+import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { TextButton } from '../ui/TextButton';
@@ -31,7 +32,7 @@ export function SearchResults({ search, hasDistances }: SearchResultsProps): Rea
     );
   }
 
-  const { text, trails, places } = data;
+  const { text, trails, places, isSavedOnly } = data;
   if (trails.length === 0 && places.length === 0) {
     // An empty result for an earlier text must not read as the answer to the current one.
     if (search.isSearching) return <ResultsSkeleton />;
@@ -39,7 +40,11 @@ export function SearchResults({ search, hasDistances }: SearchResultsProps): Rea
       <EmptyState
         icon="search-outline"
         title="No trails or places match"
-        message="Check the spelling, or try a nearby town, park or peak."
+        message={
+          isSavedOnly
+            ? 'You’re offline, so only your saved regions were searched.'
+            : 'Check the spelling, or try a nearby town, park or peak.'
+        }
       />
     );
   }
@@ -70,6 +75,14 @@ export function SearchResults({ search, hasDistances }: SearchResultsProps): Rea
           />
         ))}
       />
+      {isSavedOnly && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          title="From your saved regions"
+          message="Connect to search everywhere else."
+        />
+      )}
     </Fragment>
   );
 }

@@ -1,5 +1,6 @@
 import { CREATE_HIKE_TABLES } from '../hikes/hikeTables';
+import { CREATE_REGION_TABLE } from '../regions/regionTable';
 import { CREATE_ROUTE_TABLE } from '../routes/routeTable';
 
 /** `PRAGMA user_version` counts the applied scripts. Append only: never edit a released one. */
-export const MIGRATIONS: string[] = [CREATE_HIKE_TABLES, CREATE_ROUTE_TABLE];
+export const MIGRATIONS: string[] = [CREATE_HIKE_TABLES, CREATE_ROUTE_TABLE, CREATE_REGION_TABLE];

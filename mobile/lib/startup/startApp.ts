@@ -6,6 +6,7 @@ import { getInstallId } from '../installId/installId';
 import { syncLocationUpdates } from '../location/locationUpdates';
 import { authorizeTileRequests } from '../map/tileAuthorization';
 import { startRecordingEngine } from '../recording/recordingEngine';
+import { startDownloadEngine } from '../regions/downloadEngine';
 import type { Services } from '../services';
 import { getSettingsStore } from '../settings/settingsStore';
 
@@ -20,5 +21,5 @@ export const startApp = memoizeWeakly(async (services: Services): Promise<void> 
   ]);
   startEntitlementSync(services);
   startRecordingEngine(services);
-  await syncLocationUpdates(services);
+  await Promise.all([syncLocationUpdates(services), startDownloadEngine(services)]);
 });

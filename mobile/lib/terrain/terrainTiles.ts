@@ -9,6 +9,7 @@ import { uniqBy } from 'es-toolkit';
 
 import { getCatalogVersionStore } from '../catalog/catalogVersion';
 import { getConnectivityStore } from '../network/connectivityStore';
+import { readSavedTerrainTile } from '../regions/savedData';
 import type { Services } from '../services';
 
 /** A tile is about 4 km wide, so this covers several days of walking. */
@@ -66,6 +67,8 @@ async function downloadTile(services: Services, tile: TileId): Promise<void> {
 
 /** The tile, if the phone has it. It never waits for the network: a download serves later calls. */
 async function readTerrainTile(services: Services, tile: TileId): Promise<Uint8Array | null> {
+  const savedPng = await readSavedTerrainTile(services, tile);
+  if (savedPng) return savedPng;
   void downloadTile(services, tile);
   return getDownloadsByPath(services).get(getTilePath(tile))?.png ?? null;
 }
@@ -74,15 +77,29 @@ async function readTerrainTile(services: Services, tile: TileId): Promise<Uint8A
 export async function prefetchTerrain(services: Services, positions: Position[]): Promise<void> {
   const tiles = positions.map((position) => getTileAt(toLatLon(position), TERRAIN_SOURCE.maxZoom));
   for (const tile of uniqBy(tiles, getTilePath).slice(0, MAX_DOWNLOAD_COUNT)) {
-    await downloadTile(services, tile);
+    if (!(await readSavedTerrainTile(services, tile))) await downloadTile(services, tile);
   }
 }
 
 /** Ground elevation from the terrain tiles on the phone. */
-export const getLocalElevationModel = memoizeWeakly((services: Services): ElevationModel =>
-  createElevationModel({
+export const getLocalElevationModel = memoizeWeakly((services: Services): ElevationModel => {
+  const detailedModel = createElevationModel({
     readTile: (tile) => readTerrainTile(services, tile),
     zoom: TERRAIN_SOURCE.maxZoom,
     maxCachedTileCount: MAX_DECODED_TILE_COUNT,
-  }),
-);
+  });
+  // The terrain of a large region ends one zoom lower.
+  const coarseModel = createElevationModel({
+    readTile: (tile) => readSavedTerrainTile(services, tile),
+    zoom: TERRAIN_SOURCE.maxZoom - 1,
+    maxCachedTileCount: MAX_DECODED_TILE_COUNT,
+  });
+  return {
+    async sampleElevations(positions) {
+      const elevationsM = await detailedModel.sampleElevations(positions);
+      if (!elevationsM.includes(null)) return elevationsM;
+      const coarseElevationsM = await coarseModel.sampleElevations(positions);
+      return coarseElevationsM.map((coarseM, index) => elevationsM[index] ?? coarseM);
+    },
+  };
+});

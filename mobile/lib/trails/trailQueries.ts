@@ -1,6 +1,8 @@
 import type { NearbyTrailsQuery, Trail, TrailDetail } from '@lodgepole/core/api/trails';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { findSavedTrail, listSavedNearbyTrails } from '../regions/savedData';
+import { loadWithSavedFallback } from '../regions/savedFallback';
 import { useServices } from '../services';
 import { loadNearbyTrails, loadTrail } from './trailRepository';
 
@@ -9,7 +11,13 @@ export function useNearbyTrails(query: NearbyTrailsQuery | null): UseQueryResult
   const services = useServices();
   return useQuery({
     queryKey: ['trails', 'nearby', query],
-    queryFn: query ? ({ signal }) => loadNearbyTrails(services, query, signal) : skipToken,
+    queryFn: query
+      ? (context) =>
+          loadWithSavedFallback(context, {
+            request: loadNearbyTrails(services, query, context.signal),
+            readSaved: () => listSavedNearbyTrails(services, query),
+          })
+      : skipToken,
     placeholderData: keepPreviousData,
   });
 }
@@ -19,6 +27,13 @@ export function useTrail(trailId: string | null): UseQueryResult<TrailDetail | n
   const services = useServices();
   return useQuery({
     queryKey: ['trails', 'detail', trailId],
-    queryFn: trailId === null ? skipToken : ({ signal }) => loadTrail(services, trailId, signal),
+    queryFn:
+      trailId === null
+        ? skipToken
+        : (context) =>
+            loadWithSavedFallback(context, {
+              request: loadTrail(services, trailId, context.signal),
+              readSaved: () => findSavedTrail(services, trailId),
+            }),
   });
 }

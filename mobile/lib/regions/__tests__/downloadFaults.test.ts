@@ -26,25 +26,31 @@ const OFFSET_80_PERCENT = 0.8 * BASEMAP_SIZE_BYTES;
 const sendWrongBytes = (response) => response.end(Buffer.alloc(CHUNK_SIZE_BYTES));
 
 describe('an interrupted download', () => {
-  it.each([0, OFFSET_40_PERCENT])('continues after a connection reset at byte %i', async (offset) => {
-    const { server, services } = await setUpDownload();
-    server.faultsByOffset.set(offset, (response) => {
-      server.chunkRequests = [];
-      response.socket.resetAndDestroy();
-    });
+  it.each([0, OFFSET_40_PERCENT])(
+    'continues after a connection reset at byte %i',
+    async (offset) => {
+      const { server, services } = await setUpDownload();
+      server.faultsByOffset.set(offset, (response) => {
+        server.chunkRequests = [];
+        response.socket.resetAndDestroy();
+      });
 
-    queueRegion(services);
-    await triggerRetry(services);
+      queueRegion(services);
+      await triggerRetry(services);
 
-    await waitForStatus(services, 'ready');
-    expect(server.chunkRequests[0]).toBe(`basemap@${offset}`);
-  });
+      await waitForStatus(services, 'ready');
+      expect(server.chunkRequests[0]).toBe(`basemap@${offset}`);
+    },
+  );
 
   it('continues from the bytes on disk after the app is killed during a write at 50%', async () => {
     const { server, services } = await setUpDownload();
     queueRegion(services);
     await stallAtOffset(server, OFFSET_40_PERCENT);
-    const halfChunk = server.pack.bytesByName.basemap.subarray(OFFSET_40_PERCENT, OFFSET_50_PERCENT);
+    const halfChunk = server.pack.bytesByName.basemap.subarray(
+      OFFSET_40_PERCENT,
+      OFFSET_50_PERCENT,
+    );
     await services.files.appendFile(getPartialFilePath(server.pack.files[0]), halfChunk);
     server.chunkRequests = [];
 
@@ -74,7 +80,9 @@ describe('an interrupted download', () => {
     ['a 206 that is too short', 206, Buffer.alloc(100)],
   ])('appends nothing from %s', async (_description, status, body) => {
     const { server, services } = await setUpDownload();
-    server.faultsByOffset.set(OFFSET_40_PERCENT, (response) => response.writeHead(status).end(body));
+    server.faultsByOffset.set(OFFSET_40_PERCENT, (response) =>
+      response.writeHead(status).end(body),
+    );
 
     queueRegion(services);
     await waitForActivity(services, { phase: 'reconnecting' });
@@ -112,7 +120,10 @@ describe('a failed download', () => {
     queueRegion(services);
     await waitForStatus(services, 'failed');
 
-    expect(getRegion(services)).toMatchObject({ pack: null, download: { failureCause: 'checksum' } });
+    expect(getRegion(services)).toMatchObject({
+      pack: null,
+      download: { failureCause: 'checksum' },
+    });
   });
 
   it('succeeds on a retry after a wrong hash', async () => {
@@ -139,7 +150,10 @@ describe('a failed download', () => {
     sendChunk();
     await waitForStatus(services, 'failed');
 
-    expect(getRegion(services)).toMatchObject({ pack: null, download: { failureCause: 'storage' } });
+    expect(getRegion(services)).toMatchObject({
+      pack: null,
+      download: { failureCause: 'storage' },
+    });
   });
 
   it('requests no chunk when free space is under the size plus 200 MB', async () => {

@@ -12,7 +12,8 @@ afterEach(() => void vi.useRealTimers());
 function runQuery(request: Promise<string>, savedData: string | null, client = new QueryClient()) {
   const result = client.fetchQuery({
     queryKey: QUERY_KEY,
-    queryFn: (context) => loadWithSavedFallback(context, { request, readSaved: async () => savedData }),
+    queryFn: (context) =>
+      loadWithSavedFallback(context, { request, readSaved: async () => savedData }),
   });
   return { client, result };
 }

@@ -85,7 +85,7 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
   );
 
   return (
-    <PaywallLayout footer={footer} onClose={onClose}>
+    <PaywallLayout feature={feature} footer={footer} onClose={onClose}>
       <PageHeader
         overline={`Lodgepole ${TIER_NAMES[selectedTier]}`}
         title={feature ? FEATURE_HEADINGS[feature] : DEFAULT_HEADING}

@@ -28,7 +28,11 @@ export function PaywallScreen(): ReactElement {
     return <PaywallOffer key={tier} feature={feature} currentTier={tier} onClose={handleClose} />;
   }
   return (
-    <PaywallLayout footer={<Button label="Continue" onPress={handleClose} />} onClose={handleClose}>
+    <PaywallLayout
+      feature={feature}
+      footer={<Button label="Continue" onPress={handleClose} />}
+      onClose={handleClose}
+    >
       <IconTile icon="checkmark" tone="success" shape="circle" />
       <PageHeader overline="Thank you" title={`You have Lodgepole ${TIER_NAMES[tier]}`} />
       <BenefitList tier={tier} />

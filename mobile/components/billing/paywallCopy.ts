@@ -1,6 +1,8 @@
 import type { PaidFeature, PaidTier } from '@lodgepole/core/tiers/features';
 
 import type { CheckoutFailure } from '../../lib/billing/checkout';
+import type { ArtCalloutProps } from '../onboarding/ArtCallout';
+import type { MapArtName } from '../onboarding/MapArt';
 import type { IconName } from '../ui/Icon';
 import type { Tone } from '../ui/tone';
 
@@ -17,6 +19,80 @@ export const FEATURE_HEADINGS: Record<PaidFeature, string> = {
   companion: 'Hike with the Companion',
   tripPlan: 'Plan a trip with AI',
   hikeRecap: 'Get a recap of your hike',
+};
+
+/** The artwork shows a fictional area, and so do these examples. */
+export const FEATURE_EXAMPLES: Record<PaidFeature, ArtCalloutProps & { art: MapArtName }> = {
+  landOwnership: {
+    art: 'land',
+    icon: 'warning-outline',
+    tone: 'warning',
+    title: 'Private land nearby',
+    message: 'A heads-up before you cross',
+  },
+  unlimitedRegions: {
+    art: 'nearby',
+    icon: 'download-outline',
+    tone: 'success',
+    title: 'Saved for offline',
+    message: 'Every range on your list',
+  },
+  wildfires: {
+    art: 'nearby',
+    icon: 'flame-outline',
+    tone: 'accent',
+    title: 'Fire perimeters',
+    message: 'On the map with your trail',
+  },
+  alerts: {
+    art: 'trail',
+    icon: 'thunderstorm-outline',
+    tone: 'accent',
+    title: 'Storms, smoke and air',
+    message: 'Know before you climb',
+  },
+  routePlanner: {
+    art: 'trail',
+    icon: 'git-branch-outline',
+    tone: 'accent',
+    title: 'Tap to add a stop',
+    message: 'Your route follows the trails',
+  },
+  liveShare: {
+    art: 'track',
+    icon: 'people-outline',
+    tone: 'accent',
+    title: 'Send one link',
+    message: 'Friends follow in any browser',
+  },
+  sendToWatch: {
+    art: 'trail',
+    icon: 'watch-outline',
+    tone: 'accent',
+    title: 'The trail on your wrist',
+    message: 'Keep your phone in your pack',
+  },
+  companion: {
+    art: 'trail',
+    icon: 'sparkles-outline',
+    tone: 'accent',
+    title: '“What peak is that?”',
+    message: 'Ask anything along the way',
+  },
+  tripPlan: {
+    art: 'nearby',
+    icon: 'sparkles-outline',
+    tone: 'accent',
+    title: '“A weekend with lakes”',
+    message: 'A plan built from real trails',
+  },
+  hikeRecap: {
+    art: 'track',
+    icon: 'sparkles-outline',
+    tone: 'accent',
+    title: 'Your day in a few lines',
+    message: 'Written from your hike',
+  },
 };
 
 export const TIER_BENEFITS: Record<PaidTier, { icon: IconName; label: string }[]> = {

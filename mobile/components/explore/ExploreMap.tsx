@@ -47,6 +47,10 @@ export function ExploreMap({
   );
   useEffect(() => moveCamera(cameraTarget), [cameraTarget]);
 
+  // A search result or the Locate button moves the map away from the inspected point.
+  const { clearSelection } = landInspector;
+  useEffect(() => clearSelection(), [cameraTarget, clearSelection]);
+
   useEffect(() => {
     if (userLocation) openAtLocation(userLocation);
   }, [openAtLocation, userLocation]);

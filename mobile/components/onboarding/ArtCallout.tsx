@@ -8,7 +8,7 @@ import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import type { Tone } from '../ui/tone';
 
-interface ArtCalloutProps {
+export interface ArtCalloutProps {
   icon: IconName;
   tone: Tone;
   title: string;

@@ -25,8 +25,14 @@ export type MapArtName = keyof typeof IMAGES;
 
 const FADE_HEIGHT = 110;
 
-/** Fills its parent, and fades into the page at the bottom. */
-export function MapArt({ name }: { name: MapArtName }): ReactElement {
+interface MapArtProps {
+  name: MapArtName;
+  /** Fades into the page at the bottom. */
+  hasFade?: boolean;
+}
+
+/** Fills its parent. */
+export function MapArt({ name, hasFade = true }: MapArtProps): ReactElement {
   const { scheme, colors } = useTheme();
   const gradientId = useId();
   return (
@@ -38,17 +44,19 @@ export function MapArt({ name }: { name: MapArtName }): ReactElement {
         alt=""
         style={styles.image}
       />
-      <Svg width="100%" height={FADE_HEIGHT} style={styles.fade}>
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
-            <Stop offset={0.25} stopColor={colors.background} stopOpacity={0.16} />
-            <Stop offset={0.75} stopColor={colors.background} stopOpacity={0.86} />
-            <Stop offset={1} stopColor={colors.background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      {hasFade && (
+        <Svg width="100%" height={FADE_HEIGHT} style={styles.fade}>
+          <Defs>
+            <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+              <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+              <Stop offset={0.25} stopColor={colors.background} stopOpacity={0.16} />
+              <Stop offset={0.75} stopColor={colors.background} stopOpacity={0.86} />
+              <Stop offset={1} stopColor={colors.background} stopOpacity={1} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      )}
     </View>
   );
 }

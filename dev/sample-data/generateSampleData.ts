@@ -7,11 +7,14 @@ import { encodeDem } from './formats/dem';
 import { encodeGnis } from './formats/gnis';
 import { encodeOpenMapTiles } from './formats/openMapTiles';
 import { encodePadus } from './formats/padus';
+import { encodePhotoCsv, writePhotoFiles } from './formats/photos';
 import { encodeUsfsTrails } from './formats/usfsTrails';
 import { generateLandscape } from './landscape';
 
 /** Increment when the output changes, so that `npm run dev` generates and imports it again. */
-export const SAMPLE_DATA_VERSION = 2;
+export const SAMPLE_DATA_VERSION = 3;
+
+export const SAMPLE_CREDIT = 'Sample data';
 
 const SAMPLE_FILES = [
   { format: 'usfs-trails', fileName: 'trails.geojson', encode: encodeUsfsTrails },
@@ -19,6 +22,7 @@ const SAMPLE_FILES = [
   { format: 'padus', fileName: 'land.geojson', encode: encodePadus },
   { format: 'dem', fileName: 'elevation.tif', encode: encodeDem },
   { format: 'openmaptiles', fileName: 'basemap.mbtiles', encode: encodeOpenMapTiles },
+  { format: 'photos', fileName: 'photos.csv', encode: encodePhotoCsv },
 ] as const;
 
 /** Writes a data directory for the ordinary importers. Every run writes the same bytes. */
@@ -28,12 +32,13 @@ export async function generateSampleData(outputDirectory: string): Promise<void>
   for (const { fileName, encode } of SAMPLE_FILES) {
     await writeFile(path.join(outputDirectory, fileName), encode(landscape));
   }
+  await writePhotoFiles(outputDirectory);
 
   const datasets = SAMPLE_FILES.map(({ format, fileName }): ManifestEntry => ({
     id: `sample-${format}`,
     format,
     path: fileName,
-    credit: 'Sample data',
+    credit: SAMPLE_CREDIT,
     license: 'Fictional',
     publishedAt: '2027-01',
   }));

@@ -1,5 +1,10 @@
 import { waitForShutdownSignal } from '@lodgepole/server/commands/shutdownSignal';
-import { commandEnvironmentSchema, portSchema, readEnvironment } from '@lodgepole/server/config';
+import {
+  commandEnvironmentSchema,
+  portSchema,
+  publicBaseUrlSchema,
+  readEnvironment,
+} from '@lodgepole/server/config';
 import { startListening } from '@lodgepole/server/http/apiServer';
 import { startJobWorker } from '@lodgepole/server/jobs/worker';
 import { Command } from 'commander';
@@ -12,6 +17,7 @@ import { assertPortIsFree } from './ports';
 const devEnvironmentSchema = commandEnvironmentSchema.extend({
   PORT: portSchema.default(4000),
   PREVIEW_PORT: portSchema.default(8081),
+  PUBLIC_BASE_URL: publicBaseUrlSchema.optional(),
 });
 
 interface DevConfig {
@@ -19,12 +25,15 @@ interface DevConfig {
   storageDirectory: string;
   apiPort: number;
   metroPort: number;
+  publicBaseUrl: string | undefined;
   dataSource: DataSource;
 }
 
 interface DevStack {
   /** The address that the API listens on. */
   host: string;
+  /** Where the app reaches the API. Share links use it unless PUBLIC_BASE_URL is set. */
+  apiUrl: string;
   metro: MetroOptions;
   /** Resolves when the app can be opened. It runs while the data loads. */
   waitForApp?: () => Promise<void>;
@@ -42,6 +51,7 @@ export function readDevConfig(commandName: string): DevConfig {
     storageDirectory: environment.STORAGE_DIR,
     apiPort: environment.PORT,
     metroPort: environment.PREVIEW_PORT,
+    publicBaseUrl: environment.PUBLIC_BASE_URL,
     dataSource: selectDataSource(environment.STORAGE_DIR, sample),
   };
 }
@@ -55,7 +65,10 @@ export async function runDevStack(config: DevConfig, stack: DevStack): Promise<v
   const metroExit = runMetro(stack.metro, metroController.signal);
 
   async function serveApi(): Promise<void> {
-    const [devServer] = await Promise.all([openDevServer(config), stack.waitForApp?.()]);
+    const [devServer] = await Promise.all([
+      openDevServer({ ...config, publicBaseUrl: config.publicBaseUrl ?? stack.apiUrl }),
+      stack.waitForApp?.(),
+    ]);
     await startListening(devServer.server, stack.host, config.apiPort);
     const jobWorker = await startJobWorker(devServer.dependencies);
     console.log(stack.readyMessage);

@@ -22,6 +22,7 @@ await runCommand(async () => {
   const apiUrl = process.env.API_BASE_URL ?? `http://${getLanAddress()}:${config.apiPort}`;
   await runDevStack(config, {
     host: '0.0.0.0',
+    apiUrl,
     metro: {
       projectDirectory: path.resolve(import.meta.dirname, '../device'),
       expoArguments: ['--dev-client', '--lan', '--port', String(config.metroPort)],

@@ -40,6 +40,7 @@ await runCommand(async () => {
   await publishSqliteFiles();
   await runDevStack(config, {
     host: '127.0.0.1',
+    apiUrl,
     metro: {
       projectDirectory: PROJECT_DIRECTORY,
       expoArguments: ['--localhost', '--port', String(config.metroPort)],

@@ -19,6 +19,8 @@ interface DevServerOptions {
   databaseUrl: string;
   storageDirectory: string;
   dataSource: DataSource;
+  /** Omitted where nothing opens a share link, as in data tests. */
+  publicBaseUrl?: string;
 }
 
 export interface DevServer {
@@ -35,6 +37,7 @@ export async function openDevServer({
   databaseUrl,
   storageDirectory,
   dataSource,
+  publicBaseUrl = 'https://lodgepole.test',
 }: DevServerOptions): Promise<DevServer> {
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl);
@@ -47,6 +50,7 @@ export async function openDevServer({
     pool,
     catalogs: createCatalogRegistry(database, storageDirectory),
     storageDirectory,
+    publicBaseUrl,
     logLevel: 'warn',
     getNow: () => new Date(),
   };

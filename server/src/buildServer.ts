@@ -19,8 +19,10 @@ import { registerPhotoRoutes } from './photos/routes';
 import { registerRatingRoutes } from './ratings/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerSearchRoutes } from './search/routes';
+import { registerShareRoutes } from './share/routes';
 import { registerTileRoutes } from './tiles/routes';
 import { registerTrailRoutes } from './trails/routes';
+import { registerWatcherRoutes } from './watcher/routes';
 
 /** Routes that accept more, such as photo uploads, set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
@@ -63,5 +65,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
   registerSearchRoutes(server, dependencies);
   registerTileRoutes(server, dependencies);
   registerLandRoutes(server, dependencies);
+  registerShareRoutes(server, dependencies);
+  registerWatcherRoutes(server, dependencies);
   return server;
 }

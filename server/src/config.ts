@@ -23,10 +23,18 @@ export const commandEnvironmentSchema = z.object({
 
 export const portSchema = z.coerce.number().int().min(1).max(65_535);
 
+/** The watcher page requests its assets and tiles from the root of this origin. */
+export const publicBaseUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
+  .transform((text) => new URL(text))
+  .refine((url) => url.href === `${url.origin}/`, { error: 'must be an origin, with no path' })
+  .transform((url) => url.origin);
+
 export const productionEnvironmentSchema = commandEnvironmentSchema.extend({
   DATABASE_URL: databaseUrlSchema,
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: portSchema.default(4000),
+  PUBLIC_BASE_URL: publicBaseUrlSchema.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

@@ -8,6 +8,7 @@ import { migrateDatabase } from './database/setup';
 import type { ServerDependencies } from './dependencies';
 import { startListening } from './http/apiServer';
 import { startJobWorker } from './jobs/worker';
+import { getWatcherSite } from './watcher/site';
 
 await runCommand(async () => {
   const environment = readEnvironment(productionEnvironmentSchema);
@@ -19,10 +20,16 @@ await runCommand(async () => {
     pool: connection.pool,
     catalogs: createCatalogRegistry(connection.database, environment.STORAGE_DIR),
     storageDirectory: environment.STORAGE_DIR,
+    publicBaseUrl: environment.PUBLIC_BASE_URL ?? `http://127.0.0.1:${environment.PORT}`,
     logLevel: environment.LOG_LEVEL,
     getNow: () => new Date(),
   };
   const server = await buildServer(dependencies);
+  if (!environment.PUBLIC_BASE_URL) {
+    server.log.error('PUBLIC_BASE_URL is not set, so share links open only on this machine');
+  }
+  // A page that cannot be built must stop the deployment, not the first watcher.
+  await getWatcherSite();
   await startListening(server, environment.HOST, environment.PORT);
   const jobWorker = await startJobWorker(dependencies);
 

@@ -2,12 +2,12 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 
 import type { MapOverlay } from '@lodgepole/core/map/overlay';
 import type { MapViewProps } from '@lodgepole/mobile/lib/platform/mapView';
+import { syncOverlays } from '@lodgepole/watcher/map/syncOverlays';
 import type { Map as MapLibreMap, MapOptions } from 'maplibre-gl';
 import { type ReactElement, useEffect, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 
 import { loadStyle, readCamera, toCameraOptions } from './browserMap';
 import { addPressListeners } from './pressListeners';
-import { syncOverlays } from './syncOverlays';
 
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0 } as const;
 

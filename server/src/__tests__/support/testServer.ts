@@ -25,6 +25,7 @@ export async function createTestServer(overrides: Partial<ServerDependencies> = 
     pool: connection.pool,
     catalogs: createCatalogRegistry(connection.database, storageDirectory),
     storageDirectory,
+    publicBaseUrl: 'https://lodgepole.test',
     logLevel: 'error',
     getNow: () => new Date(),
     ...overrides,

@@ -1,0 +1,5 @@
+declare module '*.css';
+
+declare module 'maplibre-gl/dist/maplibre-gl-csp.js' {
+  export * from 'maplibre-gl';
+}

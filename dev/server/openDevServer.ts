@@ -10,6 +10,7 @@ import type { ApiServer } from '@lodgepole/server/http/apiServer';
 import type { DataSource } from '../catalog/dataSource';
 import { ensureCatalog } from '../catalog/ensureCatalog';
 import { registerDevRoutes } from './routes';
+import { resetSampleFeedback } from './sampleFeedback';
 
 /** The preview has its own port. No other web page may call the dev server. */
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -54,6 +55,7 @@ export async function openDevServer({
     logLevel: 'warn',
     getNow: () => new Date(),
   };
+  await resetSampleFeedback(dependencies);
   const server = await buildServer(dependencies);
   await server.register(fastifyCors, {
     origin: LOOPBACK_ORIGIN,

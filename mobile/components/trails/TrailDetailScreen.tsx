@@ -5,6 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { buildTrailGpxPath } from '../../lib/gpx/gpxPaths';
 import { useExportGpx } from '../../lib/gpx/useExportGpx';
 import { TrailLandSection } from '../land/LandSection';
+import { PhotoGallery } from '../photos/PhotoGallery';
+import { ConditionsSection } from '../reports/ConditionsSection';
+import { RatingSection } from '../reports/RatingSection';
 import { ActionBar } from '../ui/ActionBar';
 import { IconButton } from '../ui/IconButton';
 import { StartHikeButton } from './StartHikeButton';
@@ -45,6 +48,9 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <TrailFigures trail={trail} />
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
         <TrailLandSection trail={trail} />
+        <PhotoGallery trail={trail} />
+        <ConditionsSection trail={trail} />
+        <RatingSection trail={trail} />
         {trail.trailhead && <TrailheadSection trailhead={trail.trailhead} />}
       </TrailDetailLayout>
       <TrailTopBar>

@@ -9,6 +9,8 @@ import { startRecordingEngine } from '../recording/recordingEngine';
 import { startDownloadEngine } from '../regions/downloadEngine';
 import type { Services } from '../services';
 import { getSettingsStore } from '../settings/settingsStore';
+import { startUploadQueue } from '../uploads/uploadQueue';
+import { getUploadStore } from '../uploads/uploadStore';
 
 /** Loads stored state and resumes unfinished work, once. It never waits for the network. */
 export const startApp = memoizeWeakly(async (services: Services): Promise<void> => {
@@ -16,10 +18,12 @@ export const startApp = memoizeWeakly(async (services: Services): Promise<void> 
     getSettingsStore(services).hydration,
     getCatalogVersionStore(services).hydration,
     getEntitlementStore(services).hydration,
+    getUploadStore(services).hydration,
     getInstallId(services),
     authorizeTileRequests(services),
   ]);
   startEntitlementSync(services);
+  startUploadQueue(services);
   startRecordingEngine(services);
   await Promise.all([syncLocationUpdates(services), startDownloadEngine(services)]);
 });

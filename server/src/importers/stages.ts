@@ -1,5 +1,6 @@
 import { basemapStage } from './basemap/basemapStage';
 import { landStage } from './land/landStage';
+import { photosStage } from './photos/photosStage';
 import { placesStage } from './places/placesStage';
 import { searchStage } from './searchStage';
 import type { ImportPhase } from './stage';

@@ -2,6 +2,7 @@ import fastifyCors from '@fastify/cors';
 import { buildServer } from '@lodgepole/server/buildServer';
 import type { Catalog } from '@lodgepole/server/catalog/catalog';
 import { createCatalogRegistry } from '@lodgepole/server/catalog/catalogRegistry';
+import { DEFAULT_MAX_PACK_STORAGE_BYTES } from '@lodgepole/server/config';
 import { connectDatabase } from '@lodgepole/server/database/connection';
 import { createDatabaseIfMissing, migrateDatabase } from '@lodgepole/server/database/setup';
 import type { ServerDependencies } from '@lodgepole/server/dependencies';
@@ -52,6 +53,7 @@ export async function openDevServer({
     catalogs: createCatalogRegistry(database, storageDirectory),
     storageDirectory,
     publicBaseUrl,
+    maxPackStorageBytes: DEFAULT_MAX_PACK_STORAGE_BYTES,
     logLevel: 'warn',
     getNow: () => new Date(),
   };

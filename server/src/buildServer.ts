@@ -17,6 +17,7 @@ import { sendError } from './http/errorHandler';
 import { registerLandRoutes } from './land/routes';
 import { registerPhotoRoutes } from './photos/routes';
 import { registerRatingRoutes } from './ratings/routes';
+import { registerRegionRoutes } from './regions/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerSearchRoutes } from './search/routes';
 import { registerShareRoutes } from './share/routes';
@@ -67,5 +68,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
   registerLandRoutes(server, dependencies);
   registerShareRoutes(server, dependencies);
   registerWatcherRoutes(server, dependencies);
+  registerRegionRoutes(server, dependencies);
   return server;
 }

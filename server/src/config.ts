@@ -7,6 +7,8 @@ import { OperatorError } from './errors';
 
 const DEFAULT_STORAGE_DIRECTORY = path.resolve(import.meta.dirname, '../../.storage');
 
+export const DEFAULT_MAX_PACK_STORAGE_BYTES = 10e9;
+
 const databaseUrlSchema = z
   .string({ error: 'is required' })
   .regex(/^postgres(ql)?:\/\//, { error: 'must start with postgresql://' });
@@ -35,6 +37,11 @@ export const productionEnvironmentSchema = commandEnvironmentSchema.extend({
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: portSchema.default(4000),
   PUBLIC_BASE_URL: publicBaseUrlSchema.optional(),
+  MAX_PACK_STORAGE_BYTES: z.coerce
+    .number()
+    .int()
+    .positive()
+    .default(DEFAULT_MAX_PACK_STORAGE_BYTES),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

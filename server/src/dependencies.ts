@@ -9,6 +9,8 @@ export interface ServerDependencies {
   pool: pg.Pool;
   catalogs: CatalogRegistry;
   storageDirectory: string;
+  /** The disk space that finished region packs may take. */
+  maxPackStorageBytes: number;
   /** The origin of share links, without a trailing slash. */
   publicBaseUrl: string;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';

@@ -21,6 +21,7 @@ await runCommand(async () => {
     catalogs: createCatalogRegistry(connection.database, environment.STORAGE_DIR),
     storageDirectory: environment.STORAGE_DIR,
     publicBaseUrl: environment.PUBLIC_BASE_URL ?? `http://127.0.0.1:${environment.PORT}`,
+    maxPackStorageBytes: environment.MAX_PACK_STORAGE_BYTES,
     logLevel: environment.LOG_LEVEL,
     getNow: () => new Date(),
   };

@@ -52,9 +52,13 @@ export function getAncestorTile(tile: TileId, z: number): TileId {
   return { z, x: tile.x >> (tile.z - z), y: tile.y >> (tile.z - z) };
 }
 
-export function* iterateTiles([west, south, east, north]: Bbox, z: number): Generator<TileId> {
-  const first = getTileAt({ lat: north, lon: west }, z);
-  const last = getTileAt({ lat: south, lon: east }, z);
+/** The north-west and the south-east tile of a bbox. */
+export function getCornerTiles([west, south, east, north]: Bbox, z: number): [TileId, TileId] {
+  return [getTileAt({ lat: north, lon: west }, z), getTileAt({ lat: south, lon: east }, z)];
+}
+
+export function* iterateTiles(bbox: Bbox, z: number): Generator<TileId> {
+  const [first, last] = getCornerTiles(bbox, z);
   for (let x = first.x; x <= last.x; x++) {
     for (let y = first.y; y <= last.y; y++) yield { z, x, y };
   }

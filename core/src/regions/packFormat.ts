@@ -1,8 +1,10 @@
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
 /** Each file's `user_version`. Increase it with any change that an installed app could misread. */
 export const PACK_FORMAT_VERSION = 1;
 
 /**
- * The `catalog` file also holds `SEARCH_INDEX_SCHEMA`. Each `json` column is the API's own record.
+ * The `catalog` file also holds `SEARCH_INDEX_SCHEMA`. Each `data` is an encoded API record.
  * expo-sqlite has no R*Tree, so spatial queries scan the narrow `trail_index` instead.
  */
 export const PACK_CATALOG_SCHEMA = `
@@ -17,10 +19,9 @@ export const PACK_CATALOG_SCHEMA = `
     east REAL NOT NULL,
     north REAL NOT NULL
   ) WITHOUT ROWID;
-  CREATE TABLE trails (id TEXT PRIMARY KEY, json TEXT NOT NULL);
-  CREATE TABLE trail_details (id TEXT PRIMARY KEY, json TEXT NOT NULL);
-  CREATE TABLE trail_reports (id TEXT PRIMARY KEY, json TEXT NOT NULL);
-  CREATE TABLE places (id TEXT PRIMARY KEY, json TEXT NOT NULL);
+  CREATE TABLE trails (id TEXT PRIMARY KEY, data BLOB NOT NULL);
+  CREATE TABLE trail_details (id TEXT PRIMARY KEY, data BLOB NOT NULL);
+  CREATE TABLE places (id TEXT PRIMARY KEY, data BLOB NOT NULL);
 `;
 
 /** The `land` file holds this beside its MBTiles tables. The index covers a bbox query. */
@@ -31,7 +32,16 @@ export const PACK_LAND_SCHEMA = `
     south REAL NOT NULL,
     east REAL NOT NULL,
     north REAL NOT NULL,
-    json TEXT NOT NULL
+    data BLOB NOT NULL
   );
   CREATE INDEX land_cell_bounds ON land_cells (west, south, east, north);
 `;
+
+/** Deflated JSON, which takes about a third of the space of the text. */
+export function encodePackRecord(record: unknown): Uint8Array {
+  return deflateSync(strToU8(JSON.stringify(record)));
+}
+
+export function decodePackRecord(data: Uint8Array): unknown {
+  return JSON.parse(strFromU8(inflateSync(data)));
+}

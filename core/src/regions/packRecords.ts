@@ -1,8 +1,9 @@
 import type { Place } from '../api/search';
 import type { Trail, TrailDetail } from '../api/trails';
 import type { SelectRows } from '../search/searchIndex';
+import { decodePackRecord } from './packFormat';
 
-/** The type of the `json` column of each table of a `catalog` file. */
+/** The type of the `data` column of each table of a `catalog` file. */
 export interface PackRecords {
   trails: Trail;
   trail_details: TrailDetail;
@@ -19,11 +20,13 @@ export async function listPackRecords<Table extends keyof PackRecords>(
   for (const selectRows of catalogs) {
     const missingIds = ids.filter((id) => !recordsById.has(id));
     if (missingIds.length === 0) break;
-    const rows = await selectRows<{ id: string; json: string }>(
-      `SELECT id, json FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+    const rows = await selectRows<{ id: string; data: Uint8Array }>(
+      `SELECT id, data FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
       [JSON.stringify(missingIds)],
     );
-    for (const { id, json } of rows) recordsById.set(id, JSON.parse(json) as PackRecords[Table]);
+    for (const { id, data } of rows) {
+      recordsById.set(id, decodePackRecord(data) as PackRecords[Table]);
+    }
   }
   return ids.map((id) => recordsById.get(id)).filter((record) => record !== undefined);
 }

@@ -11,6 +11,7 @@ import type { LatLon } from '../geo/coordinates';
 import { getDistanceM } from '../geo/distance';
 import { getDistanceToLineM } from '../geo/distanceToLine';
 import type { SelectRows } from '../search/searchIndex';
+import { sortTrails } from '../trails/sortTrails';
 import { listPackRecords } from './packRecords';
 
 type BoundsRow = { id: string } & Record<'west' | 'south' | 'east' | 'north', number>;
@@ -51,7 +52,7 @@ export async function listNearbyPackTrails(
     nearestTrails = sortByDistance([...nearestTrails, ...trails], origin).slice(0, limit);
   }
   return {
-    trails: sort === 'length' ? sortBy(nearestTrails, ['lengthM']) : nearestTrails,
+    trails: sortTrails(nearestTrails, sort),
     isTruncated: candidates.length > limit,
   };
 }

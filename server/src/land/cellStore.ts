@@ -12,6 +12,9 @@ import type { Catalog } from '../catalog/catalog';
 /** A parsed cell takes about 10 KB. */
 const MAX_CACHED_CELL_COUNT = 5000;
 
+/** Takes a `Bbox` as its parameters. */
+const INTERSECTS_BBOX = 'east >= ? AND north >= ? AND west <= ? AND south <= ?';
+
 function getFilePath(catalog: Catalog): string {
   return path.join(catalog.directory, 'land-cells.sqlite');
 }
@@ -41,15 +44,34 @@ export async function writeLandCells(
   }
 }
 
-/** The source of cells for the functions of `core/land`. It needs no database round trip. */
-export const getLandCellReader = memoizeWeakly((catalog: Catalog): LandCellReader => {
+const getCellDatabase = memoizeWeakly((catalog: Catalog) => {
   const sqlite = new Sqlite(getFilePath(catalog), { readonly: true, fileMustExist: true });
   // The file never changes, and one lasting read transaction saves a file lock per statement.
-  sqlite.exec('BEGIN');
+  return sqlite.exec('BEGIN');
+});
+
+/** Streams the cells in `bbox`, without displacing those in the reader's cache. */
+export function* iterateLandCells(catalog: Catalog, bbox: Bbox): Generator<LandCell> {
+  const selectCells = getCellDatabase(catalog).prepare<Bbox, { json: string }>(`
+    SELECT json FROM cell_bounds JOIN cells USING (id) WHERE ${INTERSECTS_BBOX}
+  `);
+  for (const { json } of selectCells.iterate(...bbox)) yield JSON.parse(json) as LandCell;
+}
+
+export function measureLandCellBytes(catalog: Catalog, bbox: Bbox): number {
+  const selectTotal = getCellDatabase(catalog).prepare<Bbox, { sizeBytes: number }>(`
+    SELECT total(octet_length(json)) AS sizeBytes
+    FROM cell_bounds JOIN cells USING (id)
+    WHERE ${INTERSECTS_BBOX}
+  `);
+  return selectTotal.get(...bbox)?.sizeBytes ?? 0;
+}
+
+/** The source of cells for the functions of `core/land`. It needs no database round trip. */
+export const getLandCellReader = memoizeWeakly((catalog: Catalog): LandCellReader => {
+  const sqlite = getCellDatabase(catalog);
   const selectIds = sqlite.prepare<Bbox, { id: number }>(`
-    SELECT id FROM cell_bounds
-    WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?
-    ORDER BY id
+    SELECT id FROM cell_bounds WHERE ${INTERSECTS_BBOX} ORDER BY id
   `);
   const selectCell = sqlite.prepare<[number], { json: string }>(
     'SELECT json FROM cells WHERE id = ?',

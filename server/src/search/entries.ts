@@ -20,11 +20,14 @@ interface EntryRow extends LatLon {
   prominence: number;
 }
 
-/** Streams the entries of each section in descending prominence. */
+/** Streams the entries of each section in descending prominence: all, or those of `idsBySection`. */
 export function readSearchEntries(
   database: Database,
   catalog: Catalog,
+  idsBySection?: Record<SearchSection, string[]>,
 ): Record<SearchSection, AsyncIterable<SearchEntry>> {
+  const buildIdCondition = (section: SearchSection): RawBuilder<unknown> =>
+    idsBySection ? sql`id = ANY (${idsBySection[section]})` : sql`true`;
   // The sources have no visitor counts, so a trail is prominent by where it is and how complete.
   const trailRows = sql`
     SELECT
@@ -40,9 +43,12 @@ export function readSearchEntries(
         + CASE WHEN gain_m IS NOT NULL THEN 0.05 ELSE 0 END
         + 0.1 * log(1 + least(length_m, 100000) / 1000.0::float) AS prominence
     FROM ${catalog.getTable('trails')}
+    WHERE ${buildIdCondition('trails')}
   `;
   const placeRows = sql`
-    SELECT id, name, '' AS context, state, geom, prominence FROM ${catalog.getTable('places')}
+    SELECT id, name, '' AS context, state, geom, prominence
+    FROM ${catalog.getTable('places')}
+    WHERE ${buildIdCondition('places')}
   `;
   return { trails: streamEntries(database, trailRows), places: streamEntries(database, placeRows) };
 }

@@ -1,15 +1,23 @@
 import path from 'node:path';
 
-import type { TileId } from '@lodgepole/core/geo/tiles';
+import type { Bbox } from '@lodgepole/core/geo/coordinates';
+import { getCornerTiles, type TileId } from '@lodgepole/core/geo/tiles';
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import Sqlite from 'better-sqlite3';
 
 import type { Catalog } from '../catalog/catalog';
 
+interface TileTotals {
+  tileCount: number;
+  sizeBytes: number;
+}
+
 export interface MbtilesReader {
   /** The stored bytes, which for a vector tile are usually gzipped. */
   readTile(tile: TileId): Buffer | null;
   listTiles(z: number): TileId[];
+  /** Totals over the stored tiles of zoom `z` in `bbox`, without reading their data. */
+  measureTiles(bbox: Bbox, z: number): TileTotals;
   readMetadata(name: string): string | null;
   /** Null when the file has no tiles. */
   getMaxZoom(): number | null;
@@ -44,6 +52,11 @@ function createReader(sqlite: Sqlite.Database): MbtilesReader {
   const selectTileIds = sqlite.prepare<[number], { x: number; row: number }>(`
     SELECT tile_column AS x, tile_row AS row FROM tiles WHERE zoom_level = ? ORDER BY x, row
   `);
+  const selectTotals = sqlite.prepare<number[], TileTotals>(`
+    SELECT count(*) AS tileCount, total(length(tile_data)) AS sizeBytes
+    FROM tiles
+    WHERE zoom_level = ? AND tile_column BETWEEN ? AND ? AND tile_row BETWEEN ? AND ?
+  `);
   const selectMetadata = sqlite.prepare<[string], { value: string }>(
     'SELECT value FROM metadata WHERE name = ?',
   );
@@ -53,6 +66,11 @@ function createReader(sqlite: Sqlite.Database): MbtilesReader {
   return {
     readTile: ({ z, x, y }) => selectTile.get(z, x, flipRow(z, y))?.data ?? null,
     listTiles: (z) => selectTileIds.all(z).map(({ x, row }) => ({ z, x, y: flipRow(z, row) })),
+    measureTiles(bbox, z) {
+      const [first, last] = getCornerTiles(bbox, z);
+      const totals = selectTotals.get(z, first.x, last.x, flipRow(z, last.y), flipRow(z, first.y));
+      return totals ?? { tileCount: 0, sizeBytes: 0 };
+    },
     readMetadata: (name) => selectMetadata.get(name)?.value ?? null,
     getMaxZoom: () => selectMaxZoom.get()?.z ?? null,
     close: () => sqlite.close(),
@@ -63,6 +81,20 @@ export function openMbtiles(filePath: string): MbtilesReader {
   return createReader(new Sqlite(filePath, { readonly: true, fileMustExist: true }));
 }
 
+export function createMbtilesTables(
+  sqlite: Sqlite.Database,
+  metadata: Record<string, string | number>,
+): MbtilesWriter {
+  sqlite.exec(SCHEMA);
+  const insertMetadata = sqlite.prepare('INSERT INTO metadata VALUES (?, ?)');
+  for (const [name, value] of Object.entries(metadata)) insertMetadata.run(name, String(value));
+  const insertTile = sqlite.prepare('INSERT OR REPLACE INTO tiles VALUES (?, ?, ?, ?)');
+  return {
+    ...createReader(sqlite),
+    writeTile: ({ z, x, y }, data) => insertTile.run(z, x, flipRow(z, y), data),
+  };
+}
+
 /** Creates an MBTiles file, fills it through `write` in one transaction, and closes it. */
 export async function writeMbtiles<Result>(
   filePath: string,
@@ -71,14 +103,8 @@ export async function writeMbtiles<Result>(
 ): Promise<Result> {
   const sqlite = new Sqlite(filePath);
   try {
-    sqlite.exec(`BEGIN; ${SCHEMA}`);
-    const insertMetadata = sqlite.prepare('INSERT INTO metadata VALUES (?, ?)');
-    for (const [name, value] of Object.entries(metadata)) insertMetadata.run(name, String(value));
-    const insertTile = sqlite.prepare('INSERT OR REPLACE INTO tiles VALUES (?, ?, ?, ?)');
-    const result = await write({
-      ...createReader(sqlite),
-      writeTile: ({ z, x, y }, data) => insertTile.run(z, x, flipRow(z, y), data),
-    });
+    sqlite.exec('BEGIN');
+    const result = await write(createMbtilesTables(sqlite, metadata));
     sqlite.exec('COMMIT');
     return result;
   } finally {

@@ -7,6 +7,7 @@ import { inject } from 'vitest';
 
 import { buildServer } from '../../buildServer';
 import { createCatalogRegistry } from '../../catalog/catalogRegistry';
+import { DEFAULT_MAX_PACK_STORAGE_BYTES } from '../../config';
 import { connectDatabase } from '../../database/connection';
 import type { ServerDependencies } from '../../dependencies';
 import { importCatalog } from '../../importers/importCatalog';
@@ -26,6 +27,7 @@ export async function createTestServer(overrides: Partial<ServerDependencies> = 
     catalogs: createCatalogRegistry(connection.database, storageDirectory),
     storageDirectory,
     publicBaseUrl: 'https://lodgepole.test',
+    maxPackStorageBytes: DEFAULT_MAX_PACK_STORAGE_BYTES,
     logLevel: 'error',
     getNow: () => new Date(),
     ...overrides,

@@ -1,0 +1,42 @@
+import { getBbox, getBboxAround } from '@lodgepole/core/geo/bbox';
+import type { Bbox, Position } from '@lodgepole/core/geo/coordinates';
+import { MAX_BOUNDARY_DISTANCE_M } from '@lodgepole/core/land/pointLookup';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Catalog } from '../catalog/catalog';
+import type { Database } from '../database/connection';
+
+/** The part of a catalog that a pack holds. */
+export interface PackArea {
+  database: Database;
+  catalog: Catalog;
+  bounds: Bbox;
+}
+
+export function buildEnvelope(bbox: Bbox): RawBuilder<unknown> {
+  return sql`ST_MakeEnvelope(${sql.join(bbox)}, 4326)`;
+}
+
+/** Extends `bounds` by the farthest that a land lookup from within them reads. */
+export function getLandCellBounds([west, south, east, north]: Bbox): Bbox {
+  const corners = [south, north].flatMap((lat) => [west, east].map((lon) => ({ lat, lon })));
+  const positions = corners.flatMap((corner): Position[] => {
+    const [minLon, minLat, maxLon, maxLat] = getBboxAround(corner, MAX_BOUNDARY_DISTANCE_M);
+    return [
+      [minLon, minLat],
+      [maxLon, maxLat],
+    ];
+  });
+  return getBbox(positions);
+}
+
+/** Includes each park and forest that reaches into the area, wherever its center is. */
+export async function listPlaceIds({ database, catalog, bounds }: PackArea): Promise<string[]> {
+  const envelope = buildEnvelope(bounds);
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM ${catalog.getTable('places')} WHERE geom && ${envelope}
+    UNION
+    SELECT 'area-' || id FROM ${catalog.getTable('named_areas')} WHERE ST_Intersects(geom, ${envelope})
+  `.execute(database);
+  return rows.map(({ id }) => id);
+}

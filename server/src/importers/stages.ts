@@ -16,7 +16,7 @@ export const IMPORT_PHASES: ImportPhase[] = [
     concurrentStage: terrainStage,
   },
   {
-    stages: [placesStage, trailsStage, trailTilesStage, searchStage],
+    stages: [placesStage, trailsStage, trailTilesStage, photosStage, searchStage],
     concurrentStage: contourStage,
   },
 ];

@@ -2,6 +2,9 @@ import type { PackFile, PackFileName } from '@lodgepole/core/api/regions';
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { sumBy } from 'es-toolkit';
 
+/** For an area with no named place. */
+export const DEFAULT_REGION_NAME = 'My region';
+
 /** Verified files of one `dataVersion`. Only these reach the map. */
 export interface SavedPack {
   dataVersion: string;

@@ -1,0 +1,1 @@
+export { AddRegionScreen as default } from '../../components/regions/AddRegionScreen';

@@ -36,3 +36,10 @@ export function getBboxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
   const lonRadiusDeg = latRadiusDeg / Math.cos(toRadians(lat));
   return [lon - lonRadiusDeg, lat - latRadiusDeg, lon + lonRadiusDeg, lat + latRadiusDeg];
 }
+
+/** Moves each edge outward by `marginM`. It is not wrapped at the antimeridian. */
+export function expandBbox([west, south, east, north]: Bbox, marginM: number): Bbox {
+  const [outerWest, outerSouth] = getBboxAround({ lat: south, lon: west }, marginM);
+  const [, , outerEast, outerNorth] = getBboxAround({ lat: north, lon: east }, marginM);
+  return [outerWest, outerSouth, outerEast, outerNorth];
+}

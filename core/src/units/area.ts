@@ -24,10 +24,18 @@ function getFractionDigitCount(area: number): number {
   return area < 10 ? 1 : 0;
 }
 
+function toQuantity(areaM2: number, { unit, sizeM2 }: { unit: string; sizeM2: number }): Quantity {
+  const area = Math.max(areaM2 / sizeM2, MIN_DISPLAYED_AREA);
+  return { value: formatNumber(area, getFractionDigitCount(area)), unit };
+}
+
 /** Acres or hectares, and square miles or kilometers for the largest areas. */
 export function toAreaQuantity(areaM2: number, units: UnitSystem): Quantity {
   const isLarge = areaM2 / SMALL_UNITS[units].sizeM2 > MAX_SMALL_UNIT_AREA;
-  const { unit, sizeM2 } = (isLarge ? LARGE_UNITS : SMALL_UNITS)[units];
-  const area = Math.max(areaM2 / sizeM2, MIN_DISPLAYED_AREA);
-  return { value: formatNumber(area, getFractionDigitCount(area)), unit };
+  return toQuantity(areaM2, (isLarge ? LARGE_UNITS : SMALL_UNITS)[units]);
+}
+
+/** Always square miles or kilometers. */
+export function toLargeAreaQuantity(areaKm2: number, units: UnitSystem): Quantity {
+  return toQuantity(areaKm2 * LARGE_UNITS.metric.sizeM2, LARGE_UNITS[units]);
 }

@@ -12,6 +12,7 @@ import type { FakeServices } from '../../fakes/services';
 import { createBrowserMap } from './browserMap';
 import { BrowserMapView } from './BrowserMapView';
 import { createMapInspector, type MapInspector } from './mapInspector';
+import { addMbtilesProtocol } from './mbtilesProtocol';
 import { createSnapshotRenderer } from './snapshotRenderer';
 
 const OFFLINE_SCHEME = 'offline';
@@ -31,6 +32,7 @@ export function createBrowserMapView({
   const inspector = createMapInspector();
   const headersByName = new Map<string, MapRequestHeader>();
 
+  addMbtilesProtocol(files);
   addProtocol(OFFLINE_SCHEME, () => Promise.reject(new Error('The preview is offline')));
   addProtocol(FAKE_FILES_SCHEME, async ({ url, type }) => {
     const bytes = files.bytesByUri.get(url);

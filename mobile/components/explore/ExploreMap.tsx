@@ -7,6 +7,7 @@ import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'r
 
 import type { LandInspector } from '../../lib/land/useLandInspector';
 import type { MapPress } from '../../lib/map/mapPress';
+import { useShownRegionOverlay } from '../../lib/regions/useShownRegionOverlay';
 import { useServices } from '../../lib/services';
 import { useTheme } from '../../lib/theme/theme';
 import { useExplore } from '../../lib/trails/exploreStore';
@@ -59,6 +60,7 @@ export function ExploreMap({
     if (selectedTrail) frameOpeningTrail(selectedTrail);
   }, [frameOpeningTrail, selectedTrail]);
 
+  const regionOverlay = useShownRegionOverlay();
   const trailOverlay = useMemo(
     () => highlightedTrail && buildTrailOverlay(highlightedTrail, scheme),
     [highlightedTrail, scheme],
@@ -79,7 +81,7 @@ export function ExploreMap({
       inspector={landInspector}
       userLocation={userLocation}
       initialCamera={cameraTarget}
-      overlays={compact([trailOverlay, userOverlay, pinOverlay])}
+      overlays={compact([regionOverlay, trailOverlay, userOverlay, pinOverlay])}
       padding={padding}
       accessibilityLabel={selectedTrail ? `Map showing ${selectedTrail.name}` : undefined}
       onPress={handlePress}

@@ -8,6 +8,7 @@ import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useTrailCards } from '../../lib/trails/useTrailCards';
 import { LandCard } from '../land/LandCard';
 import { MapLayersButton } from '../layers/MapLayersButton';
+import { DownloadRegionButton } from '../regions/DownloadRegionButton';
 import { ExploreMap } from './ExploreMap';
 import { LocateButton } from './LocateButton';
 import { MapControls } from './MapControls';
@@ -31,6 +32,7 @@ export function MapScreen(): ReactElement {
       />
       <MapControls onCoveredHeightChange={setPaddingTop}>
         <MapLayersButton />
+        <DownloadRegionButton />
         <LocateButton userLocation={userLocation} />
       </MapControls>
       <View

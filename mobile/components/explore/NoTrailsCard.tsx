@@ -39,7 +39,7 @@ export function NoTrailsCard({ cards }: { cards: TrailCards }): ReactElement {
         icon="cloud-offline-outline"
         tone="neutral"
         title="You’re offline"
-        message="Connect to load trails. Recording still works."
+        message="No trails are saved here. Recording still works."
         action={retryAction}
       />
     );

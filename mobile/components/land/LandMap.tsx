@@ -1,4 +1,3 @@
-import { MIN_TOUCH_TARGET, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import type { Viewport } from '@lodgepole/core/map/camera';
 import { buildParcelOverlay } from '@lodgepole/core/map/overlays/landOverlays';
 import { buildPinOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
@@ -12,7 +11,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useHasFeature } from '../../lib/billing/useTier';
 import { useLandStyle } from '../../lib/land/landLayerStore';
@@ -23,9 +21,6 @@ import { useTheme } from '../../lib/theme/theme';
 import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
 import { CoverageBadge } from './CoverageBadge';
 import { CurrentLandBadge } from './CurrentLandBadge';
-
-/** Clears the compass on one side and the map's buttons on the other. */
-const BADGE_MARGIN = SCREEN_MARGIN + MIN_TOUCH_TARGET + SPACING.xs;
 
 interface LandMapProps extends Omit<ComponentProps<typeof TopoMap>, 'ref' | 'land'> {
   ref: RefObject<TopoMapHandle | null>;
@@ -65,38 +60,27 @@ export function LandMap({
   );
 
   return (
-    <>
-      <TopoMap
-        {...mapProps}
-        ref={ref}
-        land={landStyle}
-        overlays={compact([...overlays, pinOverlay, parcelOverlay])}
-        padding={point && cardHeight !== null ? { ...padding, bottom: cardHeight } : padding}
-        onViewportChange={(nextViewport, cause) => {
-          setViewport(nextViewport);
-          onViewportChange?.(nextViewport, cause);
-        }}
-      />
-      <View style={[styles.badges, { top: (padding?.top ?? 0) + SPACING.sm }]}>
-        {isUnlocked && userLocation && !point && (
-          <CurrentLandBadge
-            fix={userLocation}
-            onPress={() => selectPoint({ coordinate: userLocation, trailId: null })}
-          />
-        )}
-        {landStyle && viewport && <CoverageBadge viewport={viewport} />}
-      </View>
-    </>
+    <TopoMap
+      {...mapProps}
+      ref={ref}
+      land={landStyle}
+      badges={
+        <>
+          {isUnlocked && userLocation && !point && (
+            <CurrentLandBadge
+              fix={userLocation}
+              onPress={() => selectPoint({ coordinate: userLocation, trailId: null })}
+            />
+          )}
+          {landStyle && viewport && <CoverageBadge viewport={viewport} />}
+        </>
+      }
+      overlays={compact([...overlays, pinOverlay, parcelOverlay])}
+      padding={point && cardHeight !== null ? { ...padding, bottom: cardHeight } : padding}
+      onViewportChange={(nextViewport, cause) => {
+        setViewport(nextViewport);
+        onViewportChange?.(nextViewport, cause);
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  badges: {
-    position: 'absolute',
-    left: BADGE_MARGIN,
-    right: BADGE_MARGIN,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    pointerEvents: 'box-none',
-  },
-});

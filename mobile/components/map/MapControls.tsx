@@ -1,14 +1,15 @@
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import { MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import { formatCreditLine } from '@lodgepole/core/map/credits';
 import { getMetersPerPoint } from '@lodgepole/core/map/projection';
 import { getViewport } from '@lodgepole/core/map/viewport';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useCatalogVersion } from '../../lib/catalog/catalogVersion';
 import type { CameraController } from '../../lib/map/cameraController';
 import { createStyleHook } from '../../lib/theme/theme';
+import { NotDownloadedBadge } from '../regions/NotDownloadedBadge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Compass } from './Compass';
@@ -18,14 +19,22 @@ import { ScaleBar } from './ScaleBar';
 /** Leaves room for a button in the opposite corner of a 360-point screen. */
 const MAX_CAPTION_WIDTH = 184;
 
+/** Clears the compass on one side and the map's buttons on the other. */
+const BADGE_MARGIN = SCREEN_MARGIN + MIN_TOUCH_TARGET + SPACING.xs;
+
 interface MapControlsProps {
   controller: CameraController;
   /** Whether the map draws land ownership, whose sources are then credited. */
   hasLand: boolean;
+  badges: ReactNode;
 }
 
 /** The compass, scale bar and credits. Only this part of a map renders while the camera moves. */
-export function MapControls({ controller, hasLand }: MapControlsProps): ReactElement | null {
+export function MapControls({
+  controller,
+  hasLand,
+  badges,
+}: MapControlsProps): ReactElement | null {
   const styles = useStyles();
   const { camera, size, padding } = useStore(controller.store);
   const credits =
@@ -37,6 +46,10 @@ export function MapControls({ controller, hasLand }: MapControlsProps): ReactEle
   const isRotated = Math.round(bearingDeg) % 360 !== 0;
   return (
     <View style={[styles.area, padding]}>
+      <View style={styles.badges}>
+        <NotDownloadedBadge center={center} />
+        {badges}
+      </View>
       {isRotated && (
         <View style={styles.compass}>
           <Compass
@@ -73,6 +86,15 @@ export function MapControls({ controller, hasLand }: MapControlsProps): ReactEle
 
 const useStyles = createStyleHook(({ colors }) => ({
   area: { position: 'absolute', pointerEvents: 'box-none' },
+  badges: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: BADGE_MARGIN,
+    right: BADGE_MARGIN,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    pointerEvents: 'box-none',
+  },
   compass: { position: 'absolute', top: SPACING.sm, left: SPACING.lg },
   captionTarget: {
     position: 'absolute',

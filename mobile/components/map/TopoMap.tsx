@@ -13,6 +13,7 @@ import { projectCoordinate, unprojectPoint, wrapCoordinate } from '@lodgepole/co
 import { getViewport } from '@lodgepole/core/map/viewport';
 import {
   type ReactElement,
+  type ReactNode,
   type Ref,
   useImperativeHandle,
   useLayoutEffect,
@@ -26,6 +27,7 @@ import { type CameraMoveOptions, createCameraController } from '../../lib/map/ca
 import { findPressedFeatures, type MapPress } from '../../lib/map/mapPress';
 import { useMapStyle } from '../../lib/map/useMapStyle';
 import type { MapViewHandle } from '../../lib/platform/mapView';
+import { useNotDownloadedMask } from '../../lib/regions/useNotDownloadedMask';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { MapControls } from './MapControls';
@@ -49,6 +51,8 @@ interface TopoMapProps {
   overlays?: MapOverlay[];
   /** Draws land ownership. Screens use `LandMap`, which also says where land is missing. */
   land?: LandStyle | null;
+  /** Stacked at the top of the uncovered area. */
+  badges?: ReactNode;
   /** Covered edges. Camera targets, the viewport, the compass and the credits stay inside them. */
   padding?: Partial<MapPadding>;
   /** When false, touches pass through to the parent, for example a scroll view. */
@@ -69,6 +73,7 @@ export function TopoMap({
   initialCamera,
   overlays = NO_OVERLAYS,
   land = null,
+  badges,
   padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   isInteractive = true,
   accessibilityLabel = 'Topographic map',
@@ -81,6 +86,7 @@ export function TopoMap({
   const { MapView } = useServices().mapView;
   const styles = useStyles();
   const { mapStyle, hasFailed, retry } = useMapStyle(land);
+  const drawnOverlays = useNotDownloadedMask(overlays);
   const viewRef = useRef<MapViewHandle>(null);
   const isGestureActive = useRef(false);
   const [controller] = useState(() => createCameraController(initialCamera));
@@ -151,7 +157,7 @@ export function TopoMap({
           <MapView
             ref={viewRef}
             mapStyle={mapStyle}
-            overlays={overlays}
+            overlays={drawnOverlays}
             initialCamera={camera}
             onReady={handleReady}
             onCameraMove={handleCameraMove}
@@ -164,7 +170,7 @@ export function TopoMap({
       {hasFailed ? (
         <MapFailure padding={{ top, right, bottom, left }} onRetry={retry} />
       ) : (
-        <MapControls controller={controller} hasLand={land !== null} />
+        <MapControls controller={controller} hasLand={land !== null} badges={badges} />
       )}
     </View>
   );

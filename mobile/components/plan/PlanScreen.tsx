@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { TabHeader } from '../navigation/TabHeader';
+import { RegionsSection } from '../regions/RegionsSection';
 import { RoutesSection } from '../routes/RoutesSection';
 import { Screen, ScreenContent } from '../ui/Screen';
 
@@ -9,6 +10,7 @@ export function PlanScreen(): ReactElement {
     <Screen>
       <ScreenContent>
         <TabHeader overline="Before you go" title="Plan" />
+        <RegionsSection />
         <RoutesSection />
       </ScreenContent>
     </Screen>

@@ -8,6 +8,7 @@ import { finishHike } from '../../lib/recording/finishHike';
 import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useFinishHike } from '../../lib/recording/useFinishHike';
 import { LandCard } from '../land/LandCard';
+import { SaveMapOffer } from '../regions/SaveMapOffer';
 import { Screen } from '../ui/Screen';
 import { GuidanceCard } from './GuidanceCard';
 import { IdleRecorder } from './IdleRecorder';
@@ -48,6 +49,7 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
       >
         <GuidanceCard />
         <RecorderWarnings />
+        <SaveMapOffer />
         <View style={styles.uncoveredArea} onLayout={measureUncoveredArea} />
         {!landInspector.selection && <RecorderPanel onFinish={onFinish} />}
       </View>

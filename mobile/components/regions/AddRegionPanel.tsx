@@ -27,7 +27,11 @@ interface AddRegionPanelProps {
   onHeightChange: (height: number) => void;
 }
 
-export function AddRegionPanel({ preview, onDownload, onHeightChange }: AddRegionPanelProps): ReactElement {
+export function AddRegionPanel({
+  preview,
+  onDownload,
+  onHeightChange,
+}: AddRegionPanelProps): ReactElement {
   const styles = useStyles();
   const { files } = useServices();
   const units = useUnits();
@@ -39,8 +43,16 @@ export function AddRegionPanel({ preview, onDownload, onHeightChange }: AddRegio
   const [typedName, setTypedName] = useState<string | null>(null);
 
   return (
-    <View style={[styles.panel, { maxHeight, paddingBottom }]} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)} testID="add-region-panel">
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <View
+      style={[styles.panel, { maxHeight, paddingBottom }]}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      testID="add-region-panel"
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <TextField
           label="Region name"
           value={typedName ?? estimate?.suggestedName ?? ''}
@@ -54,8 +66,14 @@ export function AddRegionPanel({ preview, onDownload, onHeightChange }: AddRegio
         <MetricRow
           hasEqualColumns
           metrics={[
-            { label: 'Area', ...(areaKm2 > 0 ? toLargeAreaQuantity(areaKm2, units) : UNKNOWN_QUANTITY) },
-            { label: 'Estimated size', ...(estimate ? toDataSizeQuantity(estimate.sizeBytes) : UNKNOWN_QUANTITY) },
+            {
+              label: 'Area',
+              ...(areaKm2 > 0 ? toLargeAreaQuantity(areaKm2, units) : UNKNOWN_QUANTITY),
+            },
+            {
+              label: 'Estimated size',
+              ...(estimate ? toDataSizeQuantity(estimate.sizeBytes) : UNKNOWN_QUANTITY),
+            },
             { label: 'Free on phone', ...toDataSizeQuantity(files.getFreeSpaceBytes()) },
           ]}
         />

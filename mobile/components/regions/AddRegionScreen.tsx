@@ -60,7 +60,10 @@ export function AddRegionScreen(): ReactElement {
           onChange={setBbox}
         />
       )}
-      <KeyboardAvoidingView behavior="padding" style={[styles.panelArea, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.panelArea, { paddingTop: insets.top }]}
+      >
         <AddRegionPanel
           preview={preview}
           onDownload={startDownload}

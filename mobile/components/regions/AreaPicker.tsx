@@ -1,8 +1,8 @@
 import { SPACING } from '@lodgepole/core/design/layout';
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import type { CameraTarget, Viewport } from '@lodgepole/core/map/camera';
-import { buildRegionOutlineOverlay } from '@lodgepole/core/map/overlays/regionOverlays';
 import { buildUserOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
+import { buildRegionOutlineOverlay } from '@lodgepole/core/map/overlays/regionOverlays';
 import { insetRect, type ScreenRect } from '@lodgepole/core/regions/selectionRect';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
@@ -25,11 +25,21 @@ interface AreaPickerProps {
 }
 
 /** A full-screen map with a selection rectangle. */
-export function AreaPicker({ initialCamera, paddingBottom, isInvalid, onChange }: AreaPickerProps): ReactElement {
+export function AreaPicker({
+  initialCamera,
+  paddingBottom,
+  isInvalid,
+  onChange,
+}: AreaPickerProps): ReactElement {
   const { scheme } = useTheme();
   const frame = useSafeAreaFrame();
   const paddingTop = useSafeAreaInsets().top + PICKER_BAR_HEIGHT;
-  const uncoveredRect = { left: 0, top: paddingTop, right: frame.width, bottom: frame.height - paddingBottom };
+  const uncoveredRect = {
+    left: 0,
+    top: paddingTop,
+    right: frame.width,
+    bottom: frame.height - paddingBottom,
+  };
   const limits = insetRect(uncoveredRect, SPACING.lg);
   const [rect, setRect] = useState(() => insetRect(limits, SPACING.lg));
   const mapRef = useRef<TopoMapHandle>(null);
@@ -37,7 +47,14 @@ export function AreaPicker({ initialCamera, paddingBottom, isInvalid, onChange }
 
   const packs = useSavedPacks();
   const userLocation = useUserLocation();
-  const savedOverlay = useMemo(() => buildRegionOutlineOverlay(packs.map(({ bounds }) => bounds), scheme), [packs, scheme]);
+  const savedOverlay = useMemo(
+    () =>
+      buildRegionOutlineOverlay(
+        packs.map(({ bounds }) => bounds),
+        scheme,
+      ),
+    [packs, scheme],
+  );
   const userOverlay = useMemo(() => userLocation && buildUserOverlay(userLocation), [userLocation]);
 
   function reportSelection({ left, top, right, bottom }: ScreenRect): void {
@@ -77,7 +94,12 @@ export function AreaPicker({ initialCamera, paddingBottom, isInvalid, onChange }
         accessibilityLabel="Map of the area to save"
         onViewportChange={handleViewportChange}
       />
-      <SelectionRectangle rect={rect} limits={limits} isInvalid={isInvalid} onChange={handleRectChange} />
+      <SelectionRectangle
+        rect={rect}
+        limits={limits}
+        isInvalid={isInvalid}
+        onChange={handleRectChange}
+      />
       <AreaPickerBar onZoom={changeZoom} />
     </View>
   );

@@ -1,4 +1,10 @@
-import { FLOATING_SHADOW, MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
+import {
+  FLOATING_SHADOW,
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '@lodgepole/core/design/layout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,14 +32,30 @@ export function AreaPickerBar({ onZoom }: { onZoom: (zoomChange: number) => void
           Choose an area
         </Text>
       </View>
-      <IconButton icon="remove" variant="map" accessibilityLabel="Zoom out" onPress={() => onZoom(-ZOOM_STEP)} />
-      <IconButton icon="add" variant="map" accessibilityLabel="Zoom in" onPress={() => onZoom(ZOOM_STEP)} />
+      <IconButton
+        icon="remove"
+        variant="map"
+        accessibilityLabel="Zoom out"
+        onPress={() => onZoom(-ZOOM_STEP)}
+      />
+      <IconButton
+        icon="add"
+        variant="map"
+        accessibilityLabel="Zoom in"
+        onPress={() => onZoom(ZOOM_STEP)}
+      />
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  bar: { position: 'absolute', left: SCREEN_MARGIN, right: SCREEN_MARGIN, flexDirection: 'row', gap: SPACING.sm },
+  bar: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
   title: {
     flex: 1,
     alignItems: 'center',

@@ -36,7 +36,9 @@ export function PreviewNotice({ preview }: { preview: DownloadPreview }): ReactE
       tone="neutral"
       icon="airplane"
       title="Works with no signal"
-      message={hasLand ? 'Map, trails, search and land ownership.' : 'Topo map, trail details and search.'}
+      message={
+        hasLand ? 'Map, trails, search and land ownership.' : 'Topo map, trail details and search.'
+      }
     />
   );
 }

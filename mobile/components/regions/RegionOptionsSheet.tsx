@@ -3,7 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { MAX_NAME_LENGTH } from '../../lib/naming/name';
 import { useNameDraft } from '../../lib/naming/useNameDraft';
 import type { OfflineRegion } from '../../lib/regions/region';
-import { cancelUpdate, deleteRegion, renameRegion, startUpdate } from '../../lib/regions/regionActions';
+import {
+  cancelUpdate,
+  deleteRegion,
+  renameRegion,
+  startUpdate,
+} from '../../lib/regions/regionActions';
 import { describePack } from '../../lib/regions/regionLabels';
 import { showRegionOnMap } from '../../lib/regions/regionNavigation';
 import { useServices } from '../../lib/services';
@@ -33,7 +38,11 @@ export function RegionOptionsSheet({ region, onClose }: RegionOptionsSheetProps)
 
   if (step === 'rename') {
     return (
-      <Sheet title="Rename region" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      <Sheet
+        title="Rename region"
+        onClose={onClose}
+        footer={<Button label="Done" onPress={onClose} />}
+      >
         <TextField
           label="Region name"
           value={nameDraft.text}
@@ -56,13 +65,18 @@ export function RegionOptionsSheet({ region, onClose }: RegionOptionsSheetProps)
         onClose={onClose}
         footer={
           <>
-            <Button label="Delete region" variant="destructive" onPress={() => closeAndRun(() => deleteRegion(services, id))} />
+            <Button
+              label="Delete region"
+              variant="destructive"
+              onPress={() => closeAndRun(() => deleteRegion(services, id))}
+            />
             <Button label="Keep region" variant="inverse" onPress={onClose} />
           </>
         }
       >
         <Text color="textSecondary">
-          “{name}” will be removed from this phone, and you’ll need a signal to see its map. Your hikes and routes stay.
+          “{name}” will be removed from this phone, and you’ll need a signal to see its map. Your
+          hikes and routes stay.
         </Text>
       </Sheet>
     );
@@ -70,15 +84,34 @@ export function RegionOptionsSheet({ region, onClose }: RegionOptionsSheetProps)
   return (
     <Sheet title={name} overline={pack ? describePack(pack) : 'Not saved yet'} onClose={onClose}>
       <ListGroup>
-        <ListRow icon="map-outline" title="Show on map" onPress={() => closeAndRun(() => showRegionOnMap(services, region))} />
+        <ListRow
+          icon="map-outline"
+          title="Show on map"
+          onPress={() => closeAndRun(() => showRegionOnMap(services, region))}
+        />
         <ListRow icon="create-outline" title="Rename" onPress={() => setStep('rename')} />
         {pack && !download && (
-          <ListRow icon="refresh" title="Update" subtitle="Get the latest map and trails" onPress={() => closeAndRun(() => startUpdate(services, id))} />
+          <ListRow
+            icon="refresh"
+            title="Update"
+            subtitle="Get the latest map and trails"
+            onPress={() => closeAndRun(() => startUpdate(services, id))}
+          />
         )}
         {pack && download && (
-          <ListRow icon="close" title="Cancel update" subtitle="Your saved map still works" onPress={() => closeAndRun(() => cancelUpdate(services, id))} />
+          <ListRow
+            icon="close"
+            title="Cancel update"
+            subtitle="Your saved map still works"
+            onPress={() => closeAndRun(() => cancelUpdate(services, id))}
+          />
         )}
-        <ListRow icon="trash-outline" tone="error" title="Delete" onPress={() => setStep('delete')} />
+        <ListRow
+          icon="trash-outline"
+          tone="error"
+          title="Delete"
+          onPress={() => setStep('delete')}
+        />
       </ListGroup>
     </Sheet>
   );

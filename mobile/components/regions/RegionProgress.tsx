@@ -8,15 +8,27 @@ import { TONE_COLORS } from '../ui/tone';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
 /** The status line and progress bar of a region. Renders nothing for one that is ready. */
-export function RegionProgress({ status, statusText, progress }: RegionDisplay): ReactElement | null {
+export function RegionProgress({
+  status,
+  statusText,
+  progress,
+}: RegionDisplay): ReactElement | null {
   if (statusText === null) return null;
   return (
     <View style={styles.container}>
-      <Text variant="footnote" color={TONE_COLORS[STATUS_APPEARANCES[status].tone].foreground} isTabular>
+      <Text
+        variant="footnote"
+        color={TONE_COLORS[STATUS_APPEARANCES[status].tone].foreground}
+        isTabular
+      >
         {statusText}
       </Text>
       {progress !== null && (
-        <ProgressBar progress={progress} isPaused={status !== 'downloading'} accessibilityLabel="Download progress" />
+        <ProgressBar
+          progress={progress}
+          isPaused={status !== 'downloading'}
+          accessibilityLabel="Download progress"
+        />
       )}
     </View>
   );

@@ -19,7 +19,11 @@ export function RegionRow({ region }: { region: OfflineRegion }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View style={styles.row}>
-      <Touchable accessibilityHint="Shows this region’s options" onPress={() => setIsSheetOpen(true)} style={styles.content}>
+      <Touchable
+        accessibilityHint="Shows this region’s options"
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.content}
+      >
         <RegionThumbnail bbox={region.bbox} status={status} />
         <View style={styles.text}>
           <Text weight="medium" numberOfLines={2}>

@@ -19,7 +19,13 @@ const SIZE = { width: 60, height: 60 };
 /** Shows the middle of a large region, since the hillshade fades out in more distant views. */
 const MIN_ZOOM = 9;
 
-export function RegionThumbnail({ bbox, status }: { bbox: Bbox; status: RegionStatus }): ReactElement {
+export function RegionThumbnail({
+  bbox,
+  status,
+}: {
+  bbox: Bbox;
+  status: RegionStatus;
+}): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { icon, tone } = STATUS_APPEARANCES[status];
@@ -31,7 +37,13 @@ export function RegionThumbnail({ bbox, status }: { bbox: Bbox; status: RegionSt
       <View style={styles.picture}>
         <Icon name="map-outline" size={24} color="successText" />
         {uri !== null && (
-          <Image source={{ uri }} testID="map-snapshot" accessibilityLabel="" transition={DURATION_MS.normal} style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri }}
+            testID="map-snapshot"
+            accessibilityLabel=""
+            transition={DURATION_MS.normal}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </View>
       <View style={[styles.badge, { backgroundColor: colors[TONE_COLORS[tone].foreground] }]}>

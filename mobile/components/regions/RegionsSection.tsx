@@ -19,7 +19,9 @@ function UsageSummary({ regions }: { regions: OfflineRegion[] }): ReactElement {
   const isUnlimited = useHasFeature('unlimitedRegions');
   const usedSlotCount = Math.min(regions.length, FREE_REGION_LIMIT);
   const savedBytes = getTotalBytes(regions.flatMap(({ pack }) => pack?.files ?? []));
-  const usage = isUnlimited ? `${formatDataSize(savedBytes)} saved` : `${usedSlotCount} of ${FREE_REGION_LIMIT} free regions used`;
+  const usage = isUnlimited
+    ? `${formatDataSize(savedBytes)} saved`
+    : `${usedSlotCount} of ${FREE_REGION_LIMIT} free regions used`;
   return (
     <Text variant="caption" color="textMuted" align="center">
       {usage} · {formatDataSize(files.getFreeSpaceBytes())} left on phone

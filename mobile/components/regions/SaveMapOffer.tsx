@@ -1,6 +1,6 @@
 import { SPACING } from '@lodgepole/core/design/layout';
-import { getBbox, getBboxAround } from '@lodgepole/core/geo/bbox';
 import type { Course } from '@lodgepole/core/following/course';
+import { getBbox, getBboxAround } from '@lodgepole/core/geo/bbox';
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { type ReactElement, useState } from 'react';
@@ -63,11 +63,23 @@ export function SaveMapOffer(): ReactElement | null {
   const userLocation = useUserLocation();
   if (isDismissed || hasExpired || !isOnline || !userLocation) return null;
   return (
-    <OfferCard key={course?.name} course={course} start={userLocation} onDismiss={() => dismissalStore.setState({ hikeId })} />
+    <OfferCard
+      key={course?.name}
+      course={course}
+      start={userLocation}
+      onDismiss={() => dismissalStore.setState({ hikeId })}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, marginTop: SPACING.sm, paddingVertical: 0, paddingRight: SPACING.xs },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    marginTop: SPACING.sm,
+    paddingVertical: 0,
+    paddingRight: SPACING.xs,
+  },
   row: { flex: 1 },
 });

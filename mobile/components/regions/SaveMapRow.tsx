@@ -28,13 +28,26 @@ function DownloadingRow({ region }: { region: OfflineRegion }): ReactElement {
   );
 }
 
-function UnsavedRow({ preview, onSave }: { preview: DownloadPreview; onSave: () => void }): ReactElement {
+function UnsavedRow({
+  preview,
+  onSave,
+}: {
+  preview: DownloadPreview;
+  onSave: () => void;
+}): ReactElement {
   const units = useUnits();
   const { blocker, estimate, missingSpaceBytes } = preview;
   // Without an estimate, the download can still wait in the queue for a better signal.
   if (blocker && blocker !== 'estimateFailed') {
     const { title, message } = describeBlocker(blocker, missingSpaceBytes, units);
-    return <ListRow icon="download-outline" tone="neutral" title="Map not saved" subtitle={`${title}. ${message}`} />;
+    return (
+      <ListRow
+        icon="download-outline"
+        tone="neutral"
+        title="Map not saved"
+        subtitle={`${title}. ${message}`}
+      />
+    );
   }
   const coverageGap = estimate && describeCoverageGap(estimate);
   return (
@@ -58,5 +71,7 @@ export function SaveMapRow(area: MapArea): ReactElement {
   const state = useSaveMap(area);
   if (state.kind === 'downloading') return <DownloadingRow region={state.region} />;
   if (state.kind === 'unsaved') return <UnsavedRow preview={state.preview} onSave={state.save} />;
-  return <ListRow {...STATUS_APPEARANCES.ready} title="Map saved" subtitle="Works with no signal" />;
+  return (
+    <ListRow {...STATUS_APPEARANCES.ready} title="Map saved" subtitle="Works with no signal" />
+  );
 }

@@ -1,6 +1,11 @@
 import { FLOATING_SHADOW, MIN_TOUCH_TARGET, RADIUS } from '@lodgepole/core/design/layout';
 import type { ScreenPoint } from '@lodgepole/core/map/camera';
-import { moveRect, type RectCorner, resizeRect, type ScreenRect } from '@lodgepole/core/regions/selectionRect';
+import {
+  moveRect,
+  type RectCorner,
+  resizeRect,
+  type ScreenRect,
+} from '@lodgepole/core/regions/selectionRect';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -32,7 +37,11 @@ function DragHandle({ testID, point, onBegin, onDrag, children }: DragHandleProp
     .onUpdate(({ translationX, translationY }) => onDrag({ x: translationX, y: translationY }));
   return (
     <GestureDetector gesture={gesture}>
-      <View testID={testID} collapsable={false} style={[styles.handleTarget, { left: point.x, top: point.y }]}>
+      <View
+        testID={testID}
+        collapsable={false}
+        style={[styles.handleTarget, { left: point.x, top: point.y }]}
+      >
         {children}
       </View>
     </GestureDetector>
@@ -47,7 +56,12 @@ interface SelectionRectangleProps {
 }
 
 /** Lies over a map. Only its handles take touches, so the map pans and zooms below it. */
-export function SelectionRectangle({ rect, limits, isInvalid, onChange }: SelectionRectangleProps): ReactElement {
+export function SelectionRectangle({
+  rect,
+  limits,
+  isInvalid,
+  onChange,
+}: SelectionRectangleProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [dragStartRect, setDragStartRect] = useState(rect);
@@ -60,7 +74,13 @@ export function SelectionRectangle({ rect, limits, isInvalid, onChange }: Select
       <View style={[styles.scrim, { left: 0, right: 0, top: bottom, bottom: 0 }]} />
       <View style={[styles.scrim, { left: 0, width: left, top, height }]} />
       <View style={[styles.scrim, { left: right, right: 0, top, height }]} />
-      <View style={[styles.outline, isInvalid && styles.invalidOutline, { left, top, width: right - left, height, borderColor: color }]} />
+      <View
+        style={[
+          styles.outline,
+          isInvalid && styles.invalidOutline,
+          { left, top, width: right - left, height, borderColor: color },
+        ]}
+      />
       <DragHandle
         testID="selection-center"
         point={{ x: (left + right) / 2, y: (top + bottom) / 2 }}
@@ -88,7 +108,12 @@ export function SelectionRectangle({ rect, limits, isInvalid, onChange }: Select
 
 const useStyles = createStyleHook(({ colors }) => ({
   container: { pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', pointerEvents: 'none', opacity: 0.65, backgroundColor: colors.scrim },
+  scrim: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    opacity: 0.65,
+    backgroundColor: colors.scrim,
+  },
   outline: { position: 'absolute', pointerEvents: 'none', borderWidth: 3 },
   invalidOutline: { borderStyle: 'dashed' },
   handleTarget: {
@@ -99,7 +124,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  cornerHandle: { width: 22, height: 22, borderRadius: RADIUS.pill, borderWidth: 4, backgroundColor: colors.onAccent },
+  cornerHandle: {
+    width: 22,
+    height: 22,
+    borderRadius: RADIUS.pill,
+    borderWidth: 4,
+    backgroundColor: colors.onAccent,
+  },
   centerHandle: {
     width: 34,
     height: 34,

@@ -1,3 +1,4 @@
+import { getBbox } from '@lodgepole/core/geo/bbox';
 import type { PlannedRoute } from '@lodgepole/core/routes/plannedRoute';
 import { buildRouteCourse } from '@lodgepole/core/routes/routeCourse';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -12,6 +13,7 @@ import { deleteRoute, renameRoute } from '../../lib/routes/routeActions';
 import { useServices } from '../../lib/services';
 import { ROUTE_TYPE_LABELS } from '../../lib/trails/trailLabels';
 import { RouteLandSection } from '../land/LandSection';
+import { SaveMapRow } from '../regions/SaveMapRow';
 import { NameField } from '../summary/NameField';
 import { SummaryHeader } from '../summary/SummaryHeader';
 import { ActionBar } from '../ui/ActionBar';
@@ -28,6 +30,7 @@ export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
   const startHike = useStartHike();
   const nameDraft = useNameDraft(route.name, (name) => renameRoute(services, route.id, name));
   const course = useMemo(() => buildRouteCourse(route), [route]);
+  const bbox = useMemo(() => getBbox(route.geometry.coordinates), [route]);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { name } = nameDraft;
 
@@ -44,6 +47,7 @@ export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
         <RouteOverview route={route} />
         <RouteLandSection route={route} />
         <ListGroup>
+          <SaveMapRow name={name} bbox={bbox} />
           <ListRow
             icon="share-outline"
             title="Export GPX"

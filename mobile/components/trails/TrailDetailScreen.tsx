@@ -6,10 +6,12 @@ import { buildTrailGpxPath } from '../../lib/gpx/gpxPaths';
 import { useExportGpx } from '../../lib/gpx/useExportGpx';
 import { TrailLandSection } from '../land/LandSection';
 import { PhotoGallery } from '../photos/PhotoGallery';
+import { SaveMapRow } from '../regions/SaveMapRow';
 import { ConditionsSection } from '../reports/ConditionsSection';
 import { RatingSection } from '../reports/RatingSection';
 import { ActionBar } from '../ui/ActionBar';
 import { IconButton } from '../ui/IconButton';
+import { ListGroup } from '../ui/ListGroup';
 import { StartHikeButton } from './StartHikeButton';
 import { TrailDetailLayout } from './TrailDetailLayout';
 import { TrailFigures } from './TrailFigures';
@@ -47,6 +49,9 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <TrailHeading trail={trail} />
         <TrailFigures trail={trail} />
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
+        <ListGroup>
+          <SaveMapRow name={trail.name} bbox={trail.bbox} />
+        </ListGroup>
         <TrailLandSection trail={trail} />
         <PhotoGallery trail={trail} />
         <ConditionsSection trail={trail} />

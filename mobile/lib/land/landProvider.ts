@@ -4,6 +4,7 @@ import type { Bbox, LatLon } from '@lodgepole/core/geo/coordinates';
 import type { LandCellReader } from '@lodgepole/core/land/cellSearch';
 
 import type { Services } from '../services';
+import { findSavedLandProvider } from './savedLandProvider';
 import { createServerLandProvider } from './serverLandProvider';
 
 export interface LandProvider {
@@ -14,6 +15,6 @@ export interface LandProvider {
 }
 
 /** The provider for questions about `bbox`. All land data but the tiles reaches the app here. */
-export function getLandProvider(services: Services, _bbox: Bbox): LandProvider {
-  return createServerLandProvider(services);
+export function getLandProvider(services: Services, bbox: Bbox): LandProvider {
+  return findSavedLandProvider(services, bbox) ?? createServerLandProvider(services);
 }

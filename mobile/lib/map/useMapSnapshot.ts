@@ -1,12 +1,13 @@
-import type { Camera, MapSize } from '@lodgepole/core/map/camera';
+import { type Camera, type MapSize, NO_PADDING } from '@lodgepole/core/map/camera';
 import { buildThumbnailStyle } from '@lodgepole/core/map/style/mapStyle';
+import { getViewport } from '@lodgepole/core/map/viewport';
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../services';
 import { useUnits } from '../settings/settingsStore';
 import { useTheme } from '../theme/theme';
 import { enqueueSnapshot } from './snapshotQueue';
-import { useTileSets } from './useTileSets';
+import { useSnapshotTileSets } from './useTileSets';
 
 /** Drawn larger and shown reduced, a thumbnail gets the finer relief of the next zoom level. */
 const OVERSAMPLING_FACTOR = 2;
@@ -16,7 +17,7 @@ export function useMapSnapshot(camera: Camera, size: MapSize): string | null {
   const { mapView } = useServices();
   const { scheme } = useTheme();
   const units = useUnits();
-  const tileSets = useTileSets();
+  const tileSets = useSnapshotTileSets(getViewport(camera, { size, padding: NO_PADDING }).bbox);
   const { data: uri = null } = useQuery({
     queryKey: ['mapSnapshot', camera, size, scheme, units, tileSets],
     queryFn: ({ signal }) => {

@@ -28,22 +28,45 @@ function setPhase(
   getRegionStore(services).setState({ activity: { regionId, phase, buildProgress } });
 }
 
-async function requestBuiltPack(
+function fetchPack(services: Services, packId: string, signal: AbortSignal): Promise<RegionPack> {
+  return requestApi(services, {
+    path: `/regions/${packId}`,
+    responseSchema: regionPackSchema,
+    signal,
+  });
+}
+
+/** Returns to the pack that the download began with, unless the server has evicted it. */
+async function requestPack(
   services: Services,
   { id, bbox }: OfflineRegion,
   signal: AbortSignal,
 ): Promise<RegionPack> {
-  const request = { responseSchema: regionPackSchema, signal };
-  let pack = await requestApi(services, {
-    ...request,
+  const packId = findRegion(services, id)?.download?.packId;
+  try {
+    if (packId) return await fetchPack(services, packId, signal);
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+  }
+  return requestApi(services, {
     method: 'POST',
     path: '/regions',
     body: { bbox },
+    responseSchema: regionPackSchema,
+    signal,
   });
+}
+
+async function requestBuiltPack(
+  services: Services,
+  region: OfflineRegion,
+  signal: AbortSignal,
+): Promise<RegionPack> {
+  let pack = await requestPack(services, region, signal);
   while (pack.status === 'queued' || pack.status === 'building') {
-    setPhase(services, id, 'building', pack.progress);
+    setPhase(services, region.id, 'building', pack.progress);
     await waitForDelay(services.clock, BUILD_POLL_INTERVAL_MS, signal);
-    pack = await requestApi(services, { ...request, path: `/regions/${pack.id}` });
+    pack = await fetchPack(services, pack.id, signal);
   }
   if (pack.status === 'failed') throw new DownloadError('server', `build of ${pack.id} failed`);
   if (pack.formatVersion !== PACK_FORMAT_VERSION) {
@@ -53,7 +76,7 @@ async function requestBuiltPack(
   return pack;
 }
 
-/** Each attempt asks for the current pack. Files are named by hash, so versions cannot mix. */
+/** The pack can differ between attempts. Files are named by hash, so versions cannot mix. */
 async function attemptDownload(
   services: Services,
   region: OfflineRegion,
@@ -66,7 +89,7 @@ async function attemptDownload(
   const files = builtPack.files.filter(({ name }) => !isLandOnly || name === 'land');
 
   setPhase(services, region.id, 'transferring');
-  patchDownload(services, region.id, { files });
+  patchDownload(services, region.id, { packId, files });
   scheduleFileCleanup(services);
   await transferFiles(services, {
     packId,

@@ -27,7 +27,10 @@ const TERRAIN_GAPS = {
 };
 
 /** Null where the area has the whole basemap and terrain. */
-export function describeCoverageGap({ basemapCoverage, terrainCoverage }: RegionEstimate): Explanation | null {
+export function describeCoverageGap({
+  basemapCoverage,
+  terrainCoverage,
+}: RegionEstimate): Explanation | null {
   const isBothPartial = basemapCoverage === 'partial' && terrainCoverage === 'partial';
   const message = isBothPartial
     ? 'Roads, lakes and contours cover only part of it.'
@@ -35,7 +38,11 @@ export function describeCoverageGap({ basemapCoverage, terrainCoverage }: Region
   return message === '' ? null : { title: 'This map has limited detail', message };
 }
 
-export function describeBlocker(blocker: DownloadBlocker, missingSpaceBytes: number, units: UnitSystem): Explanation {
+export function describeBlocker(
+  blocker: DownloadBlocker,
+  missingSpaceBytes: number,
+  units: UnitSystem,
+): Explanation {
   const maxArea = formatQuantity(toLargeAreaQuantity(MAX_REGION_AREA_KM2, units));
   const explanations: Record<DownloadBlocker, Explanation> = {
     tooLarge: { title: 'This area is too large', message: `A region can be up to ${maxArea}.` },

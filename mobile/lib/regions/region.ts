@@ -21,7 +21,8 @@ export interface RegionDownload {
   scope: 'all' | 'land';
   isPaused: boolean;
   failureCause: FailureCause | null;
-  /** Empty until the server has built the pack. */
+  /** Null, and `files` empty, until the server has built the pack. */
+  packId: string | null;
   files: PackFile[];
   downloadedBytes: number;
 }
@@ -48,7 +49,14 @@ export interface DownloadActivity {
 export type RegionStatus = 'queued' | 'downloading' | 'paused' | 'failed' | 'ready' | 'outdated';
 
 export function createDownload(scope: RegionDownload['scope']): RegionDownload {
-  return { scope, isPaused: false, failureCause: null, files: [], downloadedBytes: 0 };
+  return {
+    scope,
+    isPaused: false,
+    failureCause: null,
+    packId: null,
+    files: [],
+    downloadedBytes: 0,
+  };
 }
 
 export function getTotalBytes(files: PackFile[]): number {

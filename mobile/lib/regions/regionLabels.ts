@@ -3,7 +3,13 @@ import { format } from 'date-fns/format';
 
 import type { Services } from '../services';
 import { getMissingSpaceBytes } from './freeSpace';
-import { type DownloadActivity, type FailureCause, getTotalBytes, type RegionDownload, type SavedPack } from './region';
+import {
+  type DownloadActivity,
+  type FailureCause,
+  getTotalBytes,
+  type RegionDownload,
+  type SavedPack,
+} from './region';
 
 const FAILURE_MESSAGES: Record<FailureCause, string> = {
   storage: 'Your phone ran out of storage',
@@ -17,7 +23,11 @@ export function describePack({ files, downloadedAtMs }: SavedPack): string {
   return `${formatDataSize(getTotalBytes(files))} · Saved ${format(downloadedAtMs, 'MMM d, yyyy')}`;
 }
 
-function describeFailure(services: Services, cause: FailureCause, { files, downloadedBytes }: RegionDownload): string {
+function describeFailure(
+  services: Services,
+  cause: FailureCause,
+  { files, downloadedBytes }: RegionDownload,
+): string {
   const missingBytes = getMissingSpaceBytes(services, getTotalBytes(files) - downloadedBytes);
   if (cause !== 'storage' || missingBytes === 0) return FAILURE_MESSAGES[cause];
   return `Free up ${formatDataSize(missingBytes)} on your phone`;

@@ -24,7 +24,11 @@ export function useRegionDisplay(region: OfflineRegion): RegionDisplay {
   const status = getRegionStatus(region, activity, useCatalogVersion()?.dataVersion);
   const { download } = region;
   if (!download) {
-    return { status, statusText: status === 'outdated' ? 'Newer map available' : null, progress: null };
+    return {
+      status,
+      statusText: status === 'outdated' ? 'Newer map available' : null,
+      progress: null,
+    };
   }
   const progress = download.downloadedBytes / Math.max(1, getTotalBytes(download.files));
   return {

@@ -1,4 +1,4 @@
-import { getBboxAround } from '@lodgepole/core/geo/bbox';
+import { expandBbox } from '@lodgepole/core/geo/bbox';
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { isBboxCovered } from '@lodgepole/core/regions/coverage';
 
@@ -24,12 +24,6 @@ export type SaveMapState =
   | { kind: 'downloading'; region: OfflineRegion }
   | { kind: 'unsaved'; preview: DownloadPreview; save: () => void };
 
-function addMargin([west, south, east, north]: Bbox): Bbox {
-  const southWest = getBboxAround({ lat: south, lon: west }, MARGIN_M);
-  const northEast = getBboxAround({ lat: north, lon: east }, MARGIN_M);
-  return [southWest[0], southWest[1], northEast[2], northEast[3]];
-}
-
 function findCoveringRegion(regions: OfflineRegion[], bbox: Bbox): OfflineRegion | undefined {
   return regions.find((region) => isBboxCovered(bbox, [region.bbox]));
 }
@@ -38,16 +32,20 @@ function saveMap(services: Services, name: string, bbox: Bbox): void {
   // A double tap must not take two slots.
   if (findCoveringRegion(listRegions(services), bbox)) return;
   requireRegionSlot(services, () => {
-    if (addRegion(services, { name, bbox: addMargin(bbox) })) services.haptics.playEffect('success');
+    if (addRegion(services, { name, bbox: expandBbox(bbox, MARGIN_M) }))
+      services.haptics.playEffect('success');
   });
 }
 
 export function useSaveMap(area: MapArea): SaveMapState {
   const services = useServices();
   const regions = useRegions();
-  const isSaved = isBboxCovered(area.bbox, regions.flatMap(({ pack }) => (pack ? [pack.bounds] : [])));
+  const isSaved = isBboxCovered(
+    area.bbox,
+    regions.flatMap(({ pack }) => (pack ? [pack.bounds] : [])),
+  );
   const region = findCoveringRegion(regions, area.bbox);
-  const preview = useDownloadPreview(isSaved || region ? null : addMargin(area.bbox));
+  const preview = useDownloadPreview(isSaved || region ? null : expandBbox(area.bbox, MARGIN_M));
 
   if (isSaved) return { kind: 'saved' };
   if (region) return { kind: 'downloading', region };

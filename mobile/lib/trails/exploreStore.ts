@@ -1,7 +1,7 @@
 import type { Place } from '@lodgepole/core/api/search';
 import type { TrailSort, TrailSummary } from '@lodgepole/core/api/trails';
-import { getBbox, intersectBboxes } from '@lodgepole/core/geo/bbox';
-import type { LatLon } from '@lodgepole/core/geo/coordinates';
+import { getBbox, getBboxCenter, intersectBboxes } from '@lodgepole/core/geo/bbox';
+import type { Bbox, LatLon } from '@lodgepole/core/geo/coordinates';
 import { type CameraTarget, CONTINENTAL_US_BBOX, type Viewport } from '@lodgepole/core/map/camera';
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { createStore, useStore } from 'zustand';
@@ -32,6 +32,8 @@ interface ExploreState {
   /** Listed first, whatever its distance and the filters. */
   pinnedTrailId: string | null;
   place: Place | null;
+  /** The saved region whose outline is drawn. */
+  shownRegionId: string | null;
   filterSelection: FilterSelection;
   sort: TrailSort;
 }
@@ -44,6 +46,7 @@ interface ExploreActions {
   showLocation: (location: LatLon) => void;
   showPlace: (place: Place) => void;
   clearPlace: () => void;
+  showRegion: (regionId: string, bbox: Bbox) => void;
   /** Frames a trail from anywhere in the catalog, and lists the trails around it. */
   showTrail: (trail: TrailSummary) => void;
   /** Selects and frames the trail of a card. */
@@ -77,6 +80,7 @@ export const getExploreStore = memoizeWeakly((_services: Services) =>
     center: null,
     cameraTarget: { bbox: CONTINENTAL_US_BBOX },
     place: null,
+    shownRegionId: null,
     filterSelection: EMPTY_FILTER_SELECTION,
     sort: 'distance',
 
@@ -104,6 +108,11 @@ export const getExploreStore = memoizeWeakly((_services: Services) =>
     showPlace(place) {
       const center = { lat: place.lat, lon: place.lon };
       set({ ...NO_SELECTION, center, place, cameraTarget: getPlaceCameraTarget(place) });
+    },
+
+    showRegion(shownRegionId, bbox) {
+      const center = getBboxCenter(bbox);
+      set({ ...NO_SELECTION, center, place: null, shownRegionId, cameraTarget: { bbox } });
     },
 
     showTrail(trail) {

@@ -51,6 +51,7 @@ describe('buildMapStyle', () => {
 
   it.each([
     ['hillshade@north', 'terrain-ground@south'],
+    ['trail@north', 'terrain-ground@south'],
     ['terrain-ground@south', 'hillshade@south'],
     ['overview-lake', 'coverage@north'],
     ['trail@south', LABEL_ANCHOR_LAYER_ID],

@@ -16,7 +16,13 @@ function toMultiPolygon(bboxes: Bbox[]): MultiPolygon {
   return {
     type: 'MultiPolygon',
     coordinates: bboxes.map(([west, south, east, north]) => [
-      [[west, south], [east, south], [east, north], [west, north], [west, south]],
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
     ]),
   };
 }
@@ -49,7 +55,11 @@ export function buildRegionOutlineOverlay(bboxes: Bbox[], scheme: ColorScheme): 
       {
         id: 'region-outline-line',
         type: 'line',
-        paint: { 'line-color': COLORS[scheme].accentText, 'line-width': 2, 'line-dasharray': [3, 2] },
+        paint: {
+          'line-color': COLORS[scheme].accentText,
+          'line-width': 2,
+          'line-dasharray': [3, 2],
+        },
       },
     ],
   };

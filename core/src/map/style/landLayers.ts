@@ -80,6 +80,16 @@ function buildPatternLayers(scheme: ColorScheme): TileLayer[] {
   });
 }
 
+/** Opaque ground wherever land data exists, including where a tile set has no terrain. */
+export function buildLandGroundLayer({ palette }: StyleContext): TileLayer {
+  return {
+    id: 'land-ground',
+    type: 'fill',
+    'source-layer': LAND_LAYERS.coverage,
+    paint: { 'fill-color': palette.ground, 'fill-antialias': false },
+  };
+}
+
 /** Patterns ignore `fillOpacity`, so that closed land stays marked at the lowest strength. */
 export function buildLandFillLayers({ scheme }: StyleContext, land: LandStyle): TileLayer[] {
   return [

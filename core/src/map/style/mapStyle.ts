@@ -1,4 +1,5 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { partition } from 'es-toolkit';
 
 import type { ColorScheme } from '../../design/colors';
 import type { LandStyle } from '../../land/appearance';
@@ -8,6 +9,7 @@ import { MAP_PALETTES } from '../palette';
 import { getGroundColor } from './expressions';
 import {
   buildLandFillLayers,
+  buildLandGroundLayer,
   buildLandLabelLayer,
   buildLandLineLayers,
   getLandBasePalette,
@@ -59,18 +61,29 @@ function buildReliefLayers(context: StyleContext): TileLayer[] {
   return [buildHillshadeLayer(context), buildContourLayer(context)];
 }
 
-/** Each tile set after the first starts with opaque ground, so translucent layers never add up. */
+/**
+ * Each tile set after the first starts with opaque ground, so it hides those below, and translucent
+ * layers never add up.
+ */
 function stackTileSets(
   context: StyleContext,
   { tileSets, land }: MapStyleOptions,
 ): MapStyle['layers'] {
-  return tileSets.flatMap((tileSet, index) => [
+  // A region that was saved without land must not hide the land of another tile set.
+  const stack = land ? partition(tileSets, (tileSet) => !tileSet.land).flat() : tileSets;
+  return stack.flatMap((tileSet, index) => [
     ...bindLayers(index > 0 ? [buildTerrainGroundLayer(context)] : [], [tileSet]),
+    ...bindLandLayers(index > 0 && land ? [buildLandGroundLayer(context)] : [], [tileSet]),
     ...bindLayers([buildCoverageLayer(context)], [tileSet]),
     ...(land
       ? bindLandLayers(buildLandFillLayers(context, land), [tileSet])
       : bindLayers(buildLandcoverLayers(context), [tileSet])),
-    ...bindLayers(buildReliefLayers(context), [tileSet]),
+    ...bindLayers(
+      [...buildReliefLayers(context), ...buildWaterLayers(context), ...buildRoadLayers(context)],
+      [tileSet],
+    ),
+    ...bindLandLayers(land ? buildLandLineLayers(context, land) : [], [tileSet]),
+    ...bindLayers(buildTrailLayers(context), [tileSet]),
   ]);
 }
 
@@ -124,9 +137,6 @@ export function buildMapStyle(options: MapStyleOptions): MapStyle {
       },
       ...buildOverviewGroundLayers(context),
       ...stackTileSets(context, options),
-      ...bindLayers([...buildWaterLayers(context), ...buildRoadLayers(context)], tileSets),
-      ...bindLandLayers(land ? buildLandLineLayers(context, land) : [], tileSets),
-      ...bindLayers(buildTrailLayers(context), tileSets),
       ...buildOverviewBorderLayers(context),
       { id: LABEL_ANCHOR_LAYER_ID, type: 'background', layout: { visibility: 'none' } },
       ...buildLabelLayers(context, options),

@@ -72,8 +72,11 @@ export async function startPackServer() {
 
   const server = createServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url, state.url);
+    if (request.method === 'GET' && !pathname.includes(state.pack.id)) {
+      const error = { code: 'not_found', message: 'The pack was evicted' };
+      return response.writeHead(404).end(JSON.stringify({ error }));
+    }
     if (!pathname.endsWith('/pack')) return sendPack(response);
-    if (!pathname.includes(state.pack.id)) return response.writeHead(404).end();
     return sendChunk(response, searchParams.get('file'), request.headers.range);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

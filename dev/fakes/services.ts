@@ -14,6 +14,7 @@ import { createFakeNetwork, type FakeNetwork } from './network';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakePedometer, type FakePedometer } from './pedometer';
 import { createFakeSharing, type FakeSharing } from './sharing';
+import { createFakeSms, type FakeSms } from './sms';
 import { createFakeSystem, type FakeSystem } from './system';
 
 /** `Services` with the controls of each fake. */
@@ -31,6 +32,7 @@ export interface FakeServices extends Services {
   notifications: FakeNotifications;
   pedometer: FakePedometer;
   sharing: FakeSharing;
+  sms: FakeSms;
   system: FakeSystem;
 }
 
@@ -57,6 +59,7 @@ export function createFakeServices(host: HostServices): FakeServices {
     notifications: createFakeNotifications(host.clock),
     pedometer: createFakePedometer(),
     sharing: createFakeSharing(),
+    sms: createFakeSms(),
     system,
   };
 }

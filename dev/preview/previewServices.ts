@@ -26,6 +26,7 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     keyValueStore: createLocalKeyValueStore('app.'),
     secureStore: createLocalKeyValueStore('secure.'),
   });
+  persistPhoneState('sms', fakes.sms.store);
   persistPhoneState('network', fakes.network.store);
   persistPhoneState('notifications', fakes.notifications.store);
   for (const { name, permission } of listPermissions(fakes)) {

@@ -21,6 +21,7 @@ import { nativeNotifications } from './notifications';
 import { nativePedometer } from './pedometer';
 import { nativeSecureStore } from './secureStore';
 import { nativeSharing } from './sharing';
+import { nativeSms } from './sms';
 import { nativeSystem } from './system';
 
 const extraConfigSchema = z.object({ apiBaseUrl: z.string() });
@@ -46,6 +47,7 @@ export function createNativeServices(): Services {
     pedometer: nativePedometer,
     secureStore: nativeSecureStore,
     sharing: nativeSharing,
+    sms: nativeSms,
     system: nativeSystem,
   };
 }

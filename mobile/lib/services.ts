@@ -16,6 +16,7 @@ import type { NetworkService } from './platform/network';
 import type { NotificationService } from './platform/notifications';
 import type { PedometerService } from './platform/pedometer';
 import type { SharingService } from './platform/sharing';
+import type { SmsService } from './platform/sms';
 import type { SystemService } from './platform/system';
 
 /**
@@ -42,6 +43,7 @@ export interface Services {
   pedometer: PedometerService;
   secureStore: KeyValueStore;
   sharing: SharingService;
+  sms: SmsService;
   system: SystemService;
 }
 

@@ -13,6 +13,7 @@ import { HikerSection } from './HikerSection';
 import { OutputSection } from './OutputSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PhoneSection } from './PhoneSection';
+import { SmsSection } from './SmsSection';
 
 interface ControlPanelProps {
   services: PreviewServices;
@@ -38,6 +39,7 @@ function ControlPanel({ services, simulation }: ControlPanelProps): ReactElement
         <HikerSection services={services} simulation={simulation} />
         <ClockSection services={services} />
         <OutputSection services={services} />
+        <SmsSection sms={services.sms} />
         <BillingSection billing={services.billing} />
         <PhoneSection services={services} hiker={simulation.hiker} />
         <PermissionsSection services={services} />

@@ -13,13 +13,15 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { restartCheckIn } from '../../lib/checkIn/checkInTimer';
+import { answerCheckIn } from '../../lib/checkIn/checkInTimer';
 import { useNowMs } from '../../lib/clock/useNowMs';
 import { useLiveTrack } from '../../lib/recording/liveTrack';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
+import { SosDisclaimer } from '../share/SosDisclaimer';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { CheckInOutcome } from './CheckInOutcome';
 import { CountdownRing } from './CountdownRing';
 
 const TICK_INTERVAL_MS = 250;
@@ -46,7 +48,7 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
 
   function answerPrompt(): void {
     services.haptics.playEffect('success');
-    void restartCheckIn(services);
+    void answerCheckIn(services);
   }
 
   return (
@@ -76,11 +78,7 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
           durationMs={COUNTDOWN_DURATION_MS}
         />
         <View style={styles.group}>
-          <Text color="onAccent" align="center">
-            {isUnanswered
-              ? 'Nobody else has been told.'
-              : 'If you don’t answer, the alarm keeps sounding. Nobody else is told.'}
-          </Text>
+          <CheckInOutcome isUnanswered={isUnanswered} />
           {isUnanswered && lastPoint && (
             <View>
               <Text variant="metric" color="onAccent" align="center" selectable>
@@ -99,9 +97,7 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
             {"I'm OK"}
           </Text>
         </Touchable>
-        <Text variant="footnote" weight="semibold" color="onAccent" align="center">
-          {'This does not call emergency services.\nCall your local emergency number.'}
-        </Text>
+        <SosDisclaimer color="onAccent" />
       </View>
     </View>
   );

@@ -1,17 +1,16 @@
 import { MAX_INTERVAL_MIN, MIN_INTERVAL_MIN } from '@lodgepole/core/checkIn/checkIn';
-import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import { SOS_DISCLAIMER } from '@lodgepole/core/share/sosWording';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { requestOrOpenSettings, usePermission } from '../../lib/permissions/usePermission';
 import { WARNING_TEXTS } from '../../lib/recording/warningText';
 import { useServices } from '../../lib/services';
 import { useSetting } from '../../lib/settings/settingsStore';
-import { createStyleHook } from '../../lib/theme/theme';
+import { useActiveShare } from '../../lib/share/shareStore';
 import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { TestAlarmButton } from './TestAlarmButton';
 
@@ -38,11 +37,7 @@ export function CheckInSheet({ onClose }: { onClose: () => void }): ReactElement
         If you stop moving, a loud alarm asks if you’re OK. Pause the recording to rest or camp.
       </Text>
       <IntervalStepper />
-      <Notice
-        tone="neutral"
-        title="Without live share, nobody else is told"
-        message="An unanswered alarm keeps sounding on this phone. It does not call emergency services."
-      />
+      <OutcomeNotice />
       {permissionState !== null && permissionState !== 'granted' && (
         <Notice
           tone="warning"
@@ -58,50 +53,33 @@ export function CheckInSheet({ onClose }: { onClose: () => void }): ReactElement
   );
 }
 
-function IntervalStepper(): ReactElement {
-  const styles = useStyles();
-  const { haptics } = useServices();
-  const [intervalMin, setIntervalMin] = useSetting('checkInIntervalMin');
-
-  function changeInterval(changeMin: number): void {
-    haptics.playEffect('selection');
-    setIntervalMin(intervalMin + changeMin);
-  }
-
-  return (
-    <View style={styles.stepper}>
-      <IconButton
-        icon="remove"
-        accessibilityLabel="Ask sooner"
-        isDisabled={intervalMin <= MIN_INTERVAL_MIN}
-        onPress={() => changeInterval(-INTERVAL_STEP_MIN)}
-      />
-      <View accessible aria-live="polite" style={styles.value}>
-        <Text variant="footnote" color="textMuted" align="center">
-          Ask if I stop for
-        </Text>
-        <Text variant="pageTitle" align="center" isTabular>
-          {intervalMin} min
-        </Text>
-      </View>
-      <IconButton
-        icon="add"
-        accessibilityLabel="Ask later"
-        isDisabled={intervalMin >= MAX_INTERVAL_MIN}
-        onPress={() => changeInterval(INTERVAL_STEP_MIN)}
-      />
-    </View>
+function OutcomeNotice(): ReactElement {
+  return useActiveShare() ? (
+    <Notice
+      tone="accent"
+      title="While you share, no answer raises SOS"
+      message={`With no signal, it is sent when signal returns. ${SOS_DISCLAIMER}`}
+    />
+  ) : (
+    <Notice
+      tone="neutral"
+      title="Without live share, nobody else is told"
+      message="An unanswered alarm keeps sounding on this phone. It does not call emergency services."
+    />
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: SPACING.md,
-    borderRadius: RADIUS.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  value: { flex: 1 },
-}));
+function IntervalStepper(): ReactElement {
+  const [intervalMin, setIntervalMin] = useSetting('checkInIntervalMin');
+  return (
+    <Stepper
+      caption="Ask if I stop for"
+      valueText={`${intervalMin} min`}
+      decrementLabel="Ask sooner"
+      incrementLabel="Ask later"
+      canDecrement={intervalMin > MIN_INTERVAL_MIN}
+      canIncrement={intervalMin < MAX_INTERVAL_MIN}
+      onStep={(direction) => setIntervalMin(intervalMin + direction * INTERVAL_STEP_MIN)}
+    />
+  );
+}

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { pauseHike, resumeHike } from '../../lib/recording/pause';
 import { useRecording } from '../../lib/recording/recordingStore';
 import { useServices } from '../../lib/services';
+import { isSharing } from '../../lib/share/shareStore';
 import { createStyleHook } from '../../lib/theme/theme';
 import { CheckInRow } from '../checkIn/CheckInRow';
 import { Button } from '../ui/Button';
@@ -74,7 +75,11 @@ export function RecorderPanel({ onFinish }: { onFinish: () => void }): ReactElem
       {isConfirmingStop && (
         <ConfirmSheet
           title="Finish this hike?"
-          message="Recording and check-in will stop. To take a break instead, pause."
+          message={
+            isSharing(services)
+              ? 'Recording and check-in will stop. Live share stays on until you stop it in Safety.'
+              : 'Recording and check-in will stop. To take a break instead, pause.'
+          }
           confirmLabel="Finish hike"
           cancelLabel="Keep hiking"
           onConfirm={confirmStop}

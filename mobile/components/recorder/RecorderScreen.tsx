@@ -9,6 +9,7 @@ import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useFinishHike } from '../../lib/recording/useFinishHike';
 import { LandCard } from '../land/LandCard';
 import { SaveMapOffer } from '../regions/SaveMapOffer';
+import { ShareBar } from '../share/ShareBar';
 import { Screen } from '../ui/Screen';
 import { GuidanceCard } from './GuidanceCard';
 import { IdleRecorder } from './IdleRecorder';
@@ -48,6 +49,7 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
         ]}
       >
         <GuidanceCard />
+        <ShareBar />
         <RecorderWarnings />
         <SaveMapOffer />
         <View style={styles.uncoveredArea} onLayout={measureUncoveredArea} />

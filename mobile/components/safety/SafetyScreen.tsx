@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CheckInRow } from '../checkIn/CheckInRow';
 import { TabHeader } from '../navigation/TabHeader';
+import { LiveShareCard } from '../share/LiveShareCard';
 import { ListGroup } from '../ui/ListGroup';
 import { Screen, ScreenContent } from '../ui/Screen';
 import { EmergencySection } from './EmergencySection';
@@ -12,6 +13,7 @@ export function SafetyScreen(): ReactElement {
     <Screen>
       <ScreenContent>
         <TabHeader overline="On the trail" title="Safety" />
+        <LiveShareCard />
         <LocationCard />
         <ListGroup>
           <CheckInRow />

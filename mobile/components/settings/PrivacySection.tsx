@@ -20,6 +20,12 @@ export function PrivacySection(): ReactElement {
           title="What we receive"
           subtitle="Your searches, the locations you look up (including your own) and anything you choose to send. They come with a random ID, not your name."
         />
+        <ListRow
+          icon="people-outline"
+          tone="neutral"
+          title="Live share"
+          subtitle="We keep your shared locations, trail and battery level until 24 hours after sharing ends. Your contacts never leave this phone."
+        />
       </ListGroup>
     </Section>
   );

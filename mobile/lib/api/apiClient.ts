@@ -16,6 +16,8 @@ interface ApiRequest<Schema extends z.ZodType> {
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
   responseSchema: Schema;
+  /** Replaces the current install ID, for something that an earlier one owns. */
+  installId?: string;
   timeoutMs?: number;
   signal?: AbortSignal;
 }
@@ -46,9 +48,17 @@ export async function requestApi<Schema extends z.ZodType>(
 
 async function sendRequest(
   services: ApiServices,
-  { method, path, query, body, timeoutMs = DEFAULT_TIMEOUT_MS, signal }: ApiRequest<z.ZodType>,
+  {
+    method,
+    path,
+    query,
+    body,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    signal,
+    installId,
+  }: ApiRequest<z.ZodType>,
 ): Promise<AxiosResponse<unknown>> {
-  const installId = await getInstallId(services);
+  const headers = { [INSTALL_ID_HEADER]: installId ?? (await getInstallId(services)) };
   try {
     return await axios.request({
       baseURL: services.apiBaseUrl,
@@ -56,7 +66,7 @@ async function sendRequest(
       method,
       params: query,
       data: body,
-      headers: { [INSTALL_ID_HEADER]: installId },
+      headers,
       timeout: timeoutMs,
       signal,
       validateStatus: null,

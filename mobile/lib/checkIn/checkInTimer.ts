@@ -4,6 +4,7 @@ import type { Fix } from '@lodgepole/core/track/fix';
 import { getRecordingStore, updateRecording } from '../recording/recordingStore';
 import type { Services } from '../services';
 import { getSettingsStore } from '../settings/settingsStore';
+import { cancelCheckInSos } from '../share/sos';
 import { syncCheckInAlarm } from './checkInAlarm';
 
 /** Starts a full interval from now, or clears the deadline while check-in is off or paused. */
@@ -17,6 +18,11 @@ export async function restartCheckIn(services: Services): Promise<void> {
   };
   updateRecording(services, { checkIn: isCheckInEnabled && !pause ? checkIn : null });
   await syncCheckInAlarm(services);
+}
+
+/** "I'm OK", from the prompt or from a notification. */
+export async function answerCheckIn(services: Services): Promise<void> {
+  await Promise.all([restartCheckIn(services), cancelCheckInSos(services)]);
 }
 
 /** Moves the deadline when the hiker has moved, and sounds the alarm once it has passed. */
@@ -45,6 +51,6 @@ export async function watchCheckInInputs(services: Services): Promise<void> {
     if (hasChanged) void restartCheckIn(services);
   });
   services.notifications.watchResponses(({ action }) => {
-    if (action === 'confirm') void restartCheckIn(services);
+    if (action === 'confirm') void answerCheckIn(services);
   });
 }

@@ -1,6 +1,12 @@
 import { CREATE_HIKE_TABLES } from '../hikes/hikeTables';
 import { CREATE_REGION_TABLE } from '../regions/regionTable';
 import { CREATE_ROUTE_TABLE } from '../routes/routeTable';
+import { CREATE_SHARE_TABLES } from '../share/shareTables';
 
 /** `PRAGMA user_version` counts the applied scripts. Append only: never edit a released one. */
-export const MIGRATIONS: string[] = [CREATE_HIKE_TABLES, CREATE_ROUTE_TABLE, CREATE_REGION_TABLE];
+export const MIGRATIONS: string[] = [
+  CREATE_HIKE_TABLES,
+  CREATE_ROUTE_TABLE,
+  CREATE_REGION_TABLE,
+  CREATE_SHARE_TABLES,
+];

@@ -7,6 +7,8 @@ import { remindToResume } from '../recording/pause';
 import { pollPhoneStatus } from '../recording/phoneStatus';
 import { recordFixes } from '../recording/recordFixes';
 import type { Services } from '../services';
+import { shareFixes } from '../share/shareFixes';
+import { raiseCheckInSos } from '../share/sos';
 
 /**
  * `fixes` is in time order, but can repeat or precede an earlier batch. It is empty on the
@@ -18,6 +20,9 @@ type FixConsumer = (services: Services, fixes: Fix[]) => Promise<void>;
 const FIX_CONSUMERS: FixConsumer[] = [
   recordFixes,
   updateCheckIn,
+  // After updateCheckIn, so that it sees the deadline that these fixes have moved.
+  raiseCheckInSos,
+  shareFixes,
   updateCoursePosition,
   warnBeforeEntry,
   remindToResume,

@@ -3,9 +3,10 @@ import { Mutex } from 'es-toolkit';
 
 import { isHikeInProgress } from '../recording/recordingStore';
 import type { Services } from '../services';
+import { isSharing } from '../share/shareStore';
 
 /** Background updates stay on while any of these holds. */
-const LOCATION_NEEDS: ((services: Services) => boolean)[] = [isHikeInProgress];
+const LOCATION_NEEDS: ((services: Services) => boolean)[] = [isHikeInProgress, isSharing];
 
 /** Keeps a slow stop from overtaking the next start. */
 const getMutex = memoizeWeakly((_services: Services) => new Mutex());

@@ -7,7 +7,7 @@ import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import type { RecordingInterval } from '@lodgepole/core/track/intervals';
 import { createStore, useStore } from 'zustand';
 
-import { getAppDatabase } from '../database/appDatabase';
+import { readStateTable, writeStateTable } from '../database/stateTable';
 import { type Services, useServices } from '../services';
 import { tryWrite } from './storageFailure';
 
@@ -45,25 +45,12 @@ export const IDLE_STATE: RecordingState = {
   historyStepCount: null,
 };
 
-function readRecordingState(services: Services): RecordingState {
-  const rows = getAppDatabase(services).selectRows<{ key: string; value: string }>(
-    'SELECT key, value FROM recording_state',
-  );
-  const entries = rows.map(({ key, value }): [string, unknown] => [key, JSON.parse(value)]);
-  return { ...IDLE_STATE, ...Object.fromEntries(entries) };
-}
-
 export const getRecordingStore = memoizeWeakly((services: Services) =>
-  createStore(() => readRecordingState(services)),
+  createStore(() => readStateTable(services, 'recording_state', IDLE_STATE)),
 );
 
 export function writeRecordingState(services: Services, state: Partial<RecordingState>): void {
-  for (const [key, value] of Object.entries(state)) {
-    getAppDatabase(services).execute(
-      'INSERT OR REPLACE INTO recording_state (key, value) VALUES (?, ?)',
-      [key, JSON.stringify(value)],
-    );
-  }
+  writeStateTable(services, 'recording_state', state);
 }
 
 /** The change applies even when it cannot be stored, so check-in works on a full disk. */

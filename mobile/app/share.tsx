@@ -1,0 +1,1 @@
+export { LiveShareScreen as default } from '../components/share/LiveShareScreen';

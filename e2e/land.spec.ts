@@ -1,8 +1,17 @@
 import { expect, test } from './support/fixtures';
-import { moveMapTo, pressLockedLandLayer, PRIVATE_INHOLDING, setPurchaseOutcome, turnOnLandLayer } from './support/land';
+import {
+  moveMapTo,
+  pressLockedLandLayer,
+  PRIVATE_INHOLDING,
+  setPurchaseOutcome,
+  turnOnLandLayer,
+} from './support/land';
 import { pressMap, queryRenderedFeatures } from './support/map';
 
-test('a locked layer opens the Paywall, and stays locked after a refusal', async ({ app, page }) => {
+test('a locked layer opens the Paywall, and stays locked after a refusal', async ({
+  app,
+  page,
+}) => {
   await app.open();
   await setPurchaseOutcome(page, 'refusal');
 
@@ -29,14 +38,20 @@ test('a purchase lands in the land layer', async ({ app, page }) => {
     .toContainEqual(expect.objectContaining({ owner_class: 'state', access: 'public' }));
 });
 
-test('a tap on the private inholding outlines it and shows its card', async ({ app, hiker, page }) => {
+test('a tap on the private inholding outlines it and shows its card', async ({
+  app,
+  hiker,
+  page,
+}) => {
   await app.open('/', { tier: 'pro' });
   await turnOnLandLayer(page);
   await moveMapTo({ page, hiker }, PRIVATE_INHOLDING);
 
   await pressMap(page, PRIVATE_INHOLDING);
 
-  await expect(page.getByRole('region', { name: 'Land details' })).toContainText('Private property');
+  await expect(page.getByRole('region', { name: 'Land details' })).toContainText(
+    'Private property',
+  );
   await expect.poll(() => queryRenderedFeatures(page, 'parcel-outline')).not.toEqual([]);
 });
 

@@ -67,7 +67,9 @@ test('land along a trail', async ({ app, hiker, page, capture }) => {
   await capture('trail-land-map');
   await page.getByRole('button', { name: 'Back' }).click();
 
-  const response = await page.request.get(`${API_URL}/land/trails/${trail.id}`, { headers: app.apiHeaders });
+  const response = await page.request.get(`${API_URL}/land/trails/${trail.id}`, {
+    headers: app.apiHeaders,
+  });
   const [publicStretch] = (await response.json()).stretches;
   await hiker.setTrail(trail);
   await page.getByRole('button', { name: 'Start hike here' }).click();

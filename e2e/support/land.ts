@@ -24,5 +24,8 @@ export async function moveMapTo({ page, hiker }: { page: Page; hiker: Hiker }, p
 }
 
 export function setPurchaseOutcome(page: Page, outcome: 'success' | 'refusal' | 'timeout') {
-  return page.evaluate((value) => window.preview.services.billing.store.setState({ outcome: value }), outcome);
+  return page.evaluate(
+    (value) => window.preview.services.billing.store.setState({ outcome: value }),
+    outcome,
+  );
 }

@@ -11,7 +11,7 @@ const CREDITS = [
 ];
 
 it('names each publisher of a drawn layer once', () => {
-  expect(formatCreditLine(CREDITS, 13)).toBe('© OpenStreetMap, © OpenMapTiles, USFS, USGS');
+  expect(formatCreditLine(CREDITS, 13)).toBe('© OpenStreetMap, © OpenMapTiles, USFS, USGS, BLM');
 });
 
 it('names only the sources of the overview in a distant view', () => {

@@ -23,13 +23,17 @@ function buildLandStyle({ colorBy = 'owner', ...options } = {}) {
 
 function getFillColor(colorBy: string, properties: object) {
   const { paint } = buildLandStyle({ colorBy }).layers.find(({ id }) => id === 'land-fill@server');
-  return expression.createExpression(paint['fill-color'], 'value').value.evaluate({ zoom: 13 }, { properties });
+  return expression
+    .createExpression(paint['fill-color'], 'value')
+    .value.evaluate({ zoom: 13 }, { properties });
 }
 
 function listPatterns(access: string) {
   return buildLandStyle()
     .layers.filter(({ id }) => id.startsWith('land-pattern'))
-    .filter(({ filter }) => featureFilter(filter, 'filter').filter({ zoom: 13 }, { properties: { access } }))
+    .filter(({ filter }) =>
+      featureFilter(filter, 'filter').filter({ zoom: 13 }, { properties: { access } }),
+    )
     .map(({ paint }) => paint['fill-pattern']);
 }
 
@@ -37,7 +41,10 @@ describe('the land layer', () => {
   it.each([
     ['by owner in light', {}],
     ['by access in dark', { colorBy: 'access', scheme: 'dark' }],
-    ['with a tile set without land', { tileSets: [SERVER, { ...SERVER, id: 'free', land: undefined }] }],
+    [
+      'with a tile set without land',
+      { tileSets: [SERVER, { ...SERVER, id: 'free', land: undefined }] },
+    ],
   ])('is valid %s', (_description, options) => {
     expect(validateStyleMin(buildLandStyle(options))).toEqual([]);
   });
@@ -92,7 +99,10 @@ describe('buildParcelOverlay', () => {
 
 describe('buildStretchWarningOverlay', () => {
   it('draws a band and a label only for a stretch with a warning', () => {
-    const positions = [[0, 0], [0.01, 0]];
+    const positions = [
+      [0, 0],
+      [0.01, 0],
+    ];
     const stretches = [
       { startM: 0, endM: 500, parcel: FOREST, warning: null },
       { startM: 500, endM: 1000, parcel: RANCH, warning: 'private' },

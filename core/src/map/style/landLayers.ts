@@ -1,7 +1,11 @@
-import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import { identity, mapValues } from 'es-toolkit';
 
 import type { ColorScheme } from '../../design/colors';
+import { PROHIBITED_ACCESSES } from '../../land/access';
 import {
   ACCESS_COLORS,
   COVERAGE_OPACITY,
@@ -16,7 +20,7 @@ import { OWNER_CLASSES } from '../../land/ownerClasses';
 import { LAND_LAYERS } from '../../land/tileSource';
 import { getSpriteId, MAP_FONTS } from '../assets';
 import { MAP_PALETTES, type MapPalette } from '../palette';
-import { buildTextPaint, interpolateByZoom } from './expressions';
+import { buildTextPaint, interpolateByZoom, isOneOf } from './expressions';
 import type { StyleContext, TileLayer } from './styleContext';
 
 const OWNER_COLORS = mapValues(OWNER_CLASSES, ({ color }) => color);
@@ -154,29 +158,59 @@ export function buildLandLineLayers({ scheme }: StyleContext, land: LandStyle): 
   ];
 }
 
-export function buildLandLabelLayer({ scheme, palette }: StyleContext, land: LandStyle): TileLayer {
-  const { designation } = LAND_PALETTES[scheme];
+const LABEL_LAYOUT: SymbolLayerSpecification['layout'] = {
+  'text-field': ['get', 'name'],
+  'text-font': [MAP_FONTS.semibold],
+  'text-size': 9.5,
+  'text-transform': 'uppercase',
+  'text-letter-spacing': 0.06,
+  'text-padding': 10,
+};
+
+export function buildLandLabelLayers(
+  { scheme, palette }: StyleContext,
+  land: LandStyle,
+): TileLayer[] {
+  const { designation, prohibited } = LAND_PALETTES[scheme];
   const labelColors = mapValues(OWNER_COLORS, (color) =>
     land.colorBy === 'owner' ? getLabelColor(color, scheme) : palette.label,
   );
-  return {
-    id: 'land-label',
-    type: 'symbol',
-    'source-layer': LAND_LAYERS.label,
-    layout: {
-      'symbol-sort-key': ['get', 'rank'],
-      'text-field': ['get', 'name'],
-      'text-font': [MAP_FONTS.semibold],
-      'text-size': interpolateByZoom([6, 9], [14, 11.5]),
-      'text-transform': 'uppercase',
-      'text-letter-spacing': 0.06,
-      'text-max-width': 9,
-      'text-padding': 10,
-      'text-variable-anchor': ['center', 'top', 'bottom'],
+  return [
+    {
+      id: 'land-designation-label',
+      type: 'symbol',
+      'source-layer': LAND_LAYERS.designation,
+      minzoom: 11,
+      filter: ['==', ['get', 'kind'], 'wilderness'],
+      layout: { ...LABEL_LAYOUT, 'symbol-placement': 'line', 'text-padding': 2 },
+      paint: buildTextPaint(designation, palette),
     },
-    paint: {
-      ...buildTextPaint(designation, palette),
-      'text-color': matchColor('owner_class', labelColors, designation),
+    {
+      id: 'land-access-label',
+      type: 'symbol',
+      'source-layer': LAND_LAYERS.parcel,
+      // In a wider view, the word would extend beyond a small lot.
+      minzoom: 14,
+      filter: isOneOf('access', [...PROHIBITED_ACCESSES]),
+      layout: { ...LABEL_LAYOUT, 'text-field': ['get', 'access'], 'text-padding': 40 },
+      paint: buildTextPaint(prohibited, palette),
     },
-  };
+    {
+      id: 'land-label',
+      type: 'symbol',
+      'source-layer': LAND_LAYERS.label,
+      layout: {
+        ...LABEL_LAYOUT,
+        'symbol-sort-key': ['get', 'rank'],
+        'text-size': interpolateByZoom([6, 9], [14, 11.5]),
+        'text-max-width': 9,
+        'text-padding': 4,
+        'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
+      },
+      paint: {
+        ...buildTextPaint(designation, palette),
+        'text-color': matchColor('owner_class', labelColors, designation),
+      },
+    },
+  ];
 }

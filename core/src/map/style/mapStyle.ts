@@ -10,7 +10,7 @@ import { getGroundColor } from './expressions';
 import {
   buildLandFillLayers,
   buildLandGroundLayer,
-  buildLandLabelLayer,
+  buildLandLabelLayers,
   buildLandLineLayers,
   getLandBasePalette,
 } from './landLayers';
@@ -104,7 +104,7 @@ function buildLabelLayers(
       ],
       tileSets,
     ),
-    ...bindLandLayers(land ? [buildLandLabelLayer(context, land)] : [], tileSets),
+    ...bindLandLayers(land ? buildLandLabelLayers(context, land) : [], tileSets),
     ...bindLayers(
       [
         ...buildTrailLabelLayers(context),

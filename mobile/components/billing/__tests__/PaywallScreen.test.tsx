@@ -38,7 +38,10 @@ it.each([
   ['Waiting for the store…', new Promise(noop)],
   ['The purchase didn’t go through', { status: 'refused' }],
   ['Purchases are unavailable', { status: 'unavailable' }],
-  ['You have Lodgepole Pro', { status: 'purchased', entitlement: { tier: 'pro', activeUntil: null } }],
+  [
+    'You have Lodgepole Pro',
+    { status: 'purchased', entitlement: { tier: 'pro', activeUntil: null } },
+  ],
 ])('shows "%s" for that outcome of a purchase', async (expectedText, result) => {
   await purchasePro(result);
 

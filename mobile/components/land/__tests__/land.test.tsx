@@ -1,5 +1,12 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { buildCells, buildParcel, FOREST, RANCH, toPoint, WATERSHED } from '@lodgepole/core/land/__tests__/testCells';
+import {
+  buildCells,
+  buildParcel,
+  FOREST,
+  RANCH,
+  toPoint,
+  WATERSHED,
+} from '@lodgepole/core/land/__tests__/testCells';
 import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
@@ -29,8 +36,17 @@ const CELLS = buildCells([
   [1500, 3000, null],
   [3000, 4000, FOREST],
 ]);
-const NO_RECORD = { status: 'no_record', parcel: null, designations: [], boundaryDistanceM: 125, outline: null };
-const OPEN_INSPECTOR = { selection: { coordinate: toPoint(500), trailId: null }, clearSelection: noop };
+const NO_RECORD = {
+  status: 'no_record',
+  parcel: null,
+  designations: [],
+  boundaryDistanceM: 125,
+  outline: null,
+};
+const OPEN_INSPECTOR = {
+  selection: { coordinate: toPoint(500), trailId: null },
+  clearSelection: noop,
+};
 
 const provider = {
   readCells: async () => CELLS,
@@ -48,7 +64,12 @@ async function renderOnPro(element: ReactElement, services = createTestServices(
 
 function TestMap({ zoom = 13 }) {
   return (
-    <LandMap ref={useRef(null)} inspector={useLandInspector()} userLocation={null} initialCamera={{ center: toPoint(500), zoom }} />
+    <LandMap
+      ref={useRef(null)}
+      inspector={useLandInspector()}
+      userLocation={null}
+      initialCamera={{ center: toPoint(500), zoom }}
+    />
   );
 }
 
@@ -68,7 +89,10 @@ describe('the layer', () => {
 
     await userEvent.press(screen.getByText('Land ownership'));
 
-    expect(router.push).toHaveBeenCalledWith({ pathname: '/paywall', params: { feature: 'landOwnership' } });
+    expect(router.push).toHaveBeenCalledWith({
+      pathname: '/paywall',
+      params: { feature: 'landOwnership' },
+    });
   });
 
   it('keeps the chosen view after a restart', async () => {
@@ -140,7 +164,9 @@ describe('the card', () => {
   });
 
   it('loads again after a failure', async () => {
-    provider.lookUpPoint.mockResolvedValue(NO_RECORD).mockRejectedValueOnce(new Error('no response'));
+    provider.lookUpPoint
+      .mockResolvedValue(NO_RECORD)
+      .mockRejectedValueOnce(new Error('no response'));
     await renderOnPro(<LandCard inspector={OPEN_INSPECTOR} />);
 
     await userEvent.press(await screen.findByText('Try again'));
@@ -157,7 +183,9 @@ describe('the current land', () => {
     [2000, 'No public record: may be private'],
     [3005, 'Near a boundary'],
   ])('at %i m east reads "%s"', async (eastM, expectedText) => {
-    await renderOnPro(<CurrentLandBadge fix={{ ...toPoint(eastM), accuracyM: 10 }} onPress={noop} />);
+    await renderOnPro(
+      <CurrentLandBadge fix={{ ...toPoint(eastM), accuracyM: 10 }} onPress={noop} />,
+    );
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

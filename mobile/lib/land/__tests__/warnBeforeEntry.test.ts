@@ -1,4 +1,10 @@
-import { buildCells, FOREST, RANCH, toPoint, WATERSHED } from '@lodgepole/core/land/__tests__/testCells';
+import {
+  buildCells,
+  FOREST,
+  RANCH,
+  toPoint,
+  WATERSHED,
+} from '@lodgepole/core/land/__tests__/testCells';
 import type { FakeServices } from '@lodgepole/dev/fakes/services';
 import { noop, range } from 'es-toolkit';
 import { beforeEach, expect, it, vi } from 'vitest';
@@ -62,7 +68,10 @@ it('does not repeat the notification along the boundary', async () => {
   await emitFixes(services, [NEAR]);
   services.notifications.dismissNotification('privateLand');
 
-  await emitFixes(services, range(20).map((index) => toPoint(BOUNDARY_M - 20 - (index % 2) * 150, 10_000 + index * 50)));
+  await emitFixes(
+    services,
+    range(20).map((index) => toPoint(BOUNDARY_M - 20 - (index % 2) * 150, 10_000 + index * 50)),
+  );
 
   expect(listLandTitles(services)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { FEEDS, ingestFeed } from '@lodgepole/server/alerts/ingestion';
 import { waitForShutdownSignal } from '@lodgepole/server/commands/shutdownSignal';
 import {
   commandEnvironmentSchema,
@@ -69,6 +70,7 @@ export async function runDevStack(config: DevConfig, stack: DevStack): Promise<v
       openDevServer({ ...config, publicBaseUrl: config.publicBaseUrl ?? stack.apiUrl }),
       stack.waitForApp?.(),
     ]);
+    await Promise.all(FEEDS.map((feed) => ingestFeed(devServer.dependencies, feed)));
     await startListening(devServer.server, stack.host, config.apiPort);
     const jobWorker = await startJobWorker(devServer.dependencies);
     console.log(stack.readyMessage);

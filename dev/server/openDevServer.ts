@@ -11,6 +11,7 @@ import type { ApiServer } from '@lodgepole/server/http/apiServer';
 import type { DataSource } from '../catalog/dataSource';
 import { ensureCatalog } from '../catalog/ensureCatalog';
 import { registerDevRoutes } from './routes';
+import { createSampleFeedClient } from './sample-feeds/sampleFeedClient';
 import { resetSampleFeedback } from './sampleFeedback';
 
 /** The preview has its own port. No other web page may call the dev server. */
@@ -54,6 +55,7 @@ export async function openDevServer({
     storageDirectory,
     publicBaseUrl,
     maxPackStorageBytes: DEFAULT_MAX_PACK_STORAGE_BYTES,
+    feedClient: createSampleFeedClient(dataSource.startPosition),
     logLevel: 'warn',
     getNow: () => new Date(),
   };

@@ -8,6 +8,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
+import { registerAlertRoutes } from './alerts/routes';
 import { registerCatalogRoutes } from './catalog/routes';
 import type { ServerDependencies } from './dependencies';
 import { registerEntitlementRoutes } from './entitlements/routes';
@@ -66,6 +67,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
   registerSearchRoutes(server, dependencies);
   registerTileRoutes(server, dependencies);
   registerLandRoutes(server, dependencies);
+  registerAlertRoutes(server, dependencies);
   registerShareRoutes(server, dependencies);
   registerWatcherRoutes(server, dependencies);
   registerRegionRoutes(server, dependencies);

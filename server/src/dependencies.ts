@@ -1,5 +1,6 @@
 import type pg from 'pg';
 
+import type { FeedClient } from './alerts/feedClient';
 import type { CatalogRegistry } from './catalog/catalogRegistry';
 import type { Database } from './database/connection';
 
@@ -13,6 +14,7 @@ export interface ServerDependencies {
   maxPackStorageBytes: number;
   /** The origin of share links, without a trailing slash. */
   publicBaseUrl: string;
+  feedClient: FeedClient;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
   getNow: () => Date;
 }

@@ -1,3 +1,4 @@
+import { createHttpFeedClient } from './alerts/feedClient';
 import { buildServer } from './buildServer';
 import { createCatalogRegistry } from './catalog/catalogRegistry';
 import { runCommand } from './commands/runCommand';
@@ -22,6 +23,15 @@ await runCommand(async () => {
     storageDirectory: environment.STORAGE_DIR,
     publicBaseUrl: environment.PUBLIC_BASE_URL ?? `http://127.0.0.1:${environment.PORT}`,
     maxPackStorageBytes: environment.MAX_PACK_STORAGE_BYTES,
+    feedClient: createHttpFeedClient(
+      {
+        nws: environment.NWS_ALERTS_URL,
+        wfigs: environment.WFIGS_PERIMETERS_URL,
+        hms: environment.HMS_SMOKE_URL,
+        airnow: environment.AIRNOW_AREAS_URL,
+      },
+      environment.FEED_USER_AGENT,
+    ),
     logLevel: environment.LOG_LEVEL,
     getNow: () => new Date(),
   };

@@ -1,3 +1,4 @@
+import { alertZonesStage } from './alertZonesStage';
 import { basemapStage } from './basemap/basemapStage';
 import { landStage } from './land/landStage';
 import { photosStage } from './photos/photosStage';
@@ -12,7 +13,7 @@ import { trailTilesStage } from './trails/trailTilesStage';
 /** In dependency order: a stage may read what earlier phases and the stages before it wrote. */
 export const IMPORT_PHASES: ImportPhase[] = [
   {
-    stages: [statesStage, basemapStage, landStage],
+    stages: [statesStage, basemapStage, landStage, alertZonesStage],
     concurrentStage: terrainStage,
   },
   {

@@ -1,3 +1,4 @@
+import { FEED_JOBS } from '../alerts/ingestion';
 import { deleteExpiredRateLimitsJob } from '../rateLimits/rateLimit';
 import { buildRegionPackJob } from '../regions/buildJob';
 import { deleteExpiredReportsJob } from '../reports/deleteExpiredReportsJob';
@@ -7,6 +8,7 @@ import type { Job } from './job';
 export const JOBS: Job[] = [
   buildRegionPackJob,
   expireSharesJob,
+  ...FEED_JOBS,
   deleteExpiredRateLimitsJob,
   deleteExpiredReportsJob,
 ];

@@ -28,6 +28,7 @@ export async function createTestServer(overrides: Partial<ServerDependencies> = 
     storageDirectory,
     publicBaseUrl: 'https://lodgepole.test',
     maxPackStorageBytes: DEFAULT_MAX_PACK_STORAGE_BYTES,
+    feedClient: { download: async () => null },
     logLevel: 'error',
     getNow: () => new Date(),
     ...overrides,

@@ -37,7 +37,7 @@ export const PACK_LAND_SCHEMA = `
   CREATE INDEX land_cell_bounds ON land_cells (west, south, east, north);
 `;
 
-/** Deflated JSON, which takes about a third of the space of the text. */
+/** Deflated JSON, which takes under half the space of the text. */
 export function encodePackRecord(record: unknown): Uint8Array {
   return deflateSync(strToU8(JSON.stringify(record)));
 }

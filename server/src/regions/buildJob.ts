@@ -5,10 +5,14 @@ import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
-import type { ServerDependencies } from '../dependencies';
 import type { Job } from '../jobs/job';
 import { claimNextPack, completeAttempt, failAttempt, renewLease } from './buildQueue';
-import { evictPacks, getAttemptDirectory, getPackDirectory } from './packStorage';
+import {
+  evictPacks,
+  getAttemptDirectory,
+  getPackDirectory,
+  type PackDependencies,
+} from './packStorage';
 import { countQueuedPacks, type PackRecord } from './queries';
 import { buildPackFiles } from './writers/buildPackFiles';
 
@@ -17,16 +21,16 @@ const MAX_CONCURRENT_BUILD_COUNT = 2;
 
 const PROGRESS_INTERVAL_MS = 250;
 
-const getWorkload = memoizeWeakly((_dependencies: ServerDependencies) => ({ buildCount: 0 }));
+const getWorkload = memoizeWeakly((_dependencies: PackDependencies) => ({ buildCount: 0 }));
 
 /**
  * Builds the next queued pack. The queue is `region_packs` and not the job table, where the job of
  * a killed server stays locked for 4 hours. The scheduled run finds such a build by its lease.
  */
-export const buildRegionPackJob: Job = {
+export const buildRegionPackJob = {
   name: 'buildRegionPack',
   schedule: '* * * * *',
-  async run(dependencies) {
+  async run(dependencies: PackDependencies): Promise<void> {
     const { database } = dependencies;
     const workload = getWorkload(dependencies);
     if (workload.buildCount >= MAX_CONCURRENT_BUILD_COUNT) return;
@@ -40,7 +44,7 @@ export const buildRegionPackJob: Job = {
       if ((await countQueuedPacks(database)) > 0) await enqueueBuildJob(database);
     }
   },
-};
+} satisfies Job;
 
 export async function enqueueBuildJob(database: Database): Promise<void> {
   await sql`
@@ -49,7 +53,7 @@ export async function enqueueBuildJob(database: Database): Promise<void> {
 }
 
 async function buildPack(
-  { database, catalogs, storageDirectory, getNow }: ServerDependencies,
+  { database, catalogs, storageDirectory, getNow }: PackDependencies,
   pack: PackRecord,
 ): Promise<void> {
   const outputDirectory = getAttemptDirectory(storageDirectory, pack);

@@ -11,6 +11,11 @@ import type { PackRecord } from './queries';
 /** A download that was paused for a week-long trip can still resume. */
 const MAX_UNUSED_DAYS = 10;
 
+export type PackDependencies = Pick<
+  ServerDependencies,
+  'database' | 'catalogs' | 'storageDirectory' | 'maxPackStorageBytes' | 'getNow'
+>;
+
 export function getPackDirectory(storageDirectory: string, packId: string): string {
   return path.join(storageDirectory, 'regions', packId);
 }
@@ -26,7 +31,7 @@ export function getPackFilePath(attemptDirectory: string, fileName: PackFileName
 
 /** The files go first, so that a crash in between leaves none without a row. */
 export async function deletePack(
-  { database, storageDirectory }: ServerDependencies,
+  { database, storageDirectory }: PackDependencies,
   packId: string,
 ): Promise<void> {
   await rm(getPackDirectory(storageDirectory, packId), { recursive: true, force: true });
@@ -34,7 +39,7 @@ export async function deletePack(
 }
 
 /** Deletes the packs that are long unused, and the least recently used beyond the disk limit. */
-export async function evictPacks(dependencies: ServerDependencies): Promise<void> {
+export async function evictPacks(dependencies: PackDependencies): Promise<void> {
   const { database, maxPackStorageBytes, getNow } = dependencies;
   const { rows } = await sql<{ id: string }>`
     WITH finished_packs AS (

@@ -16,11 +16,11 @@ import { measureTrails } from './queries';
 const EMPTY_FILE_BYTES = { basemap: 20_000, terrain: 20_000, catalog: 70_000, land: 28_000 };
 
 /** Stored tiles have a known size. The rest was fitted to packs around Lake Tahoe. */
-const MEAN_BYTES = { trail: 1300, vertex: 8, profilePoint: 6, place: 400, landTile: 200 };
+const MEAN_BYTES = { trail: 1300, vertex: 8, profilePoint: 6, place: 400, landTile: 90 };
 
 /** Per byte of the cells' JSON: the deflated cells, and the tiles that draw them at all zooms. */
-const LAND_CELL_RATIO = 0.33;
-const LAND_TILE_RATIO = 0.35;
+const LAND_CELL_RATIO = 0.57;
+const LAND_TILE_RATIO = 0.42;
 
 const CONTENT_ESTIMATORS: Record<PackFileName, (area: PackArea) => number | Promise<number>> = {
   basemap: (area) =>

@@ -1,0 +1,55 @@
+import type { RegionPack } from '@lodgepole/core/api/regions';
+import type { TrailListResponse } from '@lodgepole/core/api/trails';
+import { getBboxCenter } from '@lodgepole/core/geo/bbox';
+import type { Bbox } from '@lodgepole/core/geo/coordinates';
+import { listNearbyPackTrails } from '@lodgepole/core/regions/packTrails';
+import { openRealCatalog } from '@lodgepole/dev/catalog/realCatalog';
+import { createPackClient, type PackClient } from '@lodgepole/dev/packs/packClient';
+import type { DevServer } from '@lodgepole/dev/server/openDevServer';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { countEqualLandAnswers, listRandomPoints } from './support/landAgreement';
+
+let realServer: DevServer;
+let client: PackClient;
+
+beforeAll(async () => {
+  realServer = await openRealCatalog();
+  client = await createPackClient(realServer, 'pro');
+});
+
+afterAll(() => realServer.close());
+
+describe.each<[string, Bbox]>([
+  ['Desolation Wilderness', [-120.29, 38.82, -120.04, 39.07]],
+  ['Wawona and its private tracts', [-119.72, 37.48, -119.55, 37.6]],
+])('the pack of %s', (_name, bbox) => {
+  let pack: RegionPack;
+
+  beforeAll(async () => {
+    pack = await client.buildPack(bbox);
+  });
+
+  it('agrees with the server on the land at 1,000 random points', async () => {
+    const points = await listRandomPoints(realServer, pack, 1000);
+
+    expect(await countEqualLandAnswers(realServer, pack, points)).toBe(1000);
+  });
+
+  it('lists the same 10 nearest trails as the server', async () => {
+    const { lat, lon } = getBboxCenter(bbox);
+    const response = await realServer.server.inject(`/trails/nearby?lat=${lat}&lon=${lon}`);
+    const catalog = await client.openFile(pack.id, 'catalog');
+    const listFirstIds = ({ trails }: TrailListResponse) => trails.slice(0, 10).map(({ id }) => id);
+
+    const list = await listNearbyPackTrails([catalog], { lat, lon, sort: 'distance', limit: 30 });
+
+    expect(listFirstIds(list)).toEqual(listFirstIds(response.json()));
+  });
+
+  it('is within 25% of its estimate', async () => {
+    const estimate = await client.estimateRegion(bbox);
+
+    expect(Math.abs(estimate.sizeBytes / pack.sizeBytes - 1)).toBeLessThan(0.25);
+  });
+});

@@ -1,5 +1,5 @@
-import { getBbox, getBboxAround } from '@lodgepole/core/geo/bbox';
-import type { Bbox, Position } from '@lodgepole/core/geo/coordinates';
+import { expandBbox } from '@lodgepole/core/geo/bbox';
+import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { MAX_BOUNDARY_DISTANCE_M } from '@lodgepole/core/land/pointLookup';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -18,16 +18,8 @@ export function buildEnvelope(bbox: Bbox): RawBuilder<unknown> {
 }
 
 /** Extends `bounds` by the farthest that a land lookup from within them reads. */
-export function getLandCellBounds([west, south, east, north]: Bbox): Bbox {
-  const corners = [south, north].flatMap((lat) => [west, east].map((lon) => ({ lat, lon })));
-  const positions = corners.flatMap((corner): Position[] => {
-    const [minLon, minLat, maxLon, maxLat] = getBboxAround(corner, MAX_BOUNDARY_DISTANCE_M);
-    return [
-      [minLon, minLat],
-      [maxLon, maxLat],
-    ];
-  });
-  return getBbox(positions);
+export function getLandCellBounds(bounds: Bbox): Bbox {
+  return expandBbox(bounds, MAX_BOUNDARY_DISTANCE_M);
 }
 
 /** Includes each park and forest that reaches into the area, wherever its center is. */

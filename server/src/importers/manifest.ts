@@ -77,7 +77,7 @@ export function listCredits(datasets: Dataset[]): Credit[] {
   return uniqBy(credits, ({ kind, credit }) => `${kind}:${credit}`);
 }
 
-async function readJson(filePath: string): Promise<unknown> {
+export async function readJson(filePath: string): Promise<unknown> {
   try {
     // TextDecoder drops the byte order mark that Windows editors write.
     return JSON.parse(new TextDecoder().decode(await readFile(filePath)));

@@ -1,4 +1,5 @@
 import { findStateCode } from '@lodgepole/core/geo/states';
+import type { Feature, Geometry } from 'geojson';
 import { sql } from 'kysely';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -9,15 +10,21 @@ import type { ImportStage } from './stage';
 
 type StatesTopology = Topology<{ states: GeometryCollection<{ name: string }> }>;
 
-/** Creates `states` from the Census Bureau's outlines, which are generalized to about 1 km. */
+/** The Census Bureau's outlines, which are generalized to about 1 km. */
+export function listStateFeatures(): Feature<Geometry, { name: string }>[] {
+  const topology = statesAtlas as unknown as StatesTopology;
+  return feature(topology, topology.objects.states).features;
+}
+
 export const statesStage: ImportStage = {
   title: 'States',
   version: 1,
   async run({ database, pool }) {
-    const topology = statesAtlas as unknown as StatesTopology;
-    const rows = feature(topology, topology.objects.states).features.map(
-      ({ properties: { name }, geometry }) => [findStateCode(name), name, JSON.stringify(geometry)],
-    );
+    const rows = listStateFeatures().map(({ properties: { name }, geometry }) => [
+      findStateCode(name),
+      name,
+      JSON.stringify(geometry),
+    ]);
     await sql`
       CREATE TABLE states (
         code text PRIMARY KEY,

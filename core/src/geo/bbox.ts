@@ -39,7 +39,9 @@ export function getBboxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
 
 /** Moves each edge outward by `marginM`. It is not wrapped at the antimeridian. */
 export function expandBbox([west, south, east, north]: Bbox, marginM: number): Bbox {
-  const [outerWest, outerSouth] = getBboxAround({ lat: south, lon: west }, marginM);
-  const [, , outerEast, outerNorth] = getBboxAround({ lat: north, lon: east }, marginM);
-  return [outerWest, outerSouth, outerEast, outerNorth];
+  // A distance spans the most longitude at the edge nearest to the pole.
+  const lat = Math.max(Math.abs(south), Math.abs(north));
+  const [, , lonMarginDeg, outerLat] = getBboxAround({ lat, lon: 0 }, marginM);
+  const latMarginDeg = outerLat - lat;
+  return [west - lonMarginDeg, south - latMarginDeg, east + lonMarginDeg, north + latMarginDeg];
 }

@@ -7,6 +7,7 @@ interface FeedDescription {
   subject: string;
   shortName: string;
   credit: string;
+  license: string;
   /** The age of the last success beyond which the feed is stale: several missed runs of its job. */
   maxAgeMs: number;
 }
@@ -16,24 +17,28 @@ export const FEED_DESCRIPTIONS: Record<FeedId, FeedDescription> = {
     subject: 'weather',
     shortName: 'NWS',
     credit: 'National Weather Service',
+    license: 'US public domain',
     maxAgeMs: 15 * MS_PER_MINUTE,
   },
   wfigs: {
     subject: 'wildfires',
     shortName: 'NIFC',
     credit: 'National Interagency Fire Center',
+    license: 'US public domain',
     maxAgeMs: MS_PER_HOUR,
   },
   hms: {
     subject: 'smoke',
     shortName: 'NOAA',
     credit: 'NOAA Hazard Mapping System',
+    license: 'US public domain',
     maxAgeMs: 2 * MS_PER_HOUR,
   },
   airnow: {
     subject: 'air quality',
     shortName: 'AirNow',
     credit: 'EPA AirNow and its partner agencies',
+    license: 'Preliminary data',
     maxAgeMs: 2 * MS_PER_HOUR,
   },
 };

@@ -14,7 +14,7 @@ import { useExplore } from '../../lib/trails/exploreStore';
 import { useTrail } from '../../lib/trails/trailQueries';
 import { usePublishSelectedTrail } from '../../lib/trails/usePublishSelectedTrail';
 import type { TrailCards } from '../../lib/trails/useTrailCards';
-import { LandMap } from '../land/LandMap';
+import { LayeredMap } from '../layers/LayeredMap';
 import type { TopoMapHandle } from '../map/TopoMap';
 
 /** Keeps a framed trail above the Record button and the credits. */
@@ -76,7 +76,7 @@ export function ExploreMap({
   }
 
   return (
-    <LandMap
+    <LayeredMap
       ref={mapRef}
       inspector={landInspector}
       userLocation={userLocation}

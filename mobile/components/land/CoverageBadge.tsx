@@ -3,41 +3,19 @@ import { expandToGrid } from '@lodgepole/core/land/currentLand';
 import { LAND_SOURCE } from '@lodgepole/core/land/tileSource';
 import { WORDING_BY_STATUS } from '@lodgepole/core/land/wording';
 import type { Viewport } from '@lodgepole/core/map/camera';
-import { type ReactElement, useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useLandCoverage } from '../../lib/land/landQueries';
 import { useIsOnline } from '../../lib/network/connectivityStore';
-import { useTheme } from '../../lib/theme/theme';
+import { LoadingBadge } from '../layers/LoadingBadge';
 import { Icon } from '../ui/Icon';
 import { MapBadge } from './MapBadge';
 import { Swatch } from './Swatch';
-
-/** Keeps the badge from flashing after each pan on a fast connection. */
-const LOADING_DELAY_MS = 400;
 
 const COVERAGE_TITLES = {
   none: WORDING_BY_STATUS.no_data.headline,
   partial: 'No land data in gray areas',
 };
-
-function LoadingBadge(): ReactElement | null {
-  const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), LOADING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isVisible) return null;
-  return (
-    <MapBadge
-      symbol={<ActivityIndicator aria-hidden color={colors.textMuted} />}
-      title="Loading land data…"
-    />
-  );
-}
 
 function FailureBadge({ onRetry }: { onRetry: () => void }): ReactElement {
   const isOnline = useIsOnline();
@@ -57,7 +35,7 @@ function FailureBadge({ onRetry }: { onRetry: () => void }): ReactElement {
 function CoverageStatus({ bbox }: Pick<Viewport, 'bbox'>): ReactElement | null {
   const { data: coverage, isError, refetch } = useLandCoverage(expandToGrid(bbox));
   if (isError) return <FailureBadge onRetry={() => void refetch()} />;
-  if (coverage === undefined) return <LoadingBadge />;
+  if (coverage === undefined) return <LoadingBadge title="Loading land data…" />;
   if (coverage === 'full') return null;
   return (
     <MapBadge symbol={<Swatch pattern={NO_DATA_PATTERN} />} title={COVERAGE_TITLES[coverage]} />

@@ -1,5 +1,4 @@
 import { landAccessSchema } from '@lodgepole/core/api/land';
-import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import {
   ACCESS_COLORS,
   LAND_PALETTES,
@@ -10,12 +9,11 @@ import {
 import { OWNER_CLASSES } from '@lodgepole/core/land/ownerClasses';
 import { ACCESS_LABELS, WORDING_BY_STATUS } from '@lodgepole/core/land/wording';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { createStyleHook, useTheme } from '../../lib/theme/theme';
+import { useTheme } from '../../lib/theme/theme';
+import { Legend, LegendGrid, LegendItem } from '../layers/Legend';
 import { Divider } from '../ui/Divider';
-import { Text } from '../ui/Text';
 import { Swatch, SWATCH_SIZE, type SwatchProps } from './Swatch';
 
 type Entry = SwatchProps & { label: string };
@@ -45,18 +43,6 @@ const STATUS_ENTRIES: Entry[] = [
   { label: WORDING_BY_STATUS.no_record.headline },
 ];
 
-function LegendItem({ label, symbol }: { label: string; symbol: ReactElement }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.item}>
-      {symbol}
-      <Text variant="footnote" style={styles.label}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 function renderEntry({ label, ...swatch }: Entry): ReactElement {
   return <LegendItem key={label} label={label} symbol={<Swatch {...swatch} />} />;
 }
@@ -71,37 +57,16 @@ function DesignationLine(): ReactElement {
 }
 
 export function LandLegend({ colorBy }: Pick<LandStyle, 'colorBy'>): ReactElement {
-  const styles = useStyles();
   const isByOwner = colorBy === 'owner';
   return (
-    <View role="group" aria-label="Legend" style={styles.legend}>
-      <View style={styles.grid}>
-        {(isByOwner ? OWNER_ENTRIES : ACCESS_ENTRIES).map(renderEntry)}
-      </View>
+    <Legend accessibilityLabel="Legend">
+      <LegendGrid>{(isByOwner ? OWNER_ENTRIES : ACCESS_ENTRIES).map(renderEntry)}</LegendGrid>
       <Divider />
-      <View style={styles.grid}>
+      <LegendGrid>
         {isByOwner && PATTERN_ENTRIES.map(renderEntry)}
         {STATUS_ENTRIES.map(renderEntry)}
         <LegendItem label="Wilderness or other designation" symbol={<DesignationLine />} />
-      </View>
-    </View>
+      </LegendGrid>
+    </Legend>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  legend: {
-    gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surfaceMuted,
-  },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
-  item: {
-    minWidth: '50%',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  label: { flexShrink: 1 },
-}));

@@ -34,6 +34,7 @@ export function LandMap({
   inspector: { selection, cardHeight, selectPoint },
   userLocation,
   overlays = [],
+  badges,
   padding,
   onViewportChange,
   ...mapProps
@@ -73,6 +74,7 @@ export function LandMap({
             />
           )}
           {landStyle && viewport && <CoverageBadge viewport={viewport} />}
+          {badges}
         </>
       }
       overlays={compact([...overlays, pinOverlay, parcelOverlay])}

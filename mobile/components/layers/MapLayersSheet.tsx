@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AlertLayerSection } from '../alerts/AlertLayerSection';
 import { LandLayerSection } from '../land/LandLayerSection';
 import { Sheet } from '../ui/Sheet';
 
@@ -9,6 +10,8 @@ export function MapLayersSheet({ onClose }: { onClose: () => void }): ReactEleme
     <Sheet title="Map layers" hasClearBackdrop onClose={onClose}>
       <View>
         <LandLayerSection onOpenPaywall={onClose} />
+        <AlertLayerSection layer="wildfires" onOpenPaywall={onClose} />
+        <AlertLayerSection layer="alerts" onOpenPaywall={onClose} />
       </View>
     </Sheet>
   );

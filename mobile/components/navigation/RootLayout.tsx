@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useSetting } from '../../lib/settings/settingsStore';
 import { useTheme } from '../../lib/theme/theme';
+import { AlertSync } from '../alerts/AlertSync';
 import { CheckInPromptHost } from '../checkIn/CheckInPromptHost';
 import { OnboardingRedirect } from '../onboarding/OnboardingRedirect';
 import { HikeRecovery } from '../recorder/HikeRecovery';
@@ -29,6 +30,7 @@ export function RootLayout(): ReactElement {
       {!hasCompletedOnboarding && <OnboardingRedirect />}
       <ToastHost />
       <HikeRecovery />
+      <AlertSync />
       <CheckInPromptHost />
     </ThemeProvider>
   );

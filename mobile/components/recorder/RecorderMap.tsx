@@ -15,7 +15,7 @@ import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useLiveTrack } from '../../lib/recording/liveTrack';
 import { useRecording } from '../../lib/recording/recordingStore';
 import { useTheme } from '../../lib/theme/theme';
-import { LandMap } from '../land/LandMap';
+import { LayeredMap } from '../layers/LayeredMap';
 import { MapLayersButton } from '../layers/MapLayersButton';
 import type { TopoMapHandle } from '../map/TopoMap';
 import { IconButton } from '../ui/IconButton';
@@ -71,7 +71,7 @@ export function RecorderMap({ landInspector, padding }: RecorderMapProps): React
   );
   return (
     <>
-      <LandMap
+      <LayeredMap
         ref={mapRef}
         inspector={landInspector}
         userLocation={fix}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AlertsSection } from '../alerts/AlertsSection';
 import { CheckInRow } from '../checkIn/CheckInRow';
 import { TabHeader } from '../navigation/TabHeader';
 import { LiveShareCard } from '../share/LiveShareCard';
@@ -18,6 +19,7 @@ export function SafetyScreen(): ReactElement {
         <ListGroup>
           <CheckInRow />
         </ListGroup>
+        <AlertsSection />
         <EmergencySection />
       </ScreenContent>
     </Screen>

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 
 import { buildTrailGpxPath } from '../../lib/gpx/gpxPaths';
 import { useExportGpx } from '../../lib/gpx/useExportGpx';
+import { TrailAlerts } from '../alerts/TrailAlerts';
 import { TrailLandSection } from '../land/LandSection';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { SaveMapRow } from '../regions/SaveMapRow';
@@ -48,6 +49,7 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
       >
         <TrailHeading trail={trail} />
         <TrailFigures trail={trail} />
+        <TrailAlerts trail={trail} />
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
         <ListGroup>
           <SaveMapRow name={trail.name} bbox={trail.bbox} />

@@ -1,3 +1,4 @@
+import { CREATE_ALERT_SNAPSHOT_TABLE } from '../alerts/snapshotTable';
 import { CREATE_HIKE_TABLES } from '../hikes/hikeTables';
 import { CREATE_REGION_TABLE } from '../regions/regionTable';
 import { CREATE_ROUTE_TABLE } from '../routes/routeTable';
@@ -9,4 +10,5 @@ export const MIGRATIONS: string[] = [
   CREATE_ROUTE_TABLE,
   CREATE_REGION_TABLE,
   CREATE_SHARE_TABLES,
+  CREATE_ALERT_SNAPSHOT_TABLE,
 ];

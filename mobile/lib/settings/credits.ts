@@ -1,3 +1,4 @@
+import { FEED_DESCRIPTIONS } from '@lodgepole/core/alerts/feeds';
 import type { Credit } from '@lodgepole/core/api/version';
 import { OVERVIEW_CREDITS } from '@lodgepole/core/map/credits';
 
@@ -17,8 +18,12 @@ const GROUP_TITLES: Record<Credit['kind'], string> = {
   alerts: 'Alerts',
 };
 
-/** What ships inside the app, whichever server it talks to. */
+/** The sources that do not depend on the server's catalog. */
 export const BUNDLED_CREDIT_GROUPS: CreditGroup[] = [
+  {
+    title: 'Weather, fire, smoke and air',
+    credits: Object.values(FEED_DESCRIPTIONS),
+  },
   { title: 'US overview map', credits: OVERVIEW_CREDITS },
   {
     title: 'Fonts and icons',

@@ -1,16 +1,19 @@
+import { gzipSync } from 'node:zlib';
+
 import type { Difficulty } from '@lodgepole/core/api/trails';
 import type { Bbox, LineString } from '@lodgepole/core/geo/coordinates';
 import { getTileBbox, iterateTiles, listChildTiles, type TileId } from '@lodgepole/core/geo/tiles';
 import { BASEMAP_LAYERS, BASEMAP_SOURCE } from '@lodgepole/core/map/tileSources';
 import { formatNumber } from '@lodgepole/core/units/quantity';
 import { GeoJSONVT } from '@maplibre/geojson-vt';
-import { uniqBy } from 'es-toolkit';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { sumBy, uniqBy } from 'es-toolkit';
 import type { Feature } from 'geojson';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import type { MbtilesWriter } from '../../tiles/mbtiles';
-import { encodeVectorTile, type TileFeature } from '../../tiles/vectorTile';
+import type { TileFeature } from '../../tiles/vectorTile';
 import { TRAIL_TILESET } from '../../trails/trailTileset';
 import type { ImportStage } from '../stage';
 
@@ -39,7 +42,7 @@ export const trailTilesStage: ImportStage = {
     await TRAIL_TILESET.write(catalog, async (writer) => {
       for (const [index, rootTile] of rootTiles.entries()) {
         progress.setStatus(`area ${index + 1} of ${rootTiles.length}`);
-        tileCount += await writePyramid(writer, await readTileIndex(database, rootTile), rootTile);
+        tileCount += writePyramid(writer, await readTileIndex(database, rootTile), rootTile);
       }
     });
     await sql`DROP TABLE staged_map_lines`.execute(database);
@@ -111,29 +114,25 @@ async function readTileIndex(database: Database, rootTile: TileId): Promise<GeoJ
 }
 
 /** Writes `tile` and its descendants, and returns how many of them are not empty. */
-async function writePyramid(
-  writer: MbtilesWriter,
-  index: GeoJSONVT,
-  tile: TileId,
-): Promise<number> {
+function writePyramid(writer: MbtilesWriter, index: GeoJSONVT, tile: TileId): number {
   const slice = index.getTile(tile.z, tile.x, tile.y);
   // numPoints also counts the lines that are too short to draw at this zoom.
   if (!slice?.numPoints) return 0;
 
-  let tileCount = 0;
   const sliceFeatures: TileFeature[] = slice.features;
   const features = sliceFeatures.flatMap((feature): TileFeature[] => {
     const { minZoom, ...tags } = feature.tags as LineProperties;
     return minZoom <= tile.z ? [{ ...feature, tags }] : [];
   });
-  if (features.length > 0) {
-    writer.writeTile(
-      tile,
-      await encodeVectorTile({ [BASEMAP_LAYERS.trail]: features }, TILE_EXTENT),
-    );
-    tileCount++;
-  }
-  if (tile.z === BASEMAP_SOURCE.maxZoom) return tileCount;
-  for (const child of listChildTiles(tile)) tileCount += await writePyramid(writer, index, child);
-  return tileCount;
+  const isEmpty = features.length === 0;
+  if (!isEmpty) writer.writeTile(tile, encodeTrailTile(features));
+
+  const childTiles = tile.z < BASEMAP_SOURCE.maxZoom ? listChildTiles(tile) : [];
+  return (isEmpty ? 0 : 1) + sumBy(childTiles, (child) => writePyramid(writer, index, child));
+}
+
+/** Synchronous: for a tile of a few hundred bytes, the thread pool costs more than it saves. */
+function encodeTrailTile(features: TileFeature[]): Buffer {
+  const layers = { [BASEMAP_LAYERS.trail]: { features } };
+  return gzipSync(fromGeojsonVt(layers, { version: 2, extent: TILE_EXTENT }));
 }

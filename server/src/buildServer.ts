@@ -20,6 +20,7 @@ import { registerPhotoRoutes } from './photos/routes';
 import { registerRatingRoutes } from './ratings/routes';
 import { registerRegionRoutes } from './regions/routes';
 import { registerReportRoutes } from './reports/routes';
+import { registerRoutingRoutes } from './routing/routes';
 import { registerSearchRoutes } from './search/routes';
 import { registerShareRoutes } from './share/routes';
 import { registerTileRoutes } from './tiles/routes';
@@ -67,6 +68,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
   registerSearchRoutes(server, dependencies);
   registerTileRoutes(server, dependencies);
   registerLandRoutes(server, dependencies);
+  registerRoutingRoutes(server, dependencies);
   registerAlertRoutes(server, dependencies);
   registerShareRoutes(server, dependencies);
   registerWatcherRoutes(server, dependencies);

@@ -6,7 +6,6 @@ import { buildFaviconUrl } from './favicon';
 interface BundleUrls {
   scriptUrl: string;
   styleUrl: string;
-  mapWorkerUrl: string;
 }
 
 function buildColorRule(colors: Colors): string {
@@ -20,7 +19,7 @@ export function buildThemeCss(): string {
 }
 
 /** The same for every share, so a messaging app's link preview learns nothing from it. */
-export function buildHtml({ scriptUrl, styleUrl, mapWorkerUrl }: BundleUrls): string {
+export function buildHtml({ scriptUrl, styleUrl }: BundleUrls): string {
   return `<!doctype html>
 <html lang="en">
   <head>
@@ -35,7 +34,7 @@ export function buildHtml({ scriptUrl, styleUrl, mapWorkerUrl }: BundleUrls): st
     <link rel="stylesheet" href="${styleUrl}">
     <script type="module" src="${scriptUrl}"></script>
   </head>
-  <body data-map-worker-url="${mapWorkerUrl}">
+  <body>
     <noscript>Turn on JavaScript to see where this hiker is.</noscript>
   </body>
 </html>`;

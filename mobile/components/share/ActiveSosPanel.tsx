@@ -26,7 +26,7 @@ export function ActiveSosPanel({ share, sos }: { share: ActiveShare; sos: Sos })
       <SosDisclaimer />
       <Text variant="bodySmall" color="textSecondary">
         <Text variant="bodySmall" weight="semibold">
-          Nobody may have your link open.
+          Your contacts may not have the link open.
         </Text>{' '}
         Text them too. A text can get through on a weaker signal.
       </Text>

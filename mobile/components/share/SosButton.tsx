@@ -91,9 +91,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   progress: {
     transformOrigin: 'left',
-    borderTopWidth: 6,
-    borderColor: colors.onAccent,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.onAccent,
+    opacity: 0.25,
   },
   // Wide enough for either instruction, so that nothing shifts under the finger.
   instruction: { flexShrink: 1, minWidth: 150 },

@@ -32,7 +32,7 @@ export function saveContact(services: Services, draft: ShareContact): ContactErr
       name: name === '' ? 'Enter a name.' : undefined,
       phone:
         phone === null
-          ? 'Enter the number with its area code. Outside the US, start with +.'
+          ? 'Include the area code, or + and the country code for a number outside the US.'
           : undefined,
     };
   }

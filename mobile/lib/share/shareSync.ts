@@ -2,7 +2,6 @@ import { acknowledgementSchema } from '@lodgepole/core/api/share';
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
 
-import { ConnectionError } from '../api/apiClient';
 import { getConnectivityStore } from '../network/connectivityStore';
 import { showNotice } from '../notifications/notices';
 import { getRecordingStore } from '../recording/recordingStore';
@@ -36,11 +35,6 @@ const getSchedulers = memoizeWeakly((services: Services) => {
   });
   return schedulers;
 });
-
-function logSendFailure(error: unknown): void {
-  // Having no signal is routine, and the card shows it.
-  if (!(error instanceof ConnectionError)) console.warn('Live share request failed', error);
-}
 
 async function closeTimedOutShare(services: Services, shareId: string): Promise<void> {
   const share = getActiveShare(services);
@@ -128,8 +122,5 @@ async function syncPendingStops(services: Services): Promise<void> {
 
 /** Sends whatever is due. It never rejects: what fails stays stored, and is tried again. */
 export async function syncShare(services: Services): Promise<void> {
-  await Promise.all([
-    syncActiveShare(services).catch(logSendFailure),
-    syncPendingStops(services).catch(logSendFailure),
-  ]);
+  await Promise.all([syncActiveShare(services), syncPendingStops(services)]);
 }

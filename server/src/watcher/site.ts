@@ -7,7 +7,7 @@ import { gzip } from 'node:zlib';
 import { ASSETS_PATH, MAP_ASSETS_DIRECTORY } from '@lodgepole/watcher/assetPaths';
 import { buildHtml, buildThemeCss } from '@lodgepole/watcher/document';
 import { once } from 'es-toolkit';
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import { unzipSync } from 'fflate';
 
 const MAP_ARCHIVE_NAMES = ['glyphs', 'sprites', 'overview'];
@@ -38,11 +38,21 @@ interface WatcherSite {
   assets: Map<string, Asset>;
 }
 
+/** Makes an import of maplibre-gl's worker give the URL of an unchanged copy of it. */
+const mapWorkerPlugin: Plugin = {
+  name: 'map-worker',
+  setup(bundler) {
+    bundler.onLoad({ filter: /maplibre-gl-csp-worker\.js$/ }, async (file) => ({
+      contents: await readFile(file.path),
+      loader: 'file',
+    }));
+  },
+};
+
 async function bundlePage(): Promise<SiteFile[]> {
   const { outputFiles } = await build({
     absWorkingDir: path.dirname(require.resolve('@lodgepole/watcher/package.json')),
-    // maplibre-gl's CSP build loads its worker from a URL, where the usual one needs `blob:`.
-    entryPoints: { main: 'src/main.tsx', mapWorker: 'maplibre-gl/dist/maplibre-gl-csp-worker.js' },
+    entryPoints: ['src/main.tsx'],
     entryNames: '[name]-[hash]',
     outdir: 'dist',
     write: false,
@@ -53,6 +63,7 @@ async function bundlePage(): Promise<SiteFile[]> {
     format: 'esm',
     target: ['es2020', 'safari15'],
     loader: { '.woff2': 'file' },
+    plugins: [mapWorkerPlugin],
     banner: { css: buildThemeCss() },
   });
   return outputFiles.map((file) => [path.basename(file.path), file.contents]);
@@ -89,7 +100,6 @@ export const getWatcherSite = once(async (): Promise<WatcherSite> => {
     html: buildHtml({
       scriptUrl: getAssetUrl(files, /^main-\w+\.js$/),
       styleUrl: getAssetUrl(files, /^main-\w+\.css$/),
-      mapWorkerUrl: getAssetUrl(files, /^mapWorker-\w+\.js$/),
     }),
   };
 });

@@ -16,6 +16,7 @@ import {
   setWorkerUrl,
   type StyleSpecification,
 } from 'maplibre-gl/dist/maplibre-gl-csp.js';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-csp-worker.js';
 
 import { ASSETS_PATH, MAP_ASSETS_DIRECTORY } from '../assetPaths';
 import { syncOverlays } from './syncOverlays';
@@ -64,7 +65,8 @@ export async function createShareMap(options: ShareMapOptions): Promise<ShareMap
   const darkQuery = matchMedia('(prefers-color-scheme: dark)');
   const getScheme = (): ColorScheme => (darkQuery.matches ? 'dark' : 'light');
 
-  setWorkerUrl(document.body.dataset.mapWorkerUrl ?? '');
+  // The CSP build loads its worker from a URL, where the usual build needs `worker-src blob:`.
+  setWorkerUrl(workerUrl);
   const map = new MapLibreMap({
     container: options.container,
     attributionControl: false,

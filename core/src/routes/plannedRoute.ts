@@ -6,6 +6,8 @@ export interface PlannedRoute {
   name: string;
   /** Empty for an imported route. */
   stops: LatLon[];
+  /** The option that the route was planned with. Absent for an imported route. */
+  avoidPrivateLand?: boolean;
   geometry: LineString;
   distanceM: number;
   /** Null where the route has no elevations. */

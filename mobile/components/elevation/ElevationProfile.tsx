@@ -11,12 +11,12 @@ import { Text } from '../ui/Text';
 import { ProfilePlot } from './ProfilePlot';
 import { Scrubber } from './Scrubber';
 
-const PLOT_HEIGHTS = { full: 108, compact: 52 };
+const PLOT_HEIGHTS = { full: 108, short: 52, compact: 52 };
 
 interface ElevationProfileProps {
   /** Ordered by `distanceM`. Nothing is drawn for fewer than two points. */
   profile: ProfilePoint[];
-  /** `compact` is the curve alone, with no labels and no scrubbing. */
+  /** `short` has no distance axis. `compact` is the curve alone, with no labels and no scrubbing. */
   variant?: keyof typeof PLOT_HEIGHTS;
   /** Marks the hiker's position. */
   markerDistanceM?: number;
@@ -87,13 +87,15 @@ export function ElevationProfile({
       >
         {plot}
       </Scrubber>
-      <View aria-hidden style={styles.row}>
-        {[0, lengthM / 2, lengthM].map((distanceM) => (
-          <Text key={distanceM} variant="caption" color="textMuted">
-            {distanceM === 0 ? 'Start' : formatDistance(distanceM, units)}
-          </Text>
-        ))}
-      </View>
+      {variant === 'full' && (
+        <View aria-hidden style={styles.row}>
+          {[0, lengthM / 2, lengthM].map((distanceM) => (
+            <Text key={distanceM} variant="caption" color="textMuted">
+              {distanceM === 0 ? 'Start' : formatDistance(distanceM, units)}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

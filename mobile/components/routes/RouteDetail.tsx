@@ -13,6 +13,7 @@ import { deleteRoute, renameRoute } from '../../lib/routes/routeActions';
 import { useServices } from '../../lib/services';
 import { ROUTE_TYPE_LABELS } from '../../lib/trails/trailLabels';
 import { RouteLandSection } from '../land/LandSection';
+import { EditRouteRow } from '../planner/PlannerRows';
 import { SaveMapRow } from '../regions/SaveMapRow';
 import { NameField } from '../summary/NameField';
 import { SummaryHeader } from '../summary/SummaryHeader';
@@ -22,6 +23,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Screen, ScreenContent } from '../ui/Screen';
+import { SendToWatchRow } from '../watch/SendToWatchRow';
 import { RouteOverview } from './RouteOverview';
 
 export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
@@ -48,6 +50,8 @@ export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
         <RouteLandSection route={route} />
         <ListGroup>
           <SaveMapRow name={name} bbox={bbox} />
+          {route.stops.length > 0 && <EditRouteRow route={route} />}
+          <SendToWatchRow buildPath={() => buildRouteGpxPath({ ...route, name })} />
           <ListRow
             icon="share-outline"
             title="Export GPX"

@@ -1,31 +1,25 @@
 import { measureLine } from '@lodgepole/core/geo/measuredLine';
 import { buildRouteOverlay } from '@lodgepole/core/map/overlays/lineOverlays';
 import type { PlannedRoute } from '@lodgepole/core/routes/plannedRoute';
-import { getTypicalDurationS } from '@lodgepole/core/trails/typicalDuration';
-import { toDistanceQuantity, toElevationQuantity } from '@lodgepole/core/units/length';
-import { toDurationQuantity } from '@lodgepole/core/units/time';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { useRouteStretches } from '../../lib/land/landQueries';
 import { useStretchWarningOverlay } from '../../lib/land/useStretchWarningOverlay';
-import { useUnits } from '../../lib/settings/settingsStore';
 import { useTheme } from '../../lib/theme/theme';
 import { ElevationProfile } from '../elevation/ElevationProfile';
 import { SummaryMap } from '../summary/SummaryMap';
 import { Card } from '../ui/Card';
-import { MetricRow } from '../ui/MetricRow';
 import { Notice } from '../ui/Notice';
+import { RouteFigures } from './RouteFigures';
 
 /** The map and the figures of a route. Scrubbing the profile moves a dot on the map. */
 export function RouteOverview({ route }: { route: PlannedRoute }): ReactElement {
   const { geometry, distanceM, gainM, elevationProfile } = route;
-  const units = useUnits();
   const { scheme } = useTheme();
   const [scrubDistanceM, setScrubDistanceM] = useState<number | null>(null);
   const line = useMemo(() => measureLine(geometry.coordinates), [geometry]);
   const lineOverlay = useMemo(() => buildRouteOverlay(line.positions, scheme), [line, scheme]);
   const warningOverlay = useStretchWarningOverlay(line.positions, useRouteStretches(route).data);
-  const durationS = getTypicalDurationS({ lengthM: distanceM, gainM });
   return (
     <>
       <SummaryMap
@@ -35,16 +29,7 @@ export function RouteOverview({ route }: { route: PlannedRoute }): ReactElement 
         scrubDistanceM={scrubDistanceM}
       />
       <Card>
-        <MetricRow
-          metrics={[
-            { label: 'Distance', ...toDistanceQuantity(distanceM, units) },
-            {
-              label: 'Gain',
-              ...(gainM === null ? { value: '–' } : toElevationQuantity(gainM, units)),
-            },
-            { label: 'Typical time', ...toDurationQuantity(durationS) },
-          ]}
-        />
+        <RouteFigures distanceM={distanceM} gainM={gainM} />
         <ElevationProfile profile={elevationProfile} onScrub={setScrubDistanceM} />
         {gainM === null && (
           <Notice

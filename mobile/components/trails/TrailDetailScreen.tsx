@@ -13,6 +13,7 @@ import { RatingSection } from '../reports/RatingSection';
 import { ActionBar } from '../ui/ActionBar';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
+import { SendToWatchRow } from '../watch/SendToWatchRow';
 import { StartHikeButton } from './StartHikeButton';
 import { TrailDetailLayout } from './TrailDetailLayout';
 import { TrailFigures } from './TrailFigures';
@@ -53,6 +54,7 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
         <ListGroup>
           <SaveMapRow name={trail.name} bbox={trail.bbox} />
+          <SendToWatchRow buildPath={() => buildTrailGpxPath(trail)} />
         </ListGroup>
         <TrailLandSection trail={trail} />
         <PhotoGallery trail={trail} />

@@ -1,7 +1,7 @@
 import { CREATE_ALERT_SNAPSHOT_TABLE } from '../alerts/snapshotTable';
 import { CREATE_HIKE_TABLES } from '../hikes/hikeTables';
 import { CREATE_REGION_TABLE } from '../regions/regionTable';
-import { CREATE_ROUTE_TABLE } from '../routes/routeTable';
+import { ADD_ROUTE_AVOIDANCE_COLUMN, CREATE_ROUTE_TABLE } from '../routes/routeTable';
 import { CREATE_SHARE_TABLES } from '../share/shareTables';
 
 /** `PRAGMA user_version` counts the applied scripts. Append only: never edit a released one. */
@@ -11,4 +11,5 @@ export const MIGRATIONS: string[] = [
   CREATE_REGION_TABLE,
   CREATE_SHARE_TABLES,
   CREATE_ALERT_SNAPSHOT_TABLE,
+  ADD_ROUTE_AVOIDANCE_COLUMN,
 ];

@@ -23,7 +23,7 @@ export function buildTrailGpxPath(trail: TrailDetail): GpxPath {
   return { kind: 'trk', name: trail.name, segments: [points] };
 }
 
-export function buildRouteGpxPath(route: PlannedRoute): GpxPath {
+export function buildRouteGpxPath(route: Omit<PlannedRoute, 'id'>): GpxPath {
   const points = toGpxPoints(route.geometry.coordinates, route.elevationProfile);
   return { kind: 'rte', name: route.name, segments: [points] };
 }

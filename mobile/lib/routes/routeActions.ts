@@ -1,4 +1,5 @@
 import { tryWrite } from '../database/tryWrite';
+import { deleteDraft } from '../planner/draftStore';
 import type { Services } from '../services';
 import { showToast } from '../toast/toastStore';
 import { invalidateRouteList } from './routeQueries';
@@ -13,6 +14,7 @@ export function renameRoute(services: Services, routeId: string, name: string): 
 export function deleteRoute(services: Services, routeId: string): boolean {
   return tryWrite(services, 'Couldn’t delete this route.', () => {
     deleteRouteRow(services, routeId);
+    deleteDraft(services, routeId);
     showToast(services, 'Route deleted');
     void invalidateRouteList(services);
   });

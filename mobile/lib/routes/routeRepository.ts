@@ -19,7 +19,10 @@ export interface RouteSummary extends Pick<PlannedRoute, 'id' | 'name' | 'distan
 
 type JsonColumns<Entity, Key extends keyof Entity> = Omit<Entity, Key> & Record<Key, string>;
 type SummaryRow = JsonColumns<RouteSummary, 'outline'>;
-type RouteRow = JsonColumns<PlannedRoute, 'stops' | 'geometry' | 'elevationProfile'>;
+type RouteRow = JsonColumns<
+  Omit<PlannedRoute, 'avoidPrivateLand'>,
+  'stops' | 'geometry' | 'elevationProfile'
+> & { avoidPrivateLand: number | null };
 
 function buildOutline({ coordinates }: LineString): Position[] {
   const line = measureLine(coordinates);
@@ -32,8 +35,9 @@ function buildOutline({ coordinates }: LineString): Position[] {
 export function writeRoute(services: Services, route: PlannedRoute, savedAtMs: number): void {
   getAppDatabase(services).execute(
     `INSERT OR REPLACE INTO routes
-       (id, name, saved_at_ms, distance_m, gain_m, stops, outline, geometry, elevation_profile)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       (id, name, saved_at_ms, distance_m, gain_m, stops, outline, geometry, elevation_profile,
+        avoid_private_land)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       route.id,
       route.name,
@@ -44,6 +48,7 @@ export function writeRoute(services: Services, route: PlannedRoute, savedAtMs: n
       JSON.stringify([buildOutline(route.geometry)]),
       JSON.stringify(route.geometry),
       JSON.stringify(route.elevationProfile),
+      route.avoidPrivateLand === undefined ? null : Number(route.avoidPrivateLand),
     ],
   );
 }
@@ -61,7 +66,7 @@ export function readRouteSummaries(services: Services): RouteSummary[] {
 export function readRoute(services: Services, routeId: string): PlannedRoute | null {
   const [row] = getAppDatabase(services).selectRows<RouteRow>(
     `SELECT id, name, distance_m AS distanceM, gain_m AS gainM, stops, geometry,
-       elevation_profile AS elevationProfile
+       elevation_profile AS elevationProfile, avoid_private_land AS avoidPrivateLand
      FROM routes
      WHERE id = ?`,
     [routeId],
@@ -70,6 +75,7 @@ export function readRoute(services: Services, routeId: string): PlannedRoute | n
   return {
     ...row,
     stops: JSON.parse(row.stops) as LatLon[],
+    avoidPrivateLand: row.avoidPrivateLand === null ? undefined : Boolean(row.avoidPrivateLand),
     geometry: JSON.parse(row.geometry) as LineString,
     elevationProfile: JSON.parse(row.elevationProfile) as ProfilePoint[],
   };

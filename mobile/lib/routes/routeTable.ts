@@ -12,3 +12,7 @@ export const CREATE_ROUTE_TABLE = `
     elevation_profile TEXT NOT NULL
   );
 `;
+
+/** Null for an imported route. */
+export const ADD_ROUTE_AVOIDANCE_COLUMN =
+  'ALTER TABLE routes ADD COLUMN avoid_private_land INTEGER;';

@@ -1,5 +1,6 @@
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import type { UnitSystem } from '@lodgepole/core/units/length';
+import type { WatchKind } from '@lodgepole/core/watch/watches';
 import { useStore } from 'zustand';
 
 import { type Services, useServices } from '../services';
@@ -12,6 +13,8 @@ export interface Settings {
   isCheckInEnabled: boolean;
   checkInIntervalMin: number;
   isHealthSyncEnabled: boolean;
+  /** Null until the hiker first uses Send to watch. */
+  watchKind: WatchKind | null;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -21,6 +24,7 @@ const DEFAULT_SETTINGS: Settings = {
   isCheckInEnabled: true,
   checkInIntervalMin: 20,
   isHealthSyncEnabled: true,
+  watchKind: null,
 };
 
 export const getSettingsStore = memoizeWeakly(({ keyValueStore }: Services) =>

@@ -5,6 +5,7 @@ import { getCatalogVersionStore } from '../catalog/catalogVersion';
 import { getInstallId } from '../installId/installId';
 import { syncLocationUpdates } from '../location/locationUpdates';
 import { authorizeTileRequests } from '../map/tileAuthorization';
+import { getDraftStore } from '../planner/draftStore';
 import { startRecordingEngine } from '../recording/recordingEngine';
 import { startDownloadEngine } from '../regions/downloadEngine';
 import type { Services } from '../services';
@@ -19,6 +20,7 @@ export const startApp = memoizeWeakly(async (services: Services): Promise<void> 
     getCatalogVersionStore(services).hydration,
     getEntitlementStore(services).hydration,
     getUploadStore(services).hydration,
+    getDraftStore(services).hydration,
     getInstallId(services),
     authorizeTileRequests(services),
   ]);

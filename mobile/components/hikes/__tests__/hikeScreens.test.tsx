@@ -138,7 +138,7 @@ describe('Plan', () => {
     const services = await renderWithServices(<PlanScreen />);
     services.documentPicker.queuedDocuments.push(ROUTE_DOCUMENT);
 
-    await pressButton('Choose a GPX file');
+    await pressButton('Import GPX');
 
     expect(await screen.findByText('Route imported')).toBeOnTheScreen();
     expect(screen.getByText('Ridge')).toBeOnTheScreen();

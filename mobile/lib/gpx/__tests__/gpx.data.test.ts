@@ -13,6 +13,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { validateXML } from 'xmllint-wasm';
 
+import { buildRouteResponse, ROUTE_REQUEST } from '../../../__tests__/support/routingFixtures';
+import { buildUnsavedRoute } from '../../planner/saveDraft';
 import { buildHikeGpxPath, buildRouteGpxPath } from '../gpxPaths';
 import { importGpx } from '../importGpx';
 
@@ -46,6 +48,15 @@ it('exports a hike that is valid against the GPX 1.1 schema', async () => {
   const gpxPath = buildHikeGpxPath(MARKUP_NAME, buildStoredHike().points);
 
   expect(await validatePaths([gpxPath])).toMatchObject({ valid: true, errors: [] });
+});
+
+it('exports a planned route that is valid against the GPX 1.1 schema', async () => {
+  const route = buildUnsavedRoute(ROUTE_REQUEST, buildRouteResponse(), MARKUP_NAME);
+
+  expect(await validatePaths([buildRouteGpxPath(route)])).toMatchObject({
+    valid: true,
+    errors: [],
+  });
 });
 
 it('exports 200 random paths that are valid against the GPX 1.1 schema', async () => {

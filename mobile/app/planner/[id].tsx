@@ -1,0 +1,1 @@
+export { EditRouteScreen as default } from '../../components/planner/PlannerScreens';

@@ -1,0 +1,1 @@
+export { NewRouteScreen as default } from '../../components/planner/PlannerScreens';

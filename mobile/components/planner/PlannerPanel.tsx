@@ -1,0 +1,53 @@
+import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook } from '../../lib/theme/theme';
+
+interface PlannerPanelProps extends PropsWithChildren {
+  /** Stays in view when large text makes the content scroll. */
+  footer: ReactNode;
+  onHeightChange: (height: number) => void;
+}
+
+export function PlannerPanel({
+  footer,
+  onHeightChange,
+  children,
+}: PlannerPanelProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // The height is 0 while another screen hides this one.
+    if (layout.height > 0) onHeightChange(layout.height);
+  }
+
+  return (
+    <View testID="planner-panel" style={[styles.panel, { paddingBottom }]} onLayout={handleLayout}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      <View style={styles.footer}>{footer}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  panel: {
+    maxHeight: '60%',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  content: { gap: SPACING.xs, paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+}));

@@ -7,7 +7,7 @@ import type { ImportStage } from './stage';
 
 export const searchStage: ImportStage = {
   title: 'Search index',
-  version: 1,
+  version: 2,
   async run({ catalog, database }) {
     const sqlite = new Sqlite(getSearchIndexPath(catalog));
     try {

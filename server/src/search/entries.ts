@@ -29,6 +29,7 @@ export function readSearchEntries(
   const buildIdCondition = (section: SearchSection): RawBuilder<unknown> =>
     idsBySection ? sql`id = ANY (${idsBySection[section]})` : sql`true`;
   // The sources have no visitor counts, so a trail is prominent by where it is and how complete.
+  // Length marks only fragments and long-distance trails: among day hikes, the nearer one wins.
   const trailRows = sql`
     SELECT
       id,
@@ -38,10 +39,11 @@ export function readSearchEntries(
       centroid AS geom,
       0.3
         + CASE WHEN area_name LIKE '%National Park%' THEN 0.15 ELSE 0 END
-        + CASE WHEN area_name LIKE '%Wilderness%' THEN 0.1 ELSE 0 END
+        + CASE WHEN area_name LIKE '%Wilderness%' THEN 0.02 ELSE 0 END
         + CASE WHEN has_trailhead THEN 0.05 ELSE 0 END
         + CASE WHEN gain_m IS NOT NULL THEN 0.05 ELSE 0 END
-        + 0.1 * log(1 + least(length_m, 100000) / 1000.0::float) AS prominence
+        + 0.1 * least(length_m / 3000, 1)
+        + CASE WHEN length_m > 50000 THEN 0.1 ELSE 0 END AS prominence
     FROM ${catalog.getTable('trails')}
     WHERE ${buildIdCondition('trails')}
   `;

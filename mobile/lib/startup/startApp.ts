@@ -15,7 +15,8 @@ import { getUploadStore } from '../uploads/uploadStore';
 
 /** Loads stored state and resumes unfinished work, once. It never waits for the network. */
 export const startApp = memoizeWeakly(async (services: Services): Promise<void> => {
-  await Promise.all([
+  // One store that fails to load must not keep a hike or a share from resuming.
+  await Promise.allSettled([
     getSettingsStore(services).hydration,
     getCatalogVersionStore(services).hydration,
     getEntitlementStore(services).hydration,

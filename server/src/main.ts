@@ -41,8 +41,8 @@ await runCommand(async () => {
   }
   // A page that cannot be built must stop the deployment, not the first watcher.
   await getWatcherSite();
-  await startListening(server, environment.HOST, environment.PORT);
   const jobWorker = await startJobWorker(dependencies);
+  await startListening(server, environment.HOST, environment.PORT);
 
   await waitForShutdownSignal();
   await Promise.all([server.close(), jobWorker.stop()]);

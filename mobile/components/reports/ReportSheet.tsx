@@ -10,8 +10,8 @@ import { useServices } from '../../lib/services';
 import type { ReportUpload } from '../../lib/uploads/upload';
 import { queueReport, removeUpload } from '../../lib/uploads/uploadActions';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Sheet } from '../ui/Sheet';
+import { DiscardPrompt } from './DiscardPrompt';
 import { NoteField } from './NoteField';
 import { TagPicker } from './TagPicker';
 
@@ -54,11 +54,15 @@ export function ReportSheet({ trail, failedReport, onClose }: ReportSheetProps):
       overline={isKeyboardVisible ? undefined : trail.name}
       onClose={requestClose}
       footer={
-        <Button
-          label={isOnline ? 'Send report' : 'Send when back online'}
-          icon={isOnline ? undefined : 'cloud-offline-outline'}
-          onPress={submitReport}
-        />
+        isConfirmingDiscard ? (
+          <DiscardPrompt onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+        ) : (
+          <Button
+            label={isOnline ? 'Send report' : 'Send when back online'}
+            icon={isOnline ? undefined : 'cloud-offline-outline'}
+            onPress={submitReport}
+          />
+        )
       }
     >
       {/* Above the keyboard, a small phone has room for the note and the button only. */}
@@ -72,17 +76,6 @@ export function ReportSheet({ trail, failedReport, onClose }: ReportSheetProps):
         />
       )}
       <NoteField note={draft.note} onChange={(note) => setDraft({ ...draft, note })} />
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard this report?"
-          message="What you just entered hasn’t been sent."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -20,7 +20,9 @@ const textSchema = z.string().min(1, { error: 'expected a value' });
 /** Degrees stay below 1,000, so a comma can only be a decimal separator. */
 const degreesSchema = z
   .string()
-  .regex(/^[-+−]?\d+([.,]\d+)?°?$/, { error: 'expected decimal degrees, such as -120.0684' })
+  .regex(/^[-+−]?\d+([.,]\d+)?(e[-+]?\d+)?°?$/i, {
+    error: 'expected decimal degrees, such as -120.0684',
+  })
   .transform((text) => Number.parseFloat(text.replace('−', '-').replace(',', '.')));
 
 const photoRecordSchema = z.object({

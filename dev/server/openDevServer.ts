@@ -10,6 +10,7 @@ import type { ApiServer } from '@lodgepole/server/http/apiServer';
 
 import type { DataSource } from '../catalog/dataSource';
 import { ensureCatalog } from '../catalog/ensureCatalog';
+import { createModelStandIn } from './ai/modelStandIn';
 import { registerDevRoutes } from './routes';
 import { createSampleFeedClient } from './sample-feeds/sampleFeedClient';
 import { resetSampleFeedback } from './sampleFeedback';
@@ -48,6 +49,7 @@ export async function openDevServer({
   const { database, pool } = connection;
   await ensureCatalog({ database, databaseUrl, storageDirectory }, dataSource);
 
+  const modelStandIn = createModelStandIn();
   const dependencies: ServerDependencies = {
     database,
     pool,
@@ -56,6 +58,7 @@ export async function openDevServer({
     publicBaseUrl,
     maxPackStorageBytes: DEFAULT_MAX_PACK_STORAGE_BYTES,
     feedClient: createSampleFeedClient(dataSource.startPosition),
+    languageModel: modelStandIn.languageModel,
     logLevel: 'warn',
     getNow: () => new Date(),
   };
@@ -68,6 +71,7 @@ export async function openDevServer({
     maxAge: PREFLIGHT_MAX_AGE_S,
   });
   registerDevRoutes(server, dependencies);
+  modelStandIn.registerRoutes(server);
 
   return {
     server,

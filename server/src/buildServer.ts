@@ -8,6 +8,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
+import { registerAiRoutes } from './ai/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerCatalogRoutes } from './catalog/routes';
 import type { ServerDependencies } from './dependencies';
@@ -73,5 +74,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Api
   registerShareRoutes(server, dependencies);
   registerWatcherRoutes(server, dependencies);
   registerRegionRoutes(server, dependencies);
+  registerAiRoutes(server, dependencies);
   return server;
 }

@@ -32,7 +32,7 @@ export const publicBaseUrlSchema = z
   .refine((url) => url.href === `${url.origin}/`, { error: 'must be an origin, with no path' })
   .transform((url) => url.origin);
 
-const feedUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
 
 export const productionEnvironmentSchema = commandEnvironmentSchema.extend({
   DATABASE_URL: databaseUrlSchema,
@@ -44,20 +44,26 @@ export const productionEnvironmentSchema = commandEnvironmentSchema.extend({
     .int()
     .positive()
     .default(DEFAULT_MAX_PACK_STORAGE_BYTES),
-  NWS_ALERTS_URL: feedUrlSchema.default('https://api.weather.gov/alerts/active'),
-  WFIGS_PERIMETERS_URL: feedUrlSchema.default(
+  NWS_ALERTS_URL: httpUrlSchema.default('https://api.weather.gov/alerts/active'),
+  WFIGS_PERIMETERS_URL: httpUrlSchema.default(
     'https://services3.arcgis.com/T4QMspbfLg3qTGWY/arcgis/rest/services/WFIGS_Interagency_Perimeters_Current/FeatureServer/0/query',
   ),
-  HMS_SMOKE_URL: feedUrlSchema.default(
+  HMS_SMOKE_URL: httpUrlSchema.default(
     'https://satepsanone.nesdis.noaa.gov/pub/FIRE/web/HMS/Smoke_Polygons/Shapefile',
   ),
-  AIRNOW_AREAS_URL: feedUrlSchema.default(
+  AIRNOW_AREAS_URL: httpUrlSchema.default(
     'https://files.airnowtech.org/airnow/today/reportingarea.dat',
   ),
   FEED_USER_AGENT: z
     .string()
     .regex(/^[ -~]+$/, { error: 'must be printable ASCII' })
     .default('Lodgepole'),
+  AI_BASE_URL: httpUrlSchema.optional(),
+  AI_MODEL: z.string().min(1).optional(),
+  AI_API_KEY: z
+    .string()
+    .regex(/^[!-~]*$/, { error: 'must be printable ASCII without spaces' })
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

@@ -1,5 +1,6 @@
 import type pg from 'pg';
 
+import type { LanguageModel } from './ai/model/languageModel';
 import type { FeedClient } from './alerts/feedClient';
 import type { CatalogRegistry } from './catalog/catalogRegistry';
 import type { Database } from './database/connection';
@@ -15,6 +16,8 @@ export interface ServerDependencies {
   /** The origin of share links, without a trailing slash. */
   publicBaseUrl: string;
   feedClient: FeedClient;
+  /** Null where the operator has set no model. */
+  languageModel: LanguageModel | null;
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
   getNow: () => Date;
 }

@@ -1,3 +1,4 @@
+import { createConfiguredModel } from './ai/model/configuredModel';
 import { createHttpFeedClient } from './alerts/feedClient';
 import { buildServer } from './buildServer';
 import { createCatalogRegistry } from './catalog/catalogRegistry';
@@ -13,6 +14,7 @@ import { getWatcherSite } from './watcher/site';
 
 await runCommand(async () => {
   const environment = readEnvironment(productionEnvironmentSchema);
+  const languageModel = createConfiguredModel(environment);
   await migrateDatabase(environment.DATABASE_URL);
 
   const connection = connectDatabase(environment.DATABASE_URL);
@@ -32,6 +34,7 @@ await runCommand(async () => {
       },
       environment.FEED_USER_AGENT,
     ),
+    languageModel,
     logLevel: environment.LOG_LEVEL,
     getNow: () => new Date(),
   };

@@ -8,6 +8,7 @@ export const MODEL_TIMEOUT_MS = 25_000;
 
 export const MAX_QUESTION_LENGTH = 500;
 export const MAX_NARRATED_ID_COUNT = 500;
+export const MAX_SUBJECT_ID_LENGTH = 100;
 /** About 1.5 MB of JPEG, several times a photo of 1,024 px. */
 export const MAX_PHOTO_BASE64_LENGTH = 2_000_000;
 export const MAX_PLAN_DAY_COUNT = 7;
@@ -61,7 +62,10 @@ export type AskResponse = z.infer<typeof askResponseSchema>;
 export const narrateRequestSchema = latLonSchema.extend({
   trailId: trailIdSchema.nullish(),
   /** The `subjectId` of each narration that the hiker has heard. */
-  narratedIds: z.array(z.string().max(MAX_NAME_LENGTH)).max(MAX_NARRATED_ID_COUNT).default([]),
+  narratedIds: z
+    .array(z.string().max(MAX_SUBJECT_ID_LENGTH))
+    .max(MAX_NARRATED_ID_COUNT)
+    .default([]),
   units: unitsSchema,
 });
 export type NarrateRequest = z.infer<typeof narrateRequestSchema>;

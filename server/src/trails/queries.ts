@@ -59,11 +59,11 @@ export async function findTrail(
   return { ...toTrail(catalog, row), elevationProfile, photos: listTrailPhotos(catalog, trailId) };
 }
 
-/** The trails whose line enters `bbox`, longest first. */
-export async function listTrailsInBbox(
+async function selectTrailsInBbox(
   database: Database,
   catalog: Catalog,
   { bbox, limit, ...filters }: TrailsInBboxQuery,
+  order: RawBuilder<unknown>,
 ): Promise<TrailListResponse> {
   const { rows } = await sql<TrailRow>`
     SELECT ${TRAIL_COLUMNS}, ST_AsGeoJSON(simplified_geom)::json AS geometry
@@ -71,10 +71,31 @@ export async function listTrailsInBbox(
     -- ST_Envelope turns a box without area into a valid point or line.
     WHERE ST_Intersects(geom, ST_Envelope(ST_MakeEnvelope(${sql.join(bbox)}, 4326)))
       AND ${buildFilterCondition(filters)}
-    ORDER BY length_m DESC, id
+    ORDER BY ${order}, id
     LIMIT ${limit + 1}
   `.execute(database);
   return toTrailList(catalog, rows, limit);
+}
+
+/** The trails whose line enters `bbox`, longest first. */
+export function listTrailsInBbox(
+  database: Database,
+  catalog: Catalog,
+  query: TrailsInBboxQuery,
+): Promise<TrailListResponse> {
+  return selectTrailsInBbox(database, catalog, query, sql`length_m DESC`);
+}
+
+/** Trails with a known trailhead and gain come first, then those closest to `targetLengthM`. */
+export async function listTrailsByLengthFit(
+  database: Database,
+  catalog: Catalog,
+  targetLengthM: number,
+  query: TrailsInBboxQuery,
+): Promise<Trail[]> {
+  const order = sql`has_trailhead DESC, gain_m IS NULL, abs(length_m - ${targetLengthM})`;
+  const { trails } = await selectTrailsInBbox(database, catalog, query, order);
+  return trails;
 }
 
 /** The trails whose line passes nearest to the point. */

@@ -29,6 +29,7 @@ export async function createTestServer(overrides: Partial<ServerDependencies> = 
     publicBaseUrl: 'https://lodgepole.test',
     maxPackStorageBytes: DEFAULT_MAX_PACK_STORAGE_BYTES,
     feedClient: { download: async () => null },
+    languageModel: null,
     logLevel: 'error',
     getNow: () => new Date(),
     ...overrides,

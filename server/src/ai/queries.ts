@@ -1,0 +1,56 @@
+import type { Place } from '@lodgepole/core/api/search';
+import { expandBbox, getBbox, getBboxAround } from '@lodgepole/core/geo/bbox';
+import type { LatLon, Position } from '@lodgepole/core/geo/coordinates';
+import { sql } from 'kysely';
+
+import type { AiDependencies } from './aiDependencies';
+
+export type NearbyPlace = Place & { distanceM: number };
+
+const PLACE_COLUMNS = sql`id, name, kind, state, elevation_m, ST_Y(geom) AS lat, ST_X(geom) AS lon`;
+
+/** The point of a park or forest is an arbitrary one inside it, so its distance means nothing. */
+const IS_POINT_FEATURE = sql`bbox IS NULL`;
+
+/** The places within `radiusM` of `origin`, nearest first. */
+export async function listNearbyPlaces(
+  { database, catalog }: AiDependencies,
+  origin: LatLon,
+  { radiusM, limit }: { radiusM: number; limit: number },
+): Promise<NearbyPlace[]> {
+  const { rows } = await sql<NearbyPlace>`
+    SELECT ${PLACE_COLUMNS}, distance_m
+    FROM ${catalog.getTable('places')}
+    CROSS JOIN ST_DistanceSphere(geom, ST_Point(${origin.lon}, ${origin.lat}, 4326)) AS distance_m
+    WHERE geom && ST_MakeEnvelope(${sql.join(getBboxAround(origin, radiusM))}, 4326)
+      AND distance_m <= ${radiusM}
+      AND ${IS_POINT_FEATURE}
+    ORDER BY distance_m, id
+    LIMIT ${limit}
+  `.execute(database);
+  return rows;
+}
+
+/** The most prominent places within `radiusM` of a line, in the order in which it passes them. */
+export async function listPlacesAlongLine(
+  { database, catalog }: AiDependencies,
+  positions: Position[],
+  { radiusM, limit }: { radiusM: number; limit: number },
+): Promise<Place[]> {
+  if (positions.length < 2) return [];
+  const lineJson = JSON.stringify({ type: 'LineString', coordinates: positions });
+  const searchBbox = expandBbox(getBbox(positions), radiusM);
+  const { rows } = await sql<Place>`
+    WITH passed_places AS (
+      SELECT places.*, ST_LineLocatePoint(line, geom) AS line_fraction
+      FROM ${catalog.getTable('places')}, ST_GeomFromGeoJSON(${lineJson}::text) AS line
+      WHERE geom && ST_MakeEnvelope(${sql.join(searchBbox)}, 4326)
+        AND ST_DWithin(geom::geography, line::geography, ${radiusM}, false)
+        AND ${IS_POINT_FEATURE}
+      ORDER BY prominence DESC, id
+      LIMIT ${limit}
+    )
+    SELECT ${PLACE_COLUMNS} FROM passed_places ORDER BY line_fraction, id
+  `.execute(database);
+  return rows;
+}

@@ -43,7 +43,7 @@ test('acceptance check 8: a watcher on another server instance sees SOS within 5
   watcher,
 }) => {
   await watcher.goto(link);
-  await expect(watcher.getByRole('heading', { level: 1 })).toHaveText('On the trail');
+  await expect(watcher.getByRole('heading', { level: 1 })).toHaveText('Sharing their location');
   await waitForWatcherMap(watcher);
 
   await holdSos(page);

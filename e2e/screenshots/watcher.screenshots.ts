@@ -50,7 +50,7 @@ test('watcher page', async ({ app, page, capture }) => {
   await post(`/share/${id}/fix`, { fixes, status: buildStatus({ isPaused: true }) });
   await captureState('paused', 'Hike paused');
   await post(`/share/${id}/fix`, { fixes: [], status: buildStatus() });
-  await captureState('live', 'On the trail');
+  await captureState('live', 'Sharing their location');
 
   // Only real time makes a share silent, so this one answer is edited.
   const liveState = await (await page.request.get(`${link}/state`)).json();

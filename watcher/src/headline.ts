@@ -59,7 +59,7 @@ function describeShare(share: WatcherState, nowMs: number): Headline {
     live: {
       tone: 'live',
       label: 'Live',
-      title: 'On the trail',
+      title: 'Sharing their location',
       message: 'Their location updates about once a minute while they have signal.',
     },
     paused: {

@@ -23,6 +23,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CheckInOutcome } from './CheckInOutcome';
 import { CountdownRing } from './CountdownRing';
+import { NeedHelpButton } from './NeedHelpButton';
 
 const TICK_INTERVAL_MS = 250;
 const RING_HEIGHT_RATIO = 0.28;
@@ -97,6 +98,7 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
             {"I'm OK"}
           </Text>
         </Touchable>
+        <NeedHelpButton />
         <SosDisclaimer color="onAccent" />
       </View>
     </View>

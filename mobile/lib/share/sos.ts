@@ -10,7 +10,7 @@ import { syncShare } from './shareSync';
 /** Stores the change before it first yields, so that a kill cannot lose it. It never rejects. */
 async function changeSos(services: Services, isActive: boolean, cause: SosCause): Promise<void> {
   const share = getActiveShare(services);
-  if (!share || isActive === (share.sos?.isActive ?? false)) return;
+  if (!share) return;
   const sequence = (share.sos?.sequence ?? 0) + 1;
   const changedAtMs = services.clock.getNowMs();
   updateActiveShare(services, share.id, {
@@ -19,12 +19,13 @@ async function changeSos(services: Services, isActive: boolean, cause: SosCause)
   await Promise.all([syncShare(services), syncSosNotice(services)]);
 }
 
+/** Over the SOS of a missed check-in, this makes it the hiker's own. */
 export function raiseSos(services: Services): Promise<void> {
   return changeSos(services, true, 'button');
 }
 
-export function cancelSos(services: Services): Promise<void> {
-  return changeSos(services, false, 'button');
+export async function cancelSos(services: Services): Promise<void> {
+  if (getActiveShare(services)?.sos?.isActive) await changeSos(services, false, 'button');
 }
 
 /** Raises SOS once for each check-in whose countdown ends unanswered during a share. */
@@ -34,7 +35,8 @@ export async function raiseCheckInSos(services: Services): Promise<void> {
   if (!share || !checkIn) return;
   const { unansweredAtMs } = getCheckInDeadlines(checkIn);
   const isMissed = services.clock.getNowMs() >= unansweredAtMs;
-  const isHandled = share.sos !== null && share.sos.changedAtMs >= unansweredAtMs;
+  const isHandled =
+    share.sos !== null && (share.sos.isActive || share.sos.changedAtMs >= unansweredAtMs);
   if (isMissed && !isHandled) await changeSos(services, true, 'check_in');
 }
 

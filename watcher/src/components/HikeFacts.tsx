@@ -10,7 +10,7 @@ export function HikeFacts({ share, nowMs }: { share: WatcherState; nowMs: number
       {course && <Fact label="Following" value={course.name} />}
       {expectedReturnAt !== null && (
         <Fact
-          label={share.isOverdue ? 'Was due back' : 'Plans to be back'}
+          label={share.isOverdue || end ? 'Was due back' : 'Plans to be back'}
           value={formatTime(expectedReturnAt, nowMs)}
         />
       )}

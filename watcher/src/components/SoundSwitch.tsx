@@ -24,7 +24,7 @@ export function SoundSwitch({ isSos }: { isSos: boolean }): VNode {
   }
 
   return (
-    <section class="card">
+    <section class={isOn && isSos ? 'card sounding' : 'card'}>
       <label class="row">
         <span>
           <strong>Sound an alarm on SOS</strong>

@@ -6,6 +6,7 @@
   --status-text: var(--text-secondary);
   --badge-fill: var(--surface-muted);
   --badge-text: var(--text-secondary);
+  --note-fill: var(--surface-muted);
 }
 
 [data-tone='live'] {
@@ -24,6 +25,7 @@
   --status-text: var(--text);
   --badge-fill: var(--alarm);
   --badge-text: var(--on-accent);
+  --note-fill: var(--surface);
 }
 
 [data-tone='sos'] {
@@ -32,6 +34,7 @@
   --status-text: var(--on-accent);
   --badge-fill: var(--on-accent);
   --badge-text: var(--alarm);
+  --note-fill: var(--scrim);
 }
 
 .status {
@@ -54,7 +57,7 @@
 .note {
   padding: 6px 10px;
   border-radius: 8px;
-  box-shadow: inset 0 0 0 1px var(--border-strong);
+  background: var(--note-fill);
   font-size: 0.8125rem;
 }
 
@@ -256,6 +259,11 @@
   font-weight: 600;
   line-height: 1.5rem;
   text-align: center;
+}
+
+/* The switch that silences the alarm comes first while it sounds. */
+.sounding {
+  order: -1;
 }
 
 .footnote {

@@ -1,7 +1,14 @@
 .page {
+  --map-height: 42vh;
+
   display: grid;
-  grid-template: 'status' auto 'map' max(240px, 42vh) 'details' 1fr / minmax(0, 1fr);
+  grid-template: 'status' auto 'map' max(180px, var(--map-height)) 'details' 1fr / minmax(0, 1fr);
   min-height: 100vh;
+}
+
+/* Leaves room for what to do. */
+.page:is([data-tone='sos'], [data-tone='overdue']) {
+  --map-height: 30vh;
 }
 
 .status {

@@ -171,6 +171,18 @@ describe('during a share', () => {
     expect(router.navigate).toHaveBeenCalledWith('/share');
   });
 
+  it("makes a missed check-in's SOS the hiker's own when they need help", async () => {
+    const { services } = await startRecording();
+    storeShare({}, services);
+    services.clock.advanceTime(22 * MS_PER_MINUTE);
+    await renderWithServices(<CheckInPromptHost />, services);
+
+    await pressButton('I need help. Keep SOS on');
+
+    expect(screen.queryByText('Are you OK?')).not.toBeOnTheScreen();
+    expect(getActiveShare(services)?.sos).toMatchObject({ isActive: true, cause: 'button' });
+  });
+
   it('tells a check-in with no signal that SOS will be sent when signal returns', async () => {
     const { services } = await startRecording();
     storeShare({}, services);

@@ -1,6 +1,7 @@
 import { createInstallHeaders } from '@lodgepole/dev/server/installs';
 
 import { createTestServer } from '../../__tests__/support/testServer';
+import type { ServerDependencies } from '../../dependencies';
 
 const START_TIME = '2027-07-17T10:05:30Z';
 
@@ -10,9 +11,9 @@ export function buildFix(time: string, lat = 38.9) {
 }
 
 /** The server on a clock that `startShare` resets to START_TIME. */
-export async function createShareApi() {
+export async function createShareApi(overrides: Partial<ServerDependencies> = {}) {
   let nowMs = Date.parse(START_TIME);
-  const testServer = await createTestServer({ getNow: () => new Date(nowMs) });
+  const testServer = await createTestServer({ ...overrides, getNow: () => new Date(nowMs) });
   const { server, dependencies } = testServer;
 
   return {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { bboxSchema, positionSchema } from '../geo/coordinates';
 import { bboxParameterSchema } from './queryParameters';
 
-export const ownerClassSchema = z.enum([
+const ownerClassSchema = z.enum([
   'forest_service',
   'blm',
   'national_park',

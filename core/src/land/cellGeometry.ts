@@ -13,7 +13,7 @@ export type Rings = LandCell['pieces'][number]['rings'];
 
 type EdgeVisitor = (startX: number, startY: number, endX: number, endY: number) => void;
 
-export function toCellPoint({ bbox }: LandCell, { lat, lon }: LatLon): { x: number; y: number } {
+function toCellPoint({ bbox }: LandCell, { lat, lon }: LatLon): { x: number; y: number } {
   return { x: (lon - bbox[0]) * UNITS_PER_DEGREE, y: (lat - bbox[1]) * UNITS_PER_DEGREE };
 }
 

@@ -7,7 +7,7 @@ import type { LandWording } from './wording';
 
 type WarningKind = NonNullable<LandStretch['warning']>;
 
-export interface StretchWarning extends LandWording {
+interface StretchWarning extends LandWording {
   kind: WarningKind;
 }
 

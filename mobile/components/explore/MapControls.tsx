@@ -19,13 +19,13 @@ export function MapControls({ onCoveredHeightChange, children }: MapControlsProp
   return (
     <View style={styles.controls}>
       <View
-        style={[styles.stack, { paddingTop: insets.top + SPACING.sm }]}
+        style={styles.stack}
         onLayout={({ nativeEvent: { layout } }) => {
           // The height is 0 while another screen hides this one.
           if (layout.height > 0) onCoveredHeightChange(layout.height);
         }}
       >
-        <View style={styles.searchRow}>
+        <View style={[styles.searchRow, { marginTop: insets.top + SPACING.sm }]}>
           <MapSearchBar />
           <IconButton
             icon="settings-outline"

@@ -1,8 +1,12 @@
 import type { LandCell } from '@lodgepole/core/api/land';
 import { getProhibitedAccess } from '@lodgepole/core/land/access';
-import { describeCurrentLand, findCurrentLand } from '@lodgepole/core/land/currentLand';
+import {
+  type CurrentLand,
+  describeCurrentLand,
+  findCurrentLand,
+} from '@lodgepole/core/land/currentLand';
 import { findEntryWarning } from '@lodgepole/core/land/entryWarning';
-import { ACCESS_LABELS } from '@lodgepole/core/land/wording';
+import { ACCESS_LABELS, describeAccess } from '@lodgepole/core/land/wording';
 import type { Fix } from '@lodgepole/core/track/fix';
 import { formatProximity } from '@lodgepole/core/units/length';
 import { type ReactElement, useMemo } from 'react';
@@ -31,6 +35,12 @@ function NoWarningsBadge({ reason }: { reason: string }): ReactElement | null {
   );
 }
 
+function getAccessNote({ parcel }: CurrentLand): string | undefined {
+  // Without a parcel, the title does not say that it describes the hiker's position.
+  if (!parcel) return 'Where you are now';
+  return parcel.access === 'public' ? undefined : describeAccess(parcel).headline;
+}
+
 function LoadedBadge({
   cells,
   fix,
@@ -56,10 +66,7 @@ function LoadedBadge({
     const symbol = <Icon name="warning" size={18} color="warningText" />;
     return <MapBadge {...badge} tone="warning" symbol={symbol} detail={detail} />;
   }
-  // Without a parcel, the title does not say that it describes the hiker's position.
-  return (
-    <MapBadge {...badge} detail={boundaryNote ?? (land.parcel ? undefined : 'Where you are now')} />
-  );
+  return <MapBadge {...badge} detail={boundaryNote ?? getAccessNote(land)} />;
 }
 
 /** Whose land the hiker is on, and any boundary or private land close by. */

@@ -100,7 +100,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    maxHeight: '56%',
+    maxHeight: '52%',
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.surface,

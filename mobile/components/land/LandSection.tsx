@@ -43,7 +43,7 @@ function LandSection({ caption, children }: PropsWithChildren<{ caption?: string
         <ListRow
           icon="grid-outline"
           title="See whose land it crosses"
-          subtitle="With warnings for private and closed land"
+          subtitle="Warns of private land"
           accessory={<TierLock feature="landOwnership" />}
           onPress={() => openPaidFeature(services, 'landOwnership', noop)}
         />

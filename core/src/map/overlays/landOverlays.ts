@@ -3,6 +3,7 @@ import type { Feature } from 'geojson';
 
 import type { LandPointResponse, LandStretch } from '../../api/land';
 import { COLORS, type ColorScheme } from '../../design/colors';
+import { getBbox } from '../../geo/bbox';
 import type { Position } from '../../geo/coordinates';
 import { getPositionAlong, measureLine, sliceLine } from '../../geo/measuredLine';
 import { LAND_PALETTES } from '../../land/appearance';
@@ -54,6 +55,12 @@ export function buildParcelOverlay(
   };
 }
 
+/** Sets a label beside its stretch. In line with it, the label would cover the next stretch. */
+function getLabelAnchor(positions: Position[]): 'bottom' | 'left' {
+  const [west, south, east, north] = getBbox(positions);
+  return east - west > north - south ? 'bottom' : 'left';
+}
+
 /** A labeled band along each private, closed or no-record stretch. It belongs below the line. */
 export function buildStretchWarningOverlay(
   positions: Position[],
@@ -64,14 +71,16 @@ export function buildStretchWarningOverlay(
   const features = stretches.flatMap(({ warning, startM, endM }): Feature[] => {
     if (!warning) return [];
     const { label, lineColor, textColor, rank } = WARNING_MARKS[warning];
+    const coordinates = sliceLine(line, startM, endM);
+    const anchor = getLabelAnchor(coordinates);
     const midpoint = getPositionAlong(line, (startM + endM) / 2);
     return [
       {
         type: 'Feature',
         properties: { warning, color: LAND_PALETTES[scheme][lineColor] },
-        geometry: { type: 'LineString', coordinates: sliceLine(line, startM, endM) },
+        geometry: { type: 'LineString', coordinates },
       },
-      buildPointFeature(midpoint, { label, rank, color: COLORS[scheme][textColor] }),
+      buildPointFeature(midpoint, { label, rank, anchor, color: COLORS[scheme][textColor] }),
     ];
   });
   return {
@@ -98,9 +107,9 @@ export function buildStretchWarningOverlay(
           'text-field': ['get', 'label'],
           'text-font': [MAP_FONTS.semibold],
           'text-size': 12,
-          'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
-          'text-radial-offset': 1.4,
-          'text-padding': 12,
+          'text-anchor': ['get', 'anchor'],
+          'text-radial-offset': 1.2,
+          'text-padding': 6,
         },
         paint: {
           'text-color': ['get', 'color'],

@@ -35,6 +35,7 @@ const CELLS = buildCells([
   [1000, 1500, RANCH],
   [1500, 3000, null],
   [3000, 4000, FOREST],
+  [4000, 5000, buildParcel({ id: 'trust', ownerClass: 'state', access: 'unknown' })],
 ]);
 const NO_RECORD = {
   status: 'no_record',
@@ -182,6 +183,7 @@ describe('the current land', () => {
     [1250, "You're on private land"],
     [2000, 'No public record: may be private'],
     [3005, 'Near a boundary'],
+    [4500, 'Access unknown'],
   ])('at %i m east reads "%s"', async (eastM, expectedText) => {
     await renderOnPro(
       <CurrentLandBadge fix={{ ...toPoint(eastM), accuracyM: 10 }} onPress={noop} />,

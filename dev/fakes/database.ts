@@ -23,3 +23,10 @@ export function deserializeNodeDatabase(bytes: Uint8Array): ReadOnlyDatabase {
   const connection = new BetterSqlite3(Buffer.from(bytes), { readonly: true });
   return { ...toSqlDatabase(connection), close: () => void connection.close() };
 }
+
+/** The bytes of the SQLite file that `populate` fills. */
+export function buildDatabaseFile(populate: (database: SqlDatabase) => void): Uint8Array {
+  const connection = new BetterSqlite3(':memory:');
+  populate(toSqlDatabase(connection));
+  return connection.serialize();
+}

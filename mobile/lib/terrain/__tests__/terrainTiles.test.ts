@@ -1,20 +1,11 @@
-import { encodeTerrainPixels, TERRAIN_PIXEL_COUNT } from '@lodgepole/core/terrain/terrainRgb';
 import axios from 'axios';
 import { noop } from 'es-toolkit';
-import sharp from 'sharp';
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { startRecording } from '../../../__tests__/support/recordingPhone';
+import { encodeLevelTile } from '../../../__tests__/support/terrainTile';
 import { getCatalogVersionStore } from '../../catalog/catalogVersion';
 import { readTrack, readTrackPoints } from '../../hikes/readTrack';
-
-function encodeLevelTile(elevationM: number) {
-  const elevationsM = new Float32Array(TERRAIN_PIXEL_COUNT).fill(elevationM);
-  const pixels = encodeTerrainPixels({ elevationsM, surfaceM: elevationsM });
-  return sharp(pixels, { raw: { width: 256, height: 256, channels: 3 } })
-    .png()
-    .toBuffer();
-}
 
 function serveTile(data: Uint8Array) {
   return vi

@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from './fixtures';
+
+/** Includes the server's build of the pack. */
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+
+/** From Plan, saves the area that Add region opens with, and waits until it is ready. */
+export async function saveRegion(page: Page, name: string) {
+  await page.getByRole('button', { name: 'Add region' }).click();
+  await page.getByLabel('Region name').fill(name);
+  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  await expect(page.getByRole('button', { name }).first()).toContainText('Saved', {
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
+}
+
+/** From Trail detail or a route, saves its map and waits until it is ready. */
+export async function saveMap(page: Page) {
+  await page.getByRole('button', { name: 'Save map' }).click();
+  await page.getByText('Map saved').waitFor({ timeout: DOWNLOAD_TIMEOUT_MS });
+}
+
+/** Drags a map that fills the screen, so that the view moves west. */
+async function panWest(page: Page) {
+  await page.mouse.move(20, 300);
+  await page.mouse.down();
+  await page.mouse.move(300, 300, { steps: 2 });
+  await page.mouse.up();
+}
+
+export async function panUntilNotDownloaded(page: Page) {
+  await expect(async () => {
+    await panWest(page);
+    await expect(page.getByText('Not downloaded')).toBeVisible({ timeout: 500 });
+  }).toPass();
+}

@@ -53,14 +53,12 @@ test('Add region', async ({ app, page, capture }) => {
   await capture('add-region-resized');
 
   await page.evaluate(() => window.preview.services.files.store.setState({ capacityBytes: 150e6 }));
-  await dragBy(page.getByTestId('selection-center'), { x: 30 });
+  await dragBy(page.getByTestId('selection-move'), { x: 30 });
   await page.getByText(/^Free up/).waitFor();
   await capture('add-region-low-storage');
 
-  await expect(async () => {
-    await page.getByRole('button', { name: 'Zoom out' }).click();
-    await expect(page.getByText('This area is too large')).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 13 });
+  await page.getByText('This area is too large').waitFor();
   await capture('add-region-too-large');
 
   await app.goOffline();

@@ -15,7 +15,7 @@ export interface RectCorner {
   yEdge: 'top' | 'bottom';
 }
 
-/** Keeps the touch targets of the corner handles clear of the one in the middle. */
+/** Keeps the touch targets of the corner handles clear of the one between them. */
 export const MIN_RECT_SIZE = 88;
 
 export function moveRect(rect: ScreenRect, offset: ScreenPoint, limits: ScreenRect): ScreenRect {

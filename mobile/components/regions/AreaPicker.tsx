@@ -16,6 +16,9 @@ import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
 import { AreaPickerBar, PICKER_BAR_HEIGHT } from './AreaPickerBar';
 import { SelectionRectangle } from './SelectionRectangle';
 
+/** The rectangle opens above the map's scale bar and credits. */
+const CREDITS_CLEARANCE = 68;
+
 interface AreaPickerProps {
   initialCamera: CameraTarget;
   /** The height of the panel that covers the bottom of the map. */
@@ -41,7 +44,7 @@ export function AreaPicker({
     bottom: frame.height - paddingBottom,
   };
   const limits = insetRect(uncoveredRect, SPACING.lg);
-  const [rect, setRect] = useState(() => insetRect(limits, SPACING.lg));
+  const [rect, setRect] = useState(() => ({ ...insetRect(limits, SPACING.xl), bottom: uncoveredRect.bottom - CREDITS_CLEARANCE }));
   const mapRef = useRef<TopoMapHandle>(null);
   const viewportRef = useRef<Viewport>(null);
 

@@ -1,8 +1,8 @@
 import { formatDataSize } from '@lodgepole/core/units/dataSize';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { useHasFeature } from '../../lib/billing/useTier';
-import { getTotalBytes, type OfflineRegion } from '../../lib/regions/region';
+import { getTotalBytes, isDownloadPending, type OfflineRegion } from '../../lib/regions/region';
 import { FREE_REGION_LIMIT } from '../../lib/regions/regionActions';
 import { openAddRegion } from '../../lib/regions/regionNavigation';
 import { useRegions } from '../../lib/regions/regionStore';
@@ -14,6 +14,10 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { RegionRow } from './RegionRow';
 
+function Caption({ children }: PropsWithChildren): ReactElement {
+  return <Text variant="caption" color="textMuted" align="center">{children}</Text>;
+}
+
 function UsageSummary({ regions }: { regions: OfflineRegion[] }): ReactElement {
   const { files } = useServices();
   const isUnlimited = useHasFeature('unlimitedRegions');
@@ -23,9 +27,9 @@ function UsageSummary({ regions }: { regions: OfflineRegion[] }): ReactElement {
     ? `${formatDataSize(savedBytes)} saved`
     : `${usedSlotCount} of ${FREE_REGION_LIMIT} free regions used`;
   return (
-    <Text variant="caption" color="textMuted" align="center">
+    <Caption>
       {usage} · {formatDataSize(files.getFreeSpaceBytes())} left on phone
-    </Text>
+    </Caption>
   );
 }
 
@@ -54,7 +58,7 @@ export function RegionsSection(): ReactElement {
           <RegionRow key={region.id} region={region} />
         ))}
       </ListGroup>
-      <UsageSummary regions={regions} />
+      {regions.some(isDownloadPending) ? <Caption>Keep Lodgepole open until the download finishes.</Caption> : <UsageSummary regions={regions} />}
     </Section>
   );
 }

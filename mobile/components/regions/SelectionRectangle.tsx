@@ -82,12 +82,12 @@ export function SelectionRectangle({
         ]}
       />
       <DragHandle
-        testID="selection-center"
-        point={{ x: (left + right) / 2, y: (top + bottom) / 2 }}
+        testID="selection-move"
+        point={{ x: (left + right) / 2, y: top }}
         onBegin={() => setDragStartRect(rect)}
         onDrag={(offset) => onChange(moveRect(dragStartRect, offset, limits))}
       >
-        <View style={styles.centerHandle}>
+        <View style={styles.moveHandle}>
           <Icon name="move" size={18} color="onAccent" />
         </View>
       </DragHandle>
@@ -131,7 +131,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 4,
     backgroundColor: colors.onAccent,
   },
-  centerHandle: {
+  moveHandle: {
     width: 34,
     height: 34,
     alignItems: 'center',

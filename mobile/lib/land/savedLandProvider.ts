@@ -1,3 +1,5 @@
+import type { PackFile } from '@lodgepole/core/api/regions';
+import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import type { LandCoverage } from '@lodgepole/core/api/land';
 import { expandBbox, getBboxCenter, intersectBboxes } from '@lodgepole/core/geo/bbox';
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
@@ -25,6 +27,11 @@ interface LandFile {
   readCells: LandCellReader;
 }
 
+/** A reader caches the cells that it decodes, so each file keeps one. */
+const getCellReaders = memoizeWeakly((services: Services) =>
+  memoizeWeakly((file: PackFile) => createPackLandCellReader(getPackFileReader(services, file))),
+);
+
 function listLandFiles(services: Services, bbox: Bbox): LandFile[] {
   return listSavedPacks(services).flatMap((pack) => {
     const file = findPackFile(pack, 'land');
@@ -32,7 +39,7 @@ function listLandFiles(services: Services, bbox: Bbox): LandFile[] {
     return {
       dataVersion: pack.dataVersion,
       cellBbox: expandBbox(pack.bounds, MAX_BOUNDARY_DISTANCE_M),
-      readCells: createPackLandCellReader(getPackFileReader(services, file)),
+      readCells: getCellReaders(services)(file),
     };
   });
 }

@@ -2,7 +2,7 @@ import { getBbox } from '@lodgepole/core/geo/bbox';
 import { toPosition } from '@lodgepole/core/geo/coordinates';
 import { getTileAt } from '@lodgepole/core/geo/tiles';
 import { buildCells, FOREST, RANCH, toPoint } from '@lodgepole/core/land/__tests__/testCells';
-import { PACK_LAND_SCHEMA } from '@lodgepole/core/regions/packFormat';
+import { encodePackRecord, PACK_LAND_SCHEMA } from '@lodgepole/core/regions/packFormat';
 import { buildDatabaseFile } from '@lodgepole/dev/fakes/database';
 import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { describe, expect, it } from 'vitest';
@@ -31,7 +31,7 @@ function buildLandFile(cells: typeof LAND_CELLS) {
       database.execute('INSERT INTO land_cells VALUES (?, ?, ?, ?, ?, ?)', [
         cell.id,
         ...cell.bbox,
-        JSON.stringify(cell),
+        encodePackRecord(cell),
       ]);
     }
   });

@@ -28,10 +28,11 @@ test('acceptance check 3: a saved region draws in airplane mode, and elsewhere i
   await app.goOffline();
 
   await app.restart('/');
+  await page.getByRole('img', { name: /^Map showing/ }).waitFor();
 
-  await expect
-    .poll(() => queryRenderedFeatures(page, 'trail'))
-    .toContainEqual(expect.objectContaining({ name: 'Mirror Lake Trail' }));
+  expect(await queryRenderedFeatures(page, 'trail')).toContainEqual(
+    expect.objectContaining({ name: 'Mirror Lake Trail' }),
+  );
   expect(await queryRenderedFeatures(page, 'contour')).not.toEqual([]);
   expect(await queryRenderedFeatures(page, 'contour-label')).not.toEqual([]);
   await expect(page.getByText('Not downloaded')).toBeHidden();

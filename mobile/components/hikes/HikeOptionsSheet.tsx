@@ -3,15 +3,14 @@ import { type ReactElement, useState } from 'react';
 import type { Hike } from '../../lib/hikes/hike';
 import { deleteHike, renameHike } from '../../lib/hikes/hikeActions';
 import { describeDeletion } from '../../lib/hikes/hikeLabels';
-import { MAX_NAME_LENGTH } from '../../lib/naming/name';
 import { useNameDraft } from '../../lib/naming/useNameDraft';
 import { useServices } from '../../lib/services';
+import { RenameField } from '../summary/RenameField';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 import { ExportHikeRow } from './ExportHikeRow';
 
 interface HikeOptionsSheetProps {
@@ -37,18 +36,7 @@ export function HikeOptionsSheet({ hike, onClose }: HikeOptionsSheetProps): Reac
         onClose={onClose}
         footer={<Button label="Done" onPress={onClose} />}
       >
-        <TextField
-          label="Hike name"
-          value={nameDraft.text}
-          onChangeText={nameDraft.setText}
-          onSubmitEditing={onClose}
-          placeholder={nameDraft.name}
-          maxLength={MAX_NAME_LENGTH}
-          autoFocus
-          selectTextOnFocus
-          autoCapitalize="words"
-          enterKeyHint="done"
-        />
+        <RenameField label="Hike name" draft={nameDraft} onSubmit={onClose} />
       </Sheet>
     );
   }

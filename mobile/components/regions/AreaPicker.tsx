@@ -44,7 +44,10 @@ export function AreaPicker({
     bottom: frame.height - paddingBottom,
   };
   const limits = insetRect(uncoveredRect, SPACING.lg);
-  const [rect, setRect] = useState(() => ({ ...insetRect(limits, SPACING.xl), bottom: uncoveredRect.bottom - CREDITS_CLEARANCE }));
+  const [rect, setRect] = useState(() => ({
+    ...insetRect(limits, SPACING.xl),
+    bottom: uncoveredRect.bottom - CREDITS_CLEARANCE,
+  }));
   const mapRef = useRef<TopoMapHandle>(null);
   const viewportRef = useRef<Viewport>(null);
 

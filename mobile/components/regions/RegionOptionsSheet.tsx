@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { MAX_NAME_LENGTH } from '../../lib/naming/name';
 import { useNameDraft } from '../../lib/naming/useNameDraft';
 import type { OfflineRegion } from '../../lib/regions/region';
 import {
@@ -12,12 +11,12 @@ import {
 import { describePack } from '../../lib/regions/regionLabels';
 import { showRegionOnMap } from '../../lib/regions/regionNavigation';
 import { useServices } from '../../lib/services';
+import { RenameField } from '../summary/RenameField';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 
 interface RegionOptionsSheetProps {
   region: OfflineRegion;
@@ -43,18 +42,7 @@ export function RegionOptionsSheet({ region, onClose }: RegionOptionsSheetProps)
         onClose={onClose}
         footer={<Button label="Done" onPress={onClose} />}
       >
-        <TextField
-          label="Region name"
-          value={nameDraft.text}
-          placeholder={nameDraft.name}
-          maxLength={MAX_NAME_LENGTH}
-          autoCapitalize="words"
-          enterKeyHint="done"
-          autoFocus
-          selectTextOnFocus
-          onChangeText={nameDraft.setText}
-          onSubmitEditing={onClose}
-        />
+        <RenameField label="Region name" draft={nameDraft} onSubmit={onClose} />
       </Sheet>
     );
   }

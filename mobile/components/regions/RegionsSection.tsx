@@ -15,7 +15,11 @@ import { Text } from '../ui/Text';
 import { RegionRow } from './RegionRow';
 
 function Caption({ children }: PropsWithChildren): ReactElement {
-  return <Text variant="caption" color="textMuted" align="center">{children}</Text>;
+  return (
+    <Text variant="caption" color="textMuted" align="center">
+      {children}
+    </Text>
+  );
 }
 
 function UsageSummary({ regions }: { regions: OfflineRegion[] }): ReactElement {
@@ -58,7 +62,11 @@ export function RegionsSection(): ReactElement {
           <RegionRow key={region.id} region={region} />
         ))}
       </ListGroup>
-      {regions.some(isDownloadPending) ? <Caption>Keep Lodgepole open until the download finishes.</Caption> : <UsageSummary regions={regions} />}
+      {regions.some(isDownloadPending) ? (
+        <Caption>Keep Lodgepole open until the download finishes.</Caption>
+      ) : (
+        <UsageSummary regions={regions} />
+      )}
     </Section>
   );
 }

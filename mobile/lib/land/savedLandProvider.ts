@@ -1,6 +1,5 @@
-import type { PackFile } from '@lodgepole/core/api/regions';
-import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import type { LandCoverage } from '@lodgepole/core/api/land';
+import type { PackFile } from '@lodgepole/core/api/regions';
 import { expandBbox, getBboxCenter, intersectBboxes } from '@lodgepole/core/geo/bbox';
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import type { LandCellReader } from '@lodgepole/core/land/cellSearch';
@@ -10,6 +9,7 @@ import {
   MAX_BOUNDARY_DISTANCE_M,
 } from '@lodgepole/core/land/pointLookup';
 import { listLandStretches } from '@lodgepole/core/land/stretches';
+import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { isBboxCovered } from '@lodgepole/core/regions/coverage';
 import { createPackLandCellReader } from '@lodgepole/core/regions/packLand';
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';

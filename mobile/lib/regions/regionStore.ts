@@ -49,8 +49,9 @@ export function findRegion(services: Services, regionId: string): OfflineRegion 
 }
 
 export function insertRegion(services: Services, region: OfflineRegion): void {
+  const regions = [...listRegions(services), region];
   writeRegion(services, region);
-  getRegionStore(services).setState({ regions: [...listRegions(services), region] });
+  getRegionStore(services).setState({ regions });
 }
 
 /** The change applies even when it cannot be stored, so that a full disk can be reported. */

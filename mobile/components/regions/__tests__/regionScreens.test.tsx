@@ -54,6 +54,12 @@ async function renderWithSavedRegion(element: ReactElement) {
 beforeEach(() => serveEstimate());
 
 describe('the region list', () => {
+  async function renderSavedList() {
+    const services = await renderWithSavedRegion(<RegionsSection />);
+    await screen.findByTestId('map-snapshot', { includeHiddenElements: true });
+    return services;
+  }
+
   it.each([
     [{ isPaused: true }, 'Paused at 11 of 18 MB', 'Resume Tahoe'],
     [{ failureCause: 'checksum' }, 'The download arrived damaged', 'Retry Tahoe'],
@@ -73,7 +79,7 @@ describe('the region list', () => {
   });
 
   it('offers an update when the server has a newer dataVersion', async () => {
-    const services = await renderWithSavedRegion(<RegionsSection />);
+    const services = await renderSavedList();
     const version = { dataVersion: 'v2', trailCount: 0, credits: [] };
 
     await act(async () => void getCatalogVersionStore(services).setState({ version }));
@@ -82,7 +88,7 @@ describe('the region list', () => {
   });
 
   it('renames a region', async () => {
-    const services = await renderWithSavedRegion(<RegionsSection />);
+    const services = await renderSavedList();
     await userEvent.press(screen.getByText('Tahoe'));
     await userEvent.press(screen.getByText('Rename'));
 
@@ -95,7 +101,7 @@ describe('the region list', () => {
     ['Delete region', 0],
     ['Keep region', 1],
   ])('after "%s" has %i regions', async (buttonName, expectedCount) => {
-    const services = await renderWithSavedRegion(<RegionsSection />);
+    const services = await renderSavedList();
     await userEvent.press(screen.getByText('Tahoe'));
     await userEvent.press(screen.getByText('Delete'));
 
@@ -207,17 +213,14 @@ describe('the offer at the start of a hike', () => {
 });
 
 it.each([
-  ['offline outside a region', false, OUTSIDE_POINT, 1],
-  ['offline inside a region', false, INSIDE_POINT, 0],
-  ['online outside a region', true, OUTSIDE_POINT, 0],
-])(
-  'a map %s has the right "Not downloaded" badge',
-  async (_description, isOnline, center, expectedCount) => {
-    const services = await renderWithSavedRegion(<TopoMap initialCamera={{ center }} />);
-    await layOutMaps();
+  ['shows offline outside a region', false, OUTSIDE_POINT, 1],
+  ['is hidden offline inside a region', false, INSIDE_POINT, 0],
+  ['is hidden online outside a region', true, OUTSIDE_POINT, 0],
+])('the "Not downloaded" badge %s', async (_description, isOnline, center, expectedCount) => {
+  const services = await renderWithSavedRegion(<TopoMap initialCamera={{ center }} />);
+  await layOutMaps();
 
-    await act(async () => services.network.setOnline(isOnline));
+  await act(async () => services.network.setOnline(isOnline));
 
-    expect(screen.queryAllByText('Not downloaded')).toHaveLength(expectedCount);
-  },
-);
+  expect(screen.queryAllByText('Not downloaded')).toHaveLength(expectedCount);
+});

@@ -34,8 +34,6 @@ export const routeResponseSchema = z.object({
   landStretches: landStretchesResponseSchema.shape.stretches,
   /** The part of `distanceM` that `avoidPrivateLand` added. */
   detourM: z.number(),
-  /** The part of `distanceM` that is on scrambles and climbing routes. */
-  scrambleM: z.number(),
   /** The named trail with the largest share of the route. */
   mainTrailName: z.string().nullable(),
 });

@@ -27,7 +27,6 @@ export function buildRouteResponse(overrides: Partial<RouteResponse> = {}): Rout
       { startM: 0, endM: 3225, status: 'no_record', parcel: null, warning: 'no_record' },
     ],
     detourM: 0,
-    scrambleM: 0,
     mainTrailName: 'Summit Trail',
     ...overrides,
   };

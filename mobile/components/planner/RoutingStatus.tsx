@@ -1,6 +1,5 @@
 import type { RouteProblem, RouteResponse } from '@lodgepole/core/api/routing';
-import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
-import { formatStretchLength } from '@lodgepole/core/land/stretchWarnings';
+import { SPACING } from '@lodgepole/core/design/layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,16 +32,9 @@ function RouteSummary({
   route,
   onScrub,
 }: { route: RouteResponse } & Pick<RoutingStatusProps, 'onScrub'>): ReactElement {
-  const units = useUnits();
   return (
     <>
       <RouteFigures distanceM={route.distanceM} gainM={route.gainM} />
-      {route.scrambleM > 0 && (
-        <Notice
-          tone="warning"
-          title={`${formatStretchLength(route.scrambleM, units)} of scrambling or rock climbing`}
-        />
-      )}
       <ElevationProfile
         // A different route starts without a cursor.
         key={`${route.distanceM}:${route.gainM}`}
@@ -98,7 +90,10 @@ export function RoutingStatus({ routing, onScrub, onShowStop }: RoutingStatusPro
         />
       )}
       {status === 'pending' && !result?.route && (
-        <Skeleton height={MIN_HEIGHT - SPACING.lg} borderRadius={RADIUS.control} />
+        <>
+          <Skeleton height={44} />
+          <Skeleton height={64} />
+        </>
       )}
       {result?.route && <RouteSummary route={result.route} onScrub={onScrub} />}
       {problems?.map((problem) => (

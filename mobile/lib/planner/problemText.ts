@@ -34,7 +34,7 @@ export function describeProblem(problem: RouteProblem, units: UnitSystem): Probl
     case 'leg_disconnected':
       return {
         title: `No trail connects stops ${formatStopNumbers(problem.legIndex)}`,
-        message: 'Routes follow trails, not roads.',
+        message: 'Routes don’t use roads or scrambles.',
       };
     case 'leg_too_long':
       return {

@@ -38,7 +38,6 @@ export async function describeRoute(
     })),
     landStretches: await listLandStretches(getLandCellReader(catalog), positions),
     detourM: round(detourM),
-    scrambleM: round(sumLengthsM(steps.filter((step) => step.isScramble))),
     mainTrailName: findMainTrailName(steps),
   };
 }

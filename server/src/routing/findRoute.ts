@@ -39,13 +39,9 @@ async function findLegs(
     }
     const [from, to] = snaps.slice(legIndex);
     if (!from || !to) continue;
-    if (from.componentId !== to.componentId) {
-      problems.push({ kind: 'leg_disconnected', legIndex });
-      continue;
-    }
     const leg = await findLeg(context, from, to, request);
     if (!leg) {
-      problems.push({ kind: 'leg_too_long', legIndex });
+      problems.push({ kind: 'leg_disconnected', legIndex });
       continue;
     }
     lengthM += sumLengthsM(leg.steps);

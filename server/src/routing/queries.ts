@@ -10,6 +10,9 @@ import type { Database } from '../database/connection';
 const METERS_PER_DEGREE = EARTH_RADIUS_M * toRadians(1);
 const MAX_SNAP_DISTANCE_DEG = MAX_SNAP_DISTANCE_M / METERS_PER_DEGREE;
 
+/** Scrambles and climbing routes are in the graph, but no route may use one. */
+const IS_WALKABLE = sql`edge.kind <> 'scramble'`;
+
 export interface RoutingContext {
   database: Database;
   catalog: Catalog;
@@ -48,7 +51,6 @@ export interface EdgeLine {
   edgeId: number;
   geometry: LineString;
   trailName: string | null;
-  isScramble: boolean;
 }
 
 function selectProhibitedM(catalog: Catalog, line: RawBuilder<unknown>): RawBuilder<number> {
@@ -83,7 +85,7 @@ export async function listSnaps(
         ${catalog.getTable('trail_edges')} AS edge,
         ST_Scale(edge.geom, lon_scale, 1) AS scaled_line,
         ST_Point(lon * lon_scale, lat, 4326) AS scaled_stop
-      WHERE edge.geom && ST_Expand(
+      WHERE ${IS_WALKABLE} AND edge.geom && ST_Expand(
         ST_Point(lon, lat, 4326), ${MAX_SNAP_DISTANCE_DEG} / lon_scale, ${MAX_SNAP_DISTANCE_DEG}
       )
       ORDER BY stop_index, component_id, snap_distance_m, edge.id
@@ -123,7 +125,9 @@ export async function listEdges(
       ST_Y(ST_EndPoint(geom)) AS end_lat,
       ${selectProhibitedM(catalog, sql`edge.geom`)} AS prohibited_m
     FROM ${catalog.getTable('trail_edges')} AS edge
-    WHERE component_id = ${componentId} AND geom && ST_MakeEnvelope(${sql.join(bbox)}, 4326)
+    WHERE ${IS_WALKABLE}
+      AND component_id = ${componentId}
+      AND geom && ST_MakeEnvelope(${sql.join(bbox)}, 4326)
   `.execute(database);
   return rows;
 }
@@ -136,7 +140,6 @@ export async function readEdgeLines(
     SELECT
       id AS edge_id,
       ST_AsGeoJSON(geom)::json AS geometry,
-      kind = 'scramble' AS is_scramble,
       (SELECT name FROM ${catalog.getTable('trails')} WHERE id = edge.trail_id) AS trail_name
     FROM ${catalog.getTable('trail_edges')} AS edge
     WHERE id = ANY(${edgeIds})

@@ -1,11 +1,10 @@
-import { getDistanceM } from '@lodgepole/core/geo/distance';
 import { minBy } from 'es-toolkit';
 import type { NodeId } from 'ngraph.graph';
 import ngraphPath from 'ngraph.path';
 
 import type { Snap } from './queries';
 import { createStep, EDGE_START, getEdgeEnd, reverseStep, type Step } from './step';
-import type { Subgraph } from './subgraph';
+import { type CartesianPoint, type Subgraph, toCartesianPoint } from './subgraph';
 
 const ORIGIN_ID = 'origin';
 const DESTINATION_ID = 'destination';
@@ -13,8 +12,13 @@ const DESTINATION_ID = 'destination';
 /** Must be at least `step.lengthM`, or the straight-line heuristic would overestimate. */
 export type CostFunction = (step: Step) => number;
 
+/** Never exceeds the distance along the surface. */
+function getChordLengthM(from: CartesianPoint, to: CartesianPoint): number {
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2 + (to.z - from.z) ** 2);
+}
+
 function addSnapNode(graph: Subgraph, nodeId: NodeId, snap: Snap): void {
-  graph.addNode(nodeId, { lat: snap.lat, lon: snap.lon });
+  graph.addNode(nodeId, toCartesianPoint(snap));
   graph.addLink(nodeId, snap.startNodeId, createStep(snap, snap, EDGE_START));
   graph.addLink(nodeId, snap.endNodeId, createStep(snap, snap, getEdgeEnd(snap)));
 }
@@ -44,7 +48,7 @@ export function searchPath(
     }
     const finder = ngraphPath.aStar(graph, {
       distance: (_fromNode, _toNode, link) => getCost(link.data),
-      heuristic: (node, goal) => getDistanceM(node.data, goal.data),
+      heuristic: (node, goal) => getChordLengthM(node.data, goal.data),
     });
     const nodes = finder.find(ORIGIN_ID, DESTINATION_ID).toReversed();
     if (nodes.length === 0) return null;

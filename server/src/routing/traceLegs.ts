@@ -9,7 +9,7 @@ import type { Step } from './step';
 /** The precision of the catalog's lines, about 0.1 m. */
 const COORDINATE_DIGIT_COUNT = 6;
 
-export interface TracedStep extends Step, Pick<EdgeLine, 'trailName' | 'isScramble'> {
+export interface TracedStep extends Step, Pick<EdgeLine, 'trailName'> {
   /** In walking order. */
   positions: Position[];
 }
@@ -22,7 +22,7 @@ function traceStep(step: Step, linesByEdgeId: Map<number, EdgeLine>): TracedStep
   const endM = step.endFraction * line.lengthM;
   const positions =
     startM <= endM ? sliceLine(line, startM, endM) : sliceLine(line, endM, startM).reverse();
-  return { ...step, positions, trailName: edgeLine.trailName, isScramble: edgeLine.isScramble };
+  return { ...step, positions, trailName: edgeLine.trailName };
 }
 
 /** The steps of each leg, with their lines. */

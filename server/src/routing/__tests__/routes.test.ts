@@ -9,6 +9,9 @@ import { createTestServer, type TestServer } from '../../__tests__/support/testS
 import { buildGeoJson, parseGridLine, toGrid } from '../../importers/trails/__tests__/support/grid';
 import { buildOsmFile } from '../../importers/trails/__tests__/support/osmFile';
 import { buildFeature, PRIVATE_FIELDS } from '../../land/__tests__/support/landFixtures';
+import { findLeg } from '../findLeg';
+import { snapStops } from '../snapStops';
+import { sumLengthsM } from '../step';
 
 function buildPath(points: string, tags = {}) {
   return { tags: { highway: 'path', ...tags }, positions: parseGridLine(points) };
@@ -17,6 +20,7 @@ function buildPath(points: string, tags = {}) {
 const VALLEY_TRAIL = buildPath('100,100 100,1000 100,2000 100,4000', { name: 'Valley Trail' });
 const BYPASS = buildPath('100,1000 700,1000 700,2000 100,2000', { name: 'Bypass Trail' });
 const SCRAMBLE = buildPath('100,4000 100,4300', { sac_scale: 'difficult_alpine_hiking' });
+const PATH_BEYOND_SCRAMBLE = buildPath('100,4300 100,5500');
 const FRAGMENT = buildPath('140,300 140,600');
 const ISOLATED_TRAIL = buildPath('5000,100 5000,2000');
 /** Its ends are 1 km apart, and it turns 40 km south of them, outside the first search bound. */
@@ -43,7 +47,15 @@ let headers: Record<string, string>;
 
 beforeAll(async () => {
   testServer = await createTestServer();
-  const ways = [VALLEY_TRAIL, BYPASS, SCRAMBLE, FRAGMENT, ISOLATED_TRAIL, ...HAIRPIN];
+  const ways = [
+    VALLEY_TRAIL,
+    BYPASS,
+    SCRAMBLE,
+    PATH_BEYOND_SCRAMBLE,
+    FRAGMENT,
+    ISOLATED_TRAIL,
+    ...HAIRPIN,
+  ];
   await testServer.importDatasets([
     await testServer.writeDataset('osm', 'paths.osm.pbf', buildOsmFile(ways)),
     await testServer.writeDataset('padus', 'padus.geojson', PADUS_FILE),
@@ -93,9 +105,20 @@ describe('the line', () => {
     expect(await requestLine('140,400 100,900')).toBe('100,400 100,900');
   });
 
-  it('leaves the first search bound where the only path does', async () => {
+  it('follows a path that is far longer than the direct distance', async () => {
     expect((await requestRoute('9000,0 10000,0')).distanceM).toBeCloseTo(81_000, -2);
   });
+});
+
+it('widens the search area in a component that is too large to load whole', async () => {
+  const { database, catalogs } = testServer.dependencies;
+  const context = { database, catalog: await catalogs.getLive() };
+  const snaps = await snapStops(context, parseStops('9000,50 10000,50'));
+  const [from, to] = snaps.map((snap) => ({ ...snap, componentLengthM: Infinity }));
+
+  const leg = await findLeg(context, from, to, { avoidPrivateLand: false });
+
+  expect(sumLengthsM(leg.steps)).toBeCloseTo(81_100, -2);
 });
 
 describe('private land', () => {
@@ -135,10 +158,6 @@ describe('the figures', () => {
     expect((await requestRoute('100,900 100,2100')).detourM).toBeCloseTo(1200, -1);
   });
 
-  it('include the length on a scramble', async () => {
-    expect((await requestRoute('100,3800 100,4200')).scrambleM).toBe(200);
-  });
-
   it('give the trail and the distance of each stop', async () => {
     expect((await requestRoute('100,800 400,1000')).stops).toMatchObject([
       { trailName: 'Valley Trail', distanceM: 0 },
@@ -155,6 +174,12 @@ describe('a refusal', () => {
     [{ kind: 'route_empty' }, '100,200 100,200'],
   ])('names the problem %j', async (problem, points) => {
     expect((await requestFailure(points)).problems).toEqual([problem]);
+  });
+
+  it('names a leg that only a scramble connects', async () => {
+    const { problems } = await requestFailure('100,3800 100,5400');
+
+    expect(problems).toEqual([{ kind: 'leg_disconnected', legIndex: 0 }]);
   });
 
   it('has lines only for the legs with a path', async () => {

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import type { RouteRequest } from '../api/routing';
 
 /** Keeps a stored draft under about 100 KB. */
@@ -15,6 +17,10 @@ export function createDraft({
   avoidPrivateLand = true,
 }: Partial<RouteRequest> = {}): Draft {
   return { request: { stops, avoidPrivateLand }, undoStack: [], redoStack: [] };
+}
+
+export function differsFromSaved(draft: Draft, savedRequest: Partial<RouteRequest>): boolean {
+  return !isEqual(draft.request, createDraft(savedRequest).request);
 }
 
 export function changeDraft(draft: Draft, change: Partial<RouteRequest>): Draft {

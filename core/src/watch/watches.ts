@@ -3,7 +3,7 @@ export type WatchKind = (typeof WATCH_KINDS)[number];
 
 interface Watch {
   name: string;
-  /** The phone app that imports the file, as it reads after "Opens in". */
+  /** The phone app that imports the file. */
   appName: string;
   format: 'fit' | 'gpx';
   /** docs/planner.md gives the source of each limit. */

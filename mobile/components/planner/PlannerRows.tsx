@@ -1,3 +1,4 @@
+import { differsFromSaved } from '@lodgepole/core/routes/draft';
 import type { PlannedRoute } from '@lodgepole/core/routes/plannedRoute';
 import type { ReactElement } from 'react';
 
@@ -27,7 +28,7 @@ export function PlanRouteRow(): ReactElement {
 export function EditRouteRow({ route }: { route: PlannedRoute }): ReactElement {
   const services = useServices();
   const isUnlocked = useHasFeature('routePlanner');
-  const hasChanges = useDraft(route).undoStack.length > 0;
+  const hasChanges = differsFromSaved(useDraft(route), route);
   return (
     <ListRow
       icon="git-branch-outline"

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import type { Planner } from '../../lib/planner/usePlanner';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { LandSummary } from '../land/LandSummary';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { NumberBadge } from '../ui/NumberBadge';
@@ -55,7 +56,7 @@ interface RouteDetailsSheetProps {
 }
 
 export function RouteDetailsSheet({
-  planner: { markers, routing, editStops },
+  planner: { markers, routing, editStops, discardChanges },
   onShowStop,
   onClose,
 }: RouteDetailsSheetProps): ReactElement {
@@ -79,6 +80,14 @@ export function RouteDetailsSheet({
             />
           ))}
         </ListGroup>
+        {discardChanges && (
+          <Button
+            label="Discard changes"
+            variant="destructive"
+            size="compact"
+            onPress={discardChanges}
+          />
+        )}
       </Section>
       {route && (
         <Section title="Land along the way">

@@ -46,7 +46,8 @@ export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
       <SummaryHeader overline={`Route · ${ROUTE_TYPE_LABELS[course.routeType]}`} />
       <ScreenContent>
         <NameField label="Route name" draft={nameDraft} />
-        <RouteOverview route={route} />
+        {/* The key frames the map anew after an edit. */}
+        <RouteOverview key={bbox.join()} route={route} />
         <RouteLandSection route={route} />
         <ListGroup>
           <SaveMapRow name={name} bbox={bbox} />

@@ -89,7 +89,7 @@ export function SendToWatchSheet({ buildPath, onClose }: SendToWatchSheetProps):
         <Notice
           tone="neutral"
           title="Check your watch before you go"
-          message="Lodgepole can’t tell whether the route arrived."
+          message="Lodgepole can’t tell whether it arrived."
         />
       )}
     </Sheet>

@@ -1,7 +1,14 @@
-import { MAX_STOP_COUNT } from '@lodgepole/core/api/routing';
+import { MAX_STOP_COUNT, type RouteRequest } from '@lodgepole/core/api/routing';
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import type { StopMarker } from '@lodgepole/core/map/overlays/stopOverlay';
-import { changeDraft, type Draft, redoChange, undoChange } from '@lodgepole/core/routes/draft';
+import {
+  changeDraft,
+  createDraft,
+  differsFromSaved,
+  type Draft,
+  redoChange,
+  undoChange,
+} from '@lodgepole/core/routes/draft';
 import type { PlannedRoute } from '@lodgepole/core/routes/plannedRoute';
 import { applyStopEdit, type StopEdit } from '@lodgepole/core/routes/stopEdits';
 import { useMemo, useState } from 'react';
@@ -30,6 +37,8 @@ export interface Planner {
   setAvoidPrivateLand: (avoidPrivateLand: boolean) => void;
   undo: () => void;
   redo: () => void;
+  /** Restores the saved route, as one undo step. Null if there is none, or it is unchanged. */
+  discardChanges: (() => void) | null;
 }
 
 export function usePlanner(savedRoute: PlannedRoute | null): Planner {
@@ -44,6 +53,10 @@ export function usePlanner(savedRoute: PlannedRoute | null): Planner {
     updateDraft(services, savedRoute, update);
     setSelection(null);
     services.haptics.playEffect('selection');
+  }
+
+  function applyChange(change: Partial<RouteRequest>): void {
+    applyUpdate((currentDraft) => changeDraft(currentDraft, change));
   }
 
   function editStops(edit: StopEdit): void {
@@ -68,9 +81,12 @@ export function usePlanner(savedRoute: PlannedRoute | null): Planner {
     setSelection,
     pickPosition,
     editStops,
-    setAvoidPrivateLand: (avoidPrivateLand) =>
-      applyUpdate((currentDraft) => changeDraft(currentDraft, { avoidPrivateLand })),
+    setAvoidPrivateLand: (avoidPrivateLand) => applyChange({ avoidPrivateLand }),
     undo: () => applyUpdate(undoChange),
     redo: () => applyUpdate(redoChange),
+    discardChanges:
+      savedRoute && differsFromSaved(draft, savedRoute)
+        ? () => applyChange(createDraft(savedRoute).request)
+        : null,
   };
 }

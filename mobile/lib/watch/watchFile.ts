@@ -11,7 +11,7 @@ import type { SharedFile } from '../platform/sharing';
 export function buildWatchFile(watchKind: WatchKind, path: GpxPath, createdAt: Date): SharedFile {
   const { format, maxPointCount } = WATCHES[watchKind];
   const points = limitPoints(path.segments.flat(), maxPointCount);
-  // Companion apps treat the points of a `rte` as turns, so a route is sent as a `trk` too.
+  // Devices often allow far fewer points in a `rte`, so a route is sent as a `trk` too.
   if (format === 'gpx') return buildGpxFile({ kind: 'trk', name: path.name, segments: [points] });
   return {
     fileName: buildFileName(path.name, 'fit'),

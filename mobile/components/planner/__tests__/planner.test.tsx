@@ -15,9 +15,11 @@ import { requestApi } from '../../../lib/api/apiClient';
 import { cacheEntitlement } from '../../../lib/billing/entitlementStore';
 import { buildTrailGpxPath } from '../../../lib/gpx/gpxPaths';
 import { getDraftStore, updateDraft } from '../../../lib/planner/draftStore';
+import { buildUnsavedRoute } from '../../../lib/planner/saveDraft';
 import { SendToWatchRow } from '../../watch/SendToWatchRow';
 import { PlanRouteRow } from '../PlannerRows';
 import { NewRouteScreen } from '../PlannerScreens';
+import { RoutePlanner } from '../RoutePlanner';
 
 jest.mock('expo-router', () => jest.requireActual('../../../__tests__/support/routerMock'));
 jest.mock('../../../lib/api/apiClient');
@@ -91,6 +93,17 @@ describe('the planner', () => {
     await renderWithDraft();
 
     expect(await screen.findByText('No trail connects stops 1 and 2')).toBeOnTheScreen();
+  });
+
+  it('restores a saved route on Discard changes', async () => {
+    const savedRoute = { ...buildUnsavedRoute(ROUTE_REQUEST, buildRouteResponse()), id: 'saved' };
+    await renderWithDraft(<RoutePlanner savedRoute={savedRoute} />);
+    await pressButton('Out and back');
+    await pressButton('Details');
+
+    await pressButton('Discard changes');
+
+    expect(screen.getByText('2 of 25 stops')).toBeOnTheScreen();
   });
 
   it('shows the land warning', async () => {

@@ -26,7 +26,7 @@ function describeSharedOutcome({ sos }: ActiveShare, hasSignal: boolean): string
   const delivery = sos.isAcknowledged
     ? 'SOS was sent to your share link.'
     : 'Not sent yet. SOS will be sent when signal returns.';
-  return `${delivery} ${sos.cause === 'check_in' ? '“I’m OK” cancels it.' : 'It stays on when you answer.'}`;
+  return `${delivery}\n${sos.cause === 'check_in' ? '“I’m OK” cancels it.' : 'It stays on when you answer.'}`;
 }
 
 function SharedOutcome({ share }: { share: ActiveShare }): ReactElement {

@@ -27,6 +27,8 @@ import { NeedHelpButton } from './NeedHelpButton';
 
 const TICK_INTERVAL_MS = 250;
 const RING_HEIGHT_RATIO = 0.28;
+/** Leaves room for the coordinates and the SOS button. */
+const UNANSWERED_RING_HEIGHT_RATIO = 0.18;
 
 export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
   const styles = useStyles();
@@ -74,7 +76,9 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
           </Text>
         </View>
         <CountdownRing
-          size={Math.round(height * RING_HEIGHT_RATIO)}
+          size={Math.round(
+            height * (isUnanswered ? UNANSWERED_RING_HEIGHT_RATIO : RING_HEIGHT_RATIO),
+          )}
           remainingMs={remainingMs}
           durationMs={COUNTDOWN_DURATION_MS}
         />

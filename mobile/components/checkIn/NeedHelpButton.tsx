@@ -1,3 +1,4 @@
+import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -5,9 +6,11 @@ import { restartCheckIn } from '../../lib/checkIn/checkInTimer';
 import { useServices } from '../../lib/services';
 import { useActiveShare } from '../../lib/share/shareStore';
 import { raiseSos } from '../../lib/share/sos';
-import { Button } from '../ui/Button';
+import { createStyleHook } from '../../lib/theme/theme';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-/** Lets a hurt hiker silence the alarm and reach the SOS text, which "I'm OK" would cancel. */
+/** Lets a hurt hiker silence the alarm and text their contacts without canceling SOS. */
 export function NeedHelpButton(): ReactElement | null {
   const services = useServices();
   const sos = useActiveShare()?.sos;
@@ -19,5 +22,20 @@ export function NeedHelpButton(): ReactElement | null {
     router.navigate('/share');
   }
 
-  return <Button label="I need help. Keep SOS on" variant="inverse" onPress={confirmSos} />;
+  return (
+    <Touchable onPress={confirmSos} style={styles.button}>
+      <Text weight="semibold" color="onAccent" align="center">
+        I need help. Keep SOS on
+      </Text>
+    </Touchable>
+  );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  button: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.button,
+    borderWidth: 2,
+    borderColor: colors.onAccent,
+  },
+}));

@@ -12,6 +12,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Lets a hurt hiker silence the alarm and text their contacts without canceling SOS. */
 export function NeedHelpButton(): ReactElement | null {
+  const styles = useStyles();
   const services = useServices();
   const sos = useActiveShare()?.sos;
   if (!sos?.isActive || sos.cause !== 'check_in') return null;

@@ -8,6 +8,7 @@ const LOCATION_USAGE = 'Lodgepole shows where you are on the map and records you
 const BACKGROUND_LOCATION_USAGE =
   'Lodgepole keeps recording your hike and runs your safety check-in while the screen is off.';
 const MOTION_USAGE = 'Lodgepole counts your steps while you record a hike.';
+const MICROPHONE_USAGE = 'Lodgepole listens to your question while you hold the Ask button.';
 
 /** `assetDirectory` is the path to mobile/assets from the Expo project that is being built. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
@@ -24,7 +25,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-      // The check-in alarm plays while the screen is off.
+      // The check-in alarm and narration play while the screen is off.
       infoPlist: { UIBackgroundModes: ['audio'] },
     },
     android: {
@@ -85,9 +86,25 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
       // Background playback would add a lock-screen media service, which an alarm does not use.
+      ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
       [
-        'expo-audio',
-        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+        'expo-speech-recognition',
+        {
+          microphonePermission: MICROPHONE_USAGE,
+          speechRecognitionPermission:
+            'Lodgepole turns your spoken question into text on this phone.',
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission:
+            'Lodgepole uses your photo to identify a find or to name the peaks around you.',
+          photosPermission:
+            'Lodgepole uses the photo you choose to identify a find or to name peaks.',
+          // `false` would remove the microphone permission from the whole app.
+          microphonePermission: MICROPHONE_USAGE,
+        },
       ],
       [
         '@kingstinct/react-native-healthkit',

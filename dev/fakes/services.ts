@@ -4,7 +4,10 @@ import { noop } from 'es-toolkit';
 import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeBattery, type FakeBattery } from './battery';
 import { createFakeBilling, type FakeBilling } from './billing';
+import { createFakeCamera, type FakeCamera } from './camera';
 import type { FakeClock } from './clock';
+import { createFakeCompass, type FakeCompass } from './compass';
+import { createFakeDictation, type FakeDictation } from './dictation';
 import { createFakeDocumentPicker, type FakeDocumentPicker } from './documentPicker';
 import type { FakeFiles } from './files';
 import { createFakeHealth, type FakeHealth } from './health';
@@ -15,6 +18,7 @@ import { createFakeNotifications, type FakeNotifications } from './notifications
 import { createFakePedometer, type FakePedometer } from './pedometer';
 import { createFakeSharing, type FakeSharing } from './sharing';
 import { createFakeSms, type FakeSms } from './sms';
+import { createFakeSpeech, type FakeSpeech } from './speech';
 import { createFakeSystem, type FakeSystem } from './system';
 
 /** `Services` with the controls of each fake. */
@@ -22,7 +26,10 @@ export interface FakeServices extends Services {
   audio: FakeAudio;
   battery: FakeBattery;
   billing: FakeBilling;
+  camera: FakeCamera;
   clock: FakeClock;
+  compass: FakeCompass;
+  dictation: FakeDictation;
   documentPicker: FakeDocumentPicker;
   files: FakeFiles;
   health: FakeHealth;
@@ -33,6 +40,7 @@ export interface FakeServices extends Services {
   pedometer: FakePedometer;
   sharing: FakeSharing;
   sms: FakeSms;
+  speech: FakeSpeech;
   system: FakeSystem;
 }
 
@@ -50,6 +58,9 @@ export function createFakeServices(host: HostServices): FakeServices {
     audio: createFakeAudio(),
     battery: createFakeBattery(),
     billing: createFakeBilling({ ...host, system }),
+    camera: createFakeCamera(),
+    compass: createFakeCompass(),
+    dictation: createFakeDictation(),
     documentPicker: createFakeDocumentPicker(),
     haptics: { playEffect: noop },
     health: createFakeHealth(),
@@ -60,6 +71,7 @@ export function createFakeServices(host: HostServices): FakeServices {
     pedometer: createFakePedometer(),
     sharing: createFakeSharing(),
     sms: createFakeSms(),
+    speech: createFakeSpeech(host.clock),
     system,
   };
 }

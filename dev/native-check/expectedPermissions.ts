@@ -9,6 +9,7 @@ export const ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
+  'RECORD_AUDIO',
   'SCHEDULE_EXACT_ALARM',
   'USE_EXACT_ALARM',
   'VIBRATE',
@@ -20,12 +21,16 @@ export const ANDROID_PERMISSIONS = [
 ];
 
 export const IOS_USAGE_KEYS = [
+  'NSCameraUsageDescription',
   'NSHealthShareUsageDescription',
   'NSHealthUpdateUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationAlwaysUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
   'NSMotionUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+  'NSSpeechRecognitionUsageDescription',
 ];
 
 /** expo-task-manager adds `fetch`. */

@@ -1,6 +1,6 @@
 import type { PickedDocument } from '@lodgepole/mobile/lib/platform/documentPicker';
 
-function openFileInput(): Promise<File | undefined> {
+export function openFileInput(): Promise<File | undefined> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';

@@ -8,7 +8,7 @@ export interface NamedPermission {
 }
 
 export function listPermissions(services: FakeServices): NamedPermission[] {
-  const { location, pedometer, health, notifications } = services;
+  const { location, pedometer, health, notifications, camera, dictation } = services;
   return [
     { name: 'location', label: 'Location', permission: location.foregroundPermission },
     {
@@ -19,5 +19,7 @@ export function listPermissions(services: FakeServices): NamedPermission[] {
     { name: 'motion', label: 'Motion', permission: pedometer.permission },
     { name: 'health', label: 'Health', permission: health.permission },
     { name: 'notifications', label: 'Notifications', permission: notifications.permission },
+    { name: 'camera', label: 'Camera', permission: camera.permission },
+    { name: 'microphone', label: 'Microphone', permission: dictation.permission },
   ];
 }

@@ -1,5 +1,6 @@
 import { createFakeServices, type FakeServices } from '../fakes/services';
 import { blockRequestsWhileOffline } from './airplaneMode';
+import { getBrowserFileUri, pickBrowserPhoto } from './camera';
 import { createPreviewClock } from './clock';
 import { API_BASE_URL } from './config';
 import { type BrowserDatabase, openBrowserDatabase } from './database';
@@ -9,6 +10,7 @@ import type { MapInspector } from './map/mapInspector';
 import { createBrowserMapView, fetchBundledAsset } from './map/mapServices';
 import { listPermissions } from './permissions';
 import { downloadFile } from './sharing';
+import { playSpeechInBrowser } from './speech';
 import { createLocalKeyValueStore, persistPhoneState } from './storage';
 
 export interface PreviewServices extends FakeServices {
@@ -33,10 +35,16 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     persistPhoneState(`permission.${name}`, permission.store);
   }
   blockRequestsWhileOffline(fakes.network);
+  playSpeechInBrowser(fakes.speech);
   return {
     ...fakes,
     database,
-    files: { ...fakes.files, readBundledAsset: fetchBundledAsset },
+    camera: { ...fakes.camera, pickPhoto: pickBrowserPhoto },
+    files: {
+      ...fakes.files,
+      getUri: (path) => getBrowserFileUri(fakes.files, path),
+      readBundledAsset: fetchBundledAsset,
+    },
     mapView: { ...fakes.mapView, ...createBrowserMapView(fakes) },
     sharing: { ...fakes.sharing, shareFile: downloadFile },
     documentPicker: { ...fakes.documentPicker, pickDocument: pickBrowserDocument },

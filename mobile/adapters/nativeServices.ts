@@ -7,8 +7,11 @@ import type { Services } from '../lib/services';
 import { createNativeAudio } from './audio';
 import { nativeBattery } from './battery';
 import { createServerBilling } from './billing';
+import { nativeCamera } from './camera';
 import { systemClock } from './clock';
+import { nativeCompass } from './compass';
 import { openAppDatabase } from './database';
+import { nativeDictation } from './dictation';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeFiles } from './files';
 import { nativeHaptics } from './haptics';
@@ -22,6 +25,7 @@ import { nativePedometer } from './pedometer';
 import { nativeSecureStore } from './secureStore';
 import { nativeSharing } from './sharing';
 import { nativeSms } from './sms';
+import { createNativeSpeech } from './speech';
 import { nativeSystem } from './system';
 
 const extraConfigSchema = z.object({ apiBaseUrl: z.string() });
@@ -33,8 +37,11 @@ export function createNativeServices(): Services {
     audio: createNativeAudio(),
     battery: nativeBattery,
     billing: createServerBilling({ apiBaseUrl, keyValueStore: AsyncStorage, system: nativeSystem }),
+    camera: nativeCamera,
     clock: systemClock,
+    compass: nativeCompass,
     database: openAppDatabase(),
+    dictation: nativeDictation,
     documentPicker: nativeDocumentPicker,
     files: nativeFiles,
     haptics: nativeHaptics,
@@ -48,6 +55,7 @@ export function createNativeServices(): Services {
     secureStore: nativeSecureStore,
     sharing: nativeSharing,
     sms: nativeSms,
+    speech: createNativeSpeech(),
     system: nativeSystem,
   };
 }

@@ -3,8 +3,11 @@ import { createContext, useContext } from 'react';
 import type { AudioService } from './platform/audio';
 import type { BatteryService } from './platform/battery';
 import type { BillingService } from './platform/billing';
+import type { CameraService } from './platform/camera';
 import type { Clock } from './platform/clock';
+import type { CompassService } from './platform/compass';
 import type { SqlDatabase } from './platform/database';
+import type { DictationService } from './platform/dictation';
 import type { DocumentPickerService } from './platform/documentPicker';
 import type { FilesService } from './platform/files';
 import type { HapticsService } from './platform/haptics';
@@ -17,6 +20,7 @@ import type { NotificationService } from './platform/notifications';
 import type { PedometerService } from './platform/pedometer';
 import type { SharingService } from './platform/sharing';
 import type { SmsService } from './platform/sms';
+import type { SpeechService } from './platform/speech';
 import type { SystemService } from './platform/system';
 
 /**
@@ -29,8 +33,11 @@ export interface Services {
   audio: AudioService;
   battery: BatteryService;
   billing: BillingService;
+  camera: CameraService;
   clock: Clock;
+  compass: CompassService;
   database: SqlDatabase;
+  dictation: DictationService;
   documentPicker: DocumentPickerService;
   files: FilesService;
   haptics: HapticsService;
@@ -44,6 +51,7 @@ export interface Services {
   secureStore: KeyValueStore;
   sharing: SharingService;
   sms: SmsService;
+  speech: SpeechService;
   system: SystemService;
 }
 

@@ -14,7 +14,7 @@ const COMPASS_DIRECTIONS = [
 ] as const;
 
 /** From 0 up to 360. */
-function normalizeBearingDeg(bearingDeg: number): number {
+export function normalizeBearingDeg(bearingDeg: number): number {
   return ((bearingDeg % 360) + 360) % 360;
 }
 

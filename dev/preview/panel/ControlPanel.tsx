@@ -9,6 +9,7 @@ import type { Simulation } from '../simulation';
 import { requestStorageReset } from '../storage';
 import { BillingSection } from './BillingSection';
 import { ClockSection } from './ClockSection';
+import { CompanionSection } from './CompanionSection';
 import { HikerSection } from './HikerSection';
 import { OutputSection } from './OutputSection';
 import { PermissionsSection } from './PermissionsSection';
@@ -42,6 +43,7 @@ function ControlPanel({ services, simulation }: ControlPanelProps): ReactElement
         <SmsSection sms={services.sms} />
         <BillingSection billing={services.billing} />
         <PhoneSection services={services} hiker={simulation.hiker} />
+        <CompanionSection services={services} />
         <PermissionsSection services={services} />
       </div>
     </ServicesContext>

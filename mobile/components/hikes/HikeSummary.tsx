@@ -9,6 +9,7 @@ import { describeDeletion } from '../../lib/hikes/hikeLabels';
 import { useNameDraft } from '../../lib/naming/useNameDraft';
 import { goBack } from '../../lib/navigation/goBack';
 import { useServices } from '../../lib/services';
+import { RecapCard } from '../companion/RecapCard';
 import { HealthStatus } from '../health/HealthStatus';
 import { NameField } from '../summary/NameField';
 import { SummaryHeader } from '../summary/SummaryHeader';
@@ -45,6 +46,7 @@ export function HikeSummary({ hike }: { hike: Hike }): ReactElement {
         <NameField label="Hike name" draft={nameDraft} />
         {isSaved && <HealthStatus hike={hike} />}
         <HikeTrack hike={hike} />
+        <RecapCard hike={{ ...hike, name: nameDraft.name }} />
         <ListGroup>
           <ExportHikeRow hikeId={hike.id} name={nameDraft.name} />
           {isSaved && (

@@ -1,8 +1,10 @@
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import type { PaidFeature } from '@lodgepole/core/tiers/features';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { openPaidFeature } from '../../lib/billing/featureGate';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon, type IconName } from '../ui/Icon';
@@ -12,21 +14,32 @@ import { Touchable } from '../ui/Touchable';
 /** Five labels share the width of the smallest phone, so they can barely grow. */
 const MAX_LABEL_SCALE = 1.1;
 
-export const TABS: { routeName: string; label: string; icon: IconName }[] = [
+interface Tab {
+  routeName: string;
+  label: string;
+  icon: IconName;
+  /** On a tier without it, a tap opens the Paywall. */
+  feature?: PaidFeature;
+}
+
+export const TABS: Tab[] = [
   { routeName: 'index', label: 'Map', icon: 'map-outline' },
   { routeName: 'hikes', label: 'Hikes', icon: 'footsteps-outline' },
   { routeName: 'plan', label: 'Plan', icon: 'trail-sign-outline' },
   { routeName: 'safety', label: 'Safety', icon: 'shield-checkmark-outline' },
+  { routeName: 'companion', label: 'Companion', icon: 'sparkles-outline', feature: 'companion' },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const { haptics } = useServices();
+  const services = useServices();
   const activeRouteName = state.routes[state.index]?.name;
 
-  function selectTab(routeName: string): void {
-    haptics.playEffect('selection');
-    navigation.navigate(routeName);
+  function selectTab(routeName: string, feature?: PaidFeature): void {
+    services.haptics.playEffect('selection');
+    const openTab = (): void => navigation.navigate(routeName);
+    if (feature) openPaidFeature(services, feature, openTab);
+    else openTab();
   }
 
   return (
@@ -34,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}
     >
-      {TABS.map(({ routeName, label, icon }) => {
+      {TABS.map(({ routeName, label, icon, feature }) => {
         const isActive = routeName === activeRouteName;
         const color = isActive ? 'accentText' : 'textMuted';
         return (
@@ -43,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={label}
             aria-selected={isActive}
-            onPress={() => selectTab(routeName)}
+            onPress={() => selectTab(routeName, feature)}
             style={styles.tab}
           >
             <Icon name={icon} size={23} color={color} />

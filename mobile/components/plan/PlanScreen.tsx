@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { TabHeader } from '../navigation/TabHeader';
 import { RegionsSection } from '../regions/RegionsSection';
 import { RoutesSection } from '../routes/RoutesSection';
+import { TripPlanRow } from '../tripPlan/TripPlanRow';
 import { Screen, ScreenContent } from '../ui/Screen';
 
 export function PlanScreen(): ReactElement {
@@ -12,6 +13,7 @@ export function PlanScreen(): ReactElement {
         <TabHeader overline="Before you go" title="Plan" />
         <RegionsSection />
         <RoutesSection />
+        <TripPlanRow />
       </ScreenContent>
     </Screen>
   );

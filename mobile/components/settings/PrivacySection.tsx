@@ -26,6 +26,12 @@ export function PrivacySection(): ReactElement {
           title="Live share"
           subtitle="We keep your shared locations, trail and battery level until 24 hours after sharing ends. Your contacts never leave this phone."
         />
+        <ListRow
+          icon="sparkles-outline"
+          tone="neutral"
+          title="AI features"
+          subtitle="Our AI provider gets your question, Identify photo or hike’s name and figures, with your approximate location. A recap sends us the track. We store none of it, and your voice never leaves this phone."
+        />
       </ListGroup>
     </Section>
   );

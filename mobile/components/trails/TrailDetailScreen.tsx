@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { buildTrailGpxPath } from '../../lib/gpx/gpxPaths';
 import { useExportGpx } from '../../lib/gpx/useExportGpx';
 import { TrailAlerts } from '../alerts/TrailAlerts';
+import { AskAboutTrailRow } from '../companion/AskAboutTrailRow';
 import { TrailLandSection } from '../land/LandSection';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { SaveMapRow } from '../regions/SaveMapRow';
@@ -55,6 +56,7 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <ListGroup>
           <SaveMapRow name={trail.name} bbox={trail.bbox} />
           <SendToWatchRow buildPath={() => buildTrailGpxPath(trail)} />
+          <AskAboutTrailRow trail={trail} />
         </ListGroup>
         <TrailLandSection trail={trail} />
         <PhotoGallery trail={trail} />

@@ -1,5 +1,5 @@
 import { SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,11 +17,15 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
 }
 
 /** The scrolling part of a `Screen`, with the page margin and a gap between its children. */
-export function ScreenContent({ children }: PropsWithChildren): ReactElement {
+export function ScreenContent({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + insets.bottom }]}
     >

@@ -1,4 +1,5 @@
 import { CREATE_ALERT_SNAPSHOT_TABLE } from '../alerts/snapshotTable';
+import { CREATE_COMPANION_TABLES } from '../companion/companionTables';
 import { CREATE_HIKE_TABLES } from '../hikes/hikeTables';
 import { CREATE_REGION_TABLE } from '../regions/regionTable';
 import { ADD_ROUTE_AVOIDANCE_COLUMN, CREATE_ROUTE_TABLE } from '../routes/routeTable';
@@ -12,4 +13,5 @@ export const MIGRATIONS: string[] = [
   CREATE_SHARE_TABLES,
   CREATE_ALERT_SNAPSHOT_TABLE,
   ADD_ROUTE_AVOIDANCE_COLUMN,
+  CREATE_COMPANION_TABLES,
 ];

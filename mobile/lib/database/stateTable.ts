@@ -2,7 +2,7 @@ import type { Services } from '../services';
 import { getAppDatabase } from './appDatabase';
 
 /** A `(key, value)` table that holds one object: a row per field, with the value as JSON. */
-type StateTable = 'recording_state' | 'share_state';
+type StateTable = 'narration_state' | 'recording_state' | 'share_state';
 
 export function readStateTable<State>(
   services: Services,

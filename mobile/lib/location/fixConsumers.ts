@@ -1,6 +1,7 @@
 import type { Fix } from '@lodgepole/core/track/fix';
 
 import { updateCheckIn } from '../checkIn/checkInTimer';
+import { narrateNearby } from '../companion/narration';
 import { warnBeforeEntry } from '../land/warnBeforeEntry';
 import { updateCoursePosition } from '../recording/following';
 import { remindToResume } from '../recording/pause';
@@ -25,6 +26,7 @@ const FIX_CONSUMERS: FixConsumer[] = [
   shareFixes,
   updateCoursePosition,
   warnBeforeEntry,
+  narrateNearby,
   remindToResume,
   pollPhoneStatus,
 ];

@@ -1,12 +1,17 @@
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { Mutex } from 'es-toolkit';
 
+import { isNarrating } from '../companion/narrationStore';
 import { isHikeInProgress } from '../recording/recordingStore';
 import type { Services } from '../services';
 import { isSharing } from '../share/shareStore';
 
 /** Background updates stay on while any of these holds. */
-const LOCATION_NEEDS: ((services: Services) => boolean)[] = [isHikeInProgress, isSharing];
+const LOCATION_NEEDS: ((services: Services) => boolean)[] = [
+  isHikeInProgress,
+  isSharing,
+  isNarrating,
+];
 
 /** Keeps a slow stop from overtaking the next start. */
 const getMutex = memoizeWeakly((_services: Services) => new Mutex());

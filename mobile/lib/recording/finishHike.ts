@@ -6,6 +6,7 @@ import { listVertices } from '@lodgepole/core/track/vertexBlocks';
 import { cloneDeep } from 'es-toolkit';
 
 import { syncCheckInAlarm } from '../checkIn/checkInAlarm';
+import { stopNarration } from '../companion/narration';
 import { getAppDatabase } from '../database/appDatabase';
 import { runInTransaction } from '../database/transaction';
 import { syncLocationUpdates } from '../location/locationUpdates';
@@ -71,6 +72,7 @@ export async function finishHike(services: Services): Promise<void> {
   getLiveTrackStore(services).setState(EMPTY_LIVE_TRACK);
   getStorageFailureStore(services).setState({ hasFailed: false });
   await Promise.all([
+    stopNarration(services),
     syncLocationUpdates(services),
     syncCheckInAlarm(services),
     ...WARNING_KINDS.map((kind) => dismissNotice(services, kind)),

@@ -1,0 +1,1 @@
+export { PeaksScreen as default } from '../components/peaks/PeaksScreen';

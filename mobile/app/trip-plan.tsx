@@ -1,0 +1,1 @@
+export { TripPlanScreen as default } from '../components/tripPlan/TripPlanScreen';

@@ -1,0 +1,68 @@
+import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import type { ReactElement } from 'react';
+
+import type { Dictation } from '../../lib/companion/useDictation';
+import { useIsOnline } from '../../lib/network/connectivityStore';
+import { createStyleHook } from '../../lib/theme/theme';
+import { Icon } from '../ui/Icon';
+import { MAX_HEADING_SCALE, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** A thumb drifts while the hiker walks and talks. */
+const PRESS_RETENTION_OFFSET = 120;
+
+interface HoldToAskButtonProps {
+  dictation: Dictation;
+  onHoldStart: () => void;
+}
+
+export function HoldToAskButton({ dictation, onHoldStart }: HoldToAskButtonProps): ReactElement {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const isListening = dictation.status === 'listening';
+
+  function handlePressIn(): void {
+    onHoldStart();
+    dictation.startListening();
+  }
+
+  return (
+    <Touchable
+      aria-label="Hold to ask"
+      accessibilityHint="Double-tap and hold, speak, then let go"
+      disabled={!isOnline && !isListening}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
+      onPressIn={handlePressIn}
+      onPressOut={dictation.stopListening}
+      style={[styles.button, isListening && styles.listeningButton]}
+    >
+      <Icon
+        name={isListening ? 'radio-button-on' : 'mic'}
+        color={isListening ? 'surface' : 'onAccent'}
+      />
+      <Text
+        weight="semibold"
+        color={isListening ? 'surface' : 'onAccent'}
+        maxFontSizeMultiplier={MAX_HEADING_SCALE}
+        style={styles.label}
+      >
+        {isListening ? 'Let go to ask' : 'Hold to ask'}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  button: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.accent,
+  },
+  listeningButton: { backgroundColor: colors.text },
+  label: { flexShrink: 1, userSelect: 'none' },
+}));

@@ -18,7 +18,12 @@ export function RootLayout(): ReactElement {
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.background },
+          // From iOS 26, a swipe anywhere goes back by default, also on a profile, slider or map.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Protected guard={!hasCompletedOnboarding}>
           <Stack.Screen name="onboarding" />

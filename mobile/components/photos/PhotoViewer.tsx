@@ -4,11 +4,11 @@ import { RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import { clamp } from 'es-toolkit';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
-import { FlatList, Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../ui/IconButton';
+import { ModalWindow } from '../ui/ModalWindow';
 import { Text } from '../ui/Text';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -33,15 +33,8 @@ export function PhotoViewer({
   const lastIndex = photos.length - 1;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={`Photos of ${trailName}`}
-      onRequestClose={onClose}
-    >
-      <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.viewer}>
+    <ModalWindow accessibilityLabel={`Photos of ${trailName}`} onClose={onClose} style={styles.viewer}>
+<StatusBar style="light" />
         <FlatList
           ref={listRef}
           data={photos}
@@ -95,13 +88,12 @@ export function PhotoViewer({
             onPress={() => listRef.current?.scrollToIndex({ index: index + 1 })}
           />
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+      </ModalWindow>
   );
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, backgroundColor: COLORS.dark.background },
+  viewer: { backgroundColor: COLORS.dark.background },
   bar: {
     position: 'absolute',
     left: SCREEN_MARGIN,

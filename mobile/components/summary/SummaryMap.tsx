@@ -6,11 +6,12 @@ import type { MapOverlay } from '@lodgepole/core/map/overlay';
 import { buildScrubOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TopoMap } from '../map/TopoMap';
 import { IconButton } from '../ui/IconButton';
+import { ModalWindow } from '../ui/ModalWindow';
 
 /** Leaves room for the elevation profile, so that both are in view while it is scrubbed. */
 const SCREEN_HEIGHT_FRACTION = 0.3;
@@ -65,13 +66,7 @@ export function SummaryMap({
         />
       </View>
       {isExpanded && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          aria-label="Full map"
-          onRequestClose={() => setIsExpanded(false)}
-        >
+        <ModalWindow accessibilityLabel="Full map" onClose={() => setIsExpanded(false)}>
           <TopoMap initialCamera={camera} overlays={overlays} padding={insets} />
           <View style={[styles.closeButton, { top: insets.top + SPACING.sm }]}>
             <IconButton
@@ -81,7 +76,7 @@ export function SummaryMap({
               onPress={() => setIsExpanded(false)}
             />
           </View>
-        </Modal>
+        </ModalWindow>
       )}
     </View>
   );

@@ -6,14 +6,15 @@ import {
   SPACING,
 } from '@lodgepole/core/design/layout';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyleHook } from '../../lib/theme/theme';
 import { IconButton } from './IconButton';
+import { ModalWindow } from './ModalWindow';
 import { PageHeader } from './PageHeader';
 import { SheetHandle } from './SheetHandle';
 
@@ -57,15 +58,7 @@ export function Sheet({
     });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={[styles.backdrop, !hasClearBackdrop && styles.scrim]}>
+    <ModalWindow accessibilityLabel={title} onClose={onClose} style={!hasClearBackdrop && styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView
           behavior="padding"
@@ -96,13 +89,11 @@ export function Sheet({
             {footer !== undefined && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      </ModalWindow>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  backdrop: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {

@@ -14,16 +14,19 @@ import { useStore } from 'zustand';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { getToastStore } from '../../lib/toast/toastStore';
+import { useIsTopToastHost } from '../../lib/toast/useIsTopToastHost';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = { success: 2500, error: 6000 };
 
+/** The root layout and each modal mount one, and the topmost shows the toast. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const store = getToastStore(useServices());
-  const toast = useStore(store, (state) => state.toast);
+  const isTopHost = useIsTopToastHost();
+  const toast = useStore(store, (state) => (isTopHost ? state.toast : null));
 
   useEffect(() => {
     if (!toast) return undefined;

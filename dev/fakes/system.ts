@@ -1,7 +1,9 @@
+import type { ColorScheme } from '@lodgepole/core/design/colors';
 import type { SystemService } from '@lodgepole/mobile/lib/platform/system';
 import { createStore, type StoreApi } from 'zustand';
 
 interface SystemState {
+  appearance: ColorScheme | 'system';
   clipboardText: string | null;
   openedUrls: string[];
 }
@@ -13,7 +15,11 @@ export interface FakeSystem extends SystemService {
 }
 
 export function createFakeSystem(): FakeSystem {
-  const store = createStore<SystemState>(() => ({ clipboardText: null, openedUrls: [] }));
+  const store = createStore<SystemState>(() => ({
+    appearance: 'system',
+    clipboardText: null,
+    openedUrls: [],
+  }));
   const foregroundListeners = new Set<() => void>();
 
   async function openUrl(url: string): Promise<void> {
@@ -25,6 +31,8 @@ export function createFakeSystem(): FakeSystem {
     appVersion: '1.0.0-dev',
     openUrl,
     openAppSettings: () => openUrl('app-settings:'),
+    openLocationSettings: () => openUrl('location-settings:'),
+    setAppearance: (appearance) => store.setState({ appearance }),
     createUuid: () => crypto.randomUUID(),
     copyText: async (clipboardText) => store.setState({ clipboardText }),
     enterForeground: () => foregroundListeners.forEach((listener) => listener()),

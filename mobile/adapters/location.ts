@@ -4,6 +4,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import type { LocationService } from '../lib/platform/location';
+import { requestBackgroundPermission } from './backgroundLocationRequest';
 import { createPermission } from './permission';
 
 const TASK_NAME = 'lodgepole-location';
@@ -51,7 +52,7 @@ export const nativeLocation: LocationService = {
   ),
   backgroundPermission: createPermission(
     Location.getBackgroundPermissionsAsync,
-    Location.requestBackgroundPermissionsAsync,
+    requestBackgroundPermission,
   ),
 
   async getStatus() {

@@ -9,20 +9,20 @@ import { createPermission } from './permission';
 const ALARM_SOUND_FILE_NAME = 'check_in_alarm.wav';
 const CONFIRM_ACTION_ID = 'confirm';
 
+// Without a handler, a notification that an earlier process scheduled is dropped in the foreground.
+Notifications.setNotificationHandler({
+  handleNotification: async ({ request }) => ({
+    // The app shows its own prompt for an alarm.
+    shouldShowBanner: request.content.categoryIdentifier !== 'alarm',
+    shouldShowList: true,
+    // The app's own alarm sound follows the media volume, which can be zero.
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 /** Android channels and the action category take their IDs from `LocalNotification.kind`. */
 const configureNotifications = once(async () => {
-  Notifications.setNotificationHandler({
-    async handleNotification({ request }) {
-      // In the foreground, the app shows and sounds an alarm itself.
-      const isNotice = request.content.categoryIdentifier !== 'alarm';
-      return {
-        shouldShowBanner: isNotice,
-        shouldShowList: isNotice,
-        shouldPlaySound: isNotice,
-        shouldSetBadge: false,
-      };
-    },
-  });
   await Notifications.setNotificationChannelAsync('notice', {
     name: 'Trail notices',
     importance: Notifications.AndroidImportance.HIGH,

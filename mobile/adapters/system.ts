@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { openSettings, openURL } from 'expo-linking';
-import { AppState } from 'react-native';
+import { openSettings, openURL, sendIntent } from 'expo-linking';
+import { Appearance, AppState, Platform } from 'react-native';
 
 import type { SystemService } from '../lib/platform/system';
 
@@ -10,6 +10,15 @@ export const nativeSystem: SystemService = {
   appVersion: Constants.expoConfig?.version ?? '',
   createUuid: randomUUID,
   openAppSettings: openSettings,
+
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : openSettings(),
+
+  setAppearance(appearance) {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  },
 
   async copyText(text) {
     await setStringAsync(text);

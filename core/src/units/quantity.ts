@@ -1,16 +1,24 @@
+import { memoize } from 'es-toolkit';
+
 /** A formatted figure with its unit kept apart, so that each can have its own text style. */
 export interface Quantity {
   value: string;
   unit: string;
 }
 
+/** On Hermes, `toLocaleString` builds a native formatter for each call. */
+const getNumberFormat = memoize(
+  (fractionDigitCount: number) =>
+    new Intl.NumberFormat('en-US', {
+      minimumFractionDigits: fractionDigitCount,
+      maximumFractionDigits: fractionDigitCount,
+    }),
+);
+
 export function formatNumber(value: number, fractionDigitCount = 0): string {
   // Adding 0 turns a rounded -0 into 0.
   const roundedValue = Number(value.toFixed(fractionDigitCount)) + 0;
-  return roundedValue.toLocaleString('en-US', {
-    minimumFractionDigits: fractionDigitCount,
-    maximumFractionDigits: fractionDigitCount,
-  });
+  return getNumberFormat(fractionDigitCount).format(roundedValue);
 }
 
 export function formatQuantity({ value, unit }: Quantity): string {

@@ -33,62 +33,66 @@ export function PhotoViewer({
   const lastIndex = photos.length - 1;
 
   return (
-    <ModalWindow accessibilityLabel={`Photos of ${trailName}`} onClose={onClose} style={styles.viewer}>
-<StatusBar style="light" />
-        <FlatList
-          ref={listRef}
-          data={photos}
-          horizontal
-          pagingEnabled
-          tabIndex={0}
-          showsHorizontalScrollIndicator={false}
-          initialScrollIndex={initialIndex}
-          getItemLayout={(_photos, itemIndex) => ({
-            index: itemIndex,
-            length: width,
-            offset: width * itemIndex,
-          })}
-          keyExtractor={({ url }) => url}
-          renderItem={({ item }) => (
-            <ZoomablePhoto url={item.url} accessibilityLabel={`Photo near ${trailName}`} />
-          )}
-          onScroll={({ nativeEvent }) =>
-            setIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
-          }
+    <ModalWindow
+      accessibilityLabel={`Photos of ${trailName}`}
+      onClose={onClose}
+      style={styles.viewer}
+    >
+      <StatusBar style="light" />
+      <FlatList
+        ref={listRef}
+        data={photos}
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        initialScrollIndex={initialIndex}
+        getItemLayout={(_photos, itemIndex) => ({
+          index: itemIndex,
+          length: width,
+          offset: width * itemIndex,
+        })}
+        keyExtractor={({ url }) => url}
+        renderItem={({ item }) => (
+          <ZoomablePhoto url={item.url} accessibilityLabel={`Photo near ${trailName}`} />
+        )}
+        onScroll={({ nativeEvent }) =>
+          setIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
+        }
+      />
+      <View style={[styles.bar, { top: insets.top + SPACING.sm }]}>
+        <IconButton icon="close" variant="map" accessibilityLabel="Close" onPress={onClose} />
+        <View style={styles.label}>
+          <Text variant="bodySmall" weight="semibold" color="onAccent" isTabular>
+            {index + 1} of {photos.length}
+          </Text>
+        </View>
+      </View>
+      <View style={[styles.bar, { bottom: Math.max(insets.bottom, SPACING.lg) }]}>
+        <IconButton
+          icon="chevron-back"
+          variant="map"
+          accessibilityLabel="Previous photo"
+          isDisabled={index === 0}
+          onPress={() => listRef.current?.scrollToIndex({ index: index - 1 })}
         />
-        <View style={[styles.bar, { top: insets.top + SPACING.sm }]}>
-          <IconButton icon="close" variant="map" accessibilityLabel="Close" onPress={onClose} />
-          <View style={styles.label}>
-            <Text variant="bodySmall" weight="semibold" color="onAccent" isTabular>
-              {index + 1} of {photos.length}
-            </Text>
-          </View>
+        <View style={styles.label}>
+          <Text variant="bodySmall" weight="semibold" color="onAccent" align="center">
+            {photos[index]?.credit}
+          </Text>
+          <Text variant="caption" color="onAccent" align="center">
+            {photos[index]?.license}
+          </Text>
         </View>
-        <View style={[styles.bar, { bottom: Math.max(insets.bottom, SPACING.lg) }]}>
-          <IconButton
-            icon="chevron-back"
-            variant="map"
-            accessibilityLabel="Previous photo"
-            isDisabled={index === 0}
-            onPress={() => listRef.current?.scrollToIndex({ index: index - 1 })}
-          />
-          <View style={styles.label}>
-            <Text variant="bodySmall" weight="semibold" color="onAccent" align="center">
-              {photos[index]?.credit}
-            </Text>
-            <Text variant="caption" color="onAccent" align="center">
-              {photos[index]?.license}
-            </Text>
-          </View>
-          <IconButton
-            icon="chevron-forward"
-            variant="map"
-            accessibilityLabel="Next photo"
-            isDisabled={index === lastIndex}
-            onPress={() => listRef.current?.scrollToIndex({ index: index + 1 })}
-          />
-        </View>
-      </ModalWindow>
+        <IconButton
+          icon="chevron-forward"
+          variant="map"
+          accessibilityLabel="Next photo"
+          isDisabled={index === lastIndex}
+          onPress={() => listRef.current?.scrollToIndex({ index: index + 1 })}
+        />
+      </View>
+    </ModalWindow>
   );
 }
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useIsOnline } from '../../lib/network/connectivityStore';
+import { requestOrOpenSettings } from '../../lib/permissions/usePermission';
 import { useServices } from '../../lib/services';
 import { textCoordinates } from '../../lib/share/messages';
 import type { ShareOptions } from '../../lib/share/shareActions';
@@ -66,7 +67,10 @@ function FailureActions({ failure, options }: FailureActionsProps): ReactElement
   const services = useServices();
   const fix = useUserLocation();
   if (failure === 'location') {
-    const action = { label: 'Settings', onPress: () => void services.system.openAppSettings() };
+    const action = {
+      label: 'Settings',
+      onPress: () => void requestOrOpenSettings(services, services.location.foregroundPermission),
+    };
     return <Notice tone="warning" {...FAILURE_TEXTS.location} action={action} />;
   }
   return (

@@ -58,38 +58,42 @@ export function Sheet({
     });
 
   return (
-    <ModalWindow accessibilityLabel={title} onClose={onClose} style={!hasClearBackdrop && styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+    <ModalWindow
+      accessibilityLabel={title}
+      onClose={onClose}
+      style={!hasClearBackdrop && styles.scrim}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
+      >
+        <Animated.View
+          style={[
+            styles.sheet,
+            hasClearBackdrop && styles.lowSheet,
+            { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+            slideStyle,
+          ]}
         >
-          <Animated.View
-            style={[
-              styles.sheet,
-              hasClearBackdrop && styles.lowSheet,
-              { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-              slideStyle,
-            ]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                <SheetHandle />
-                <PageHeader
-                  variant="sheetTitle"
-                  title={title}
-                  overline={overline}
-                  control={<IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />}
-                />
-              </View>
-            </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer !== undefined && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </ModalWindow>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <SheetHandle />
+              <PageHeader
+                variant="sheetTitle"
+                title={title}
+                overline={overline}
+                control={<IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />}
+              />
+            </View>
+          </GestureDetector>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </ModalWindow>
   );
 }
 

@@ -44,9 +44,12 @@ export function usePermission(permission: Permission): PermissionControl {
 
 /** Shows the permission dialog, or the phone's settings where no dialog can appear. */
 export async function requestOrOpenSettings(
-  { system }: Services,
+  { location, system }: Services,
   permission: Permission,
 ): Promise<void> {
-  if ((await permission.getState()) === 'undetermined') await requestPermission(permission);
+  const isLocationOff =
+    permission === location.foregroundPermission && !(await location.getStatus()).isEnabled;
+  if (isLocationOff) await system.openLocationSettings();
+  else if ((await permission.getState()) === 'undetermined') await requestPermission(permission);
   else await system.openAppSettings();
 }

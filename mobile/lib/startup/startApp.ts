@@ -9,6 +9,7 @@ import { getDraftStore } from '../planner/draftStore';
 import { startRecordingEngine } from '../recording/recordingEngine';
 import { startDownloadEngine } from '../regions/downloadEngine';
 import type { Services } from '../services';
+import { startAppearanceSync } from '../settings/appearanceSync';
 import { getSettingsStore } from '../settings/settingsStore';
 import { startUploadQueue } from '../uploads/uploadQueue';
 import { getUploadStore } from '../uploads/uploadStore';
@@ -25,6 +26,7 @@ export const startApp = memoizeWeakly(async (services: Services): Promise<void> 
     getInstallId(services),
     authorizeTileRequests(services),
   ]);
+  startAppearanceSync(services);
   startEntitlementSync(services);
   startUploadQueue(services);
   startRecordingEngine(services);

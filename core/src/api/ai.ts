@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { bboxSchema, latLonSchema, positionSchema } from '../geo/coordinates';
+import { getBbox } from '../geo/bbox';
+import { bboxSchema, latLonSchema, type Position, positionSchema } from '../geo/coordinates';
 import { difficultySchema, trailIdSchema, trailSchema } from './trails';
 
 /** The server's limit on one model call. A client's timeout must be longer. */
@@ -15,6 +16,8 @@ export const MAX_PLAN_DAY_COUNT = 7;
 export const MAX_RECAP_POSITION_COUNT = 500;
 
 const MAX_NAME_LENGTH = 200;
+/** About 500 km. It bounds the search for the places along a track. */
+const MAX_TRACK_SPAN_DEG = 5;
 
 /** The units of the figures in the answer's text. */
 const unitsSchema = z.enum(['imperial', 'metric']).default('imperial');
@@ -166,6 +169,12 @@ export const planResponseSchema = z.discriminatedUnion('status', [
 ]);
 export type PlanResponse = z.infer<typeof planResponseSchema>;
 
+function isWithinTrackSpan(positions: Position[]): boolean {
+  if (positions.length === 0) return true;
+  const [west, south, east, north] = getBbox(positions);
+  return Math.max(east - west, north - south) <= MAX_TRACK_SPAN_DEG;
+}
+
 export const recapRequestSchema = z.object({
   name: z.string().max(MAX_NAME_LENGTH),
   trailId: trailIdSchema.nullish(),
@@ -175,7 +184,12 @@ export const recapRequestSchema = z.object({
   gainM: z.number().nonnegative().nullish(),
   maxElevationM: z.number().nullish(),
   /** The simplified track. */
-  positions: z.array(positionSchema).max(MAX_RECAP_POSITION_COUNT),
+  positions: z
+    .array(positionSchema)
+    .max(MAX_RECAP_POSITION_COUNT)
+    .refine(isWithinTrackSpan, {
+      error: `expected a span of at most ${MAX_TRACK_SPAN_DEG} degrees`,
+    }),
   units: unitsSchema,
 });
 export type RecapRequest = z.infer<typeof recapRequestSchema>;

@@ -68,8 +68,15 @@ function buildMatchingPlacesAnswer(context: HikeContext, question: string): AskO
   return buildPlacesAnswer({ ...context, places: named.length > 0 ? named : ofKind });
 }
 
+function buildSightsAnswer({ trail, placesAlongTrail }: HikeContext): AskOutput | null {
+  if (!trail || placesAlongTrail.length === 0) return null;
+  const names = formatList(placesAlongTrail.map(({ name }) => name));
+  return toAnswer(`${trail.name} comes close to ${names}.`, 'trail');
+}
+
 /** The first topic that matches and has data answers. */
 const TOPICS: Topic[] = [
+  { keywords: /\b(see|sights|views|highlights)\b/, buildAnswer: buildSightsAnswer },
   {
     keywords: /\b(alert|weather|storm|rain|wind|(wild)?fire|smoke|air\b|warning)/,
     buildAnswer: buildAlertsAnswer,

@@ -62,6 +62,13 @@ function buildPlanData(request: PlanRequest, candidates: Trail[]): PlanData {
   };
 }
 
+/** The catalog's length of a point-to-point trail has no way back. */
+function listOneWayNotices(trails: Trail[]): string[] {
+  return trails
+    .filter(({ routeType }) => routeType === 'point_to_point')
+    .map(({ name }) => `${name} is one way, so allow for the way back.`);
+}
+
 function resolveDay({ trailIds, note }: PlanOutput['days'][number], candidates: Trail[]): PlanDay {
   const trails = trailIds.map((trailId) => {
     const trail = candidates.find(({ id }) => id === trailId);
@@ -71,7 +78,7 @@ function resolveDay({ trailIds, note }: PlanOutput['days'][number], candidates: 
   const isGainKnown = trails.every(({ gainM }) => gainM !== null);
   return {
     trails,
-    note: removeSafetyVerdicts(note),
+    note: [removeSafetyVerdicts(note), ...listOneWayNotices(trails)].join(' ').trim(),
     lengthM: sumBy(trails, ({ lengthM }) => lengthM),
     gainM: isGainKnown ? sumBy(trails, ({ gainM }) => gainM ?? 0) : null,
   };

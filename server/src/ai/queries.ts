@@ -7,17 +7,22 @@ import type { AiDependencies } from './aiDependencies';
 
 export type NearbyPlace = Place & { distanceM: number };
 
+/** About an hour's walk. */
+const POINT_SEARCH = { radiusM: 5000, limit: 15 };
+/** A lake's point is its center, which can be a few hundred meters from the shore trail. */
+const LINE_SEARCH = { radiusM: 400, limit: 8 };
+
 const PLACE_COLUMNS = sql`id, name, kind, state, elevation_m, ST_Y(geom) AS lat, ST_X(geom) AS lon`;
 
 /** The point of a park or forest is an arbitrary one inside it, so its distance means nothing. */
 const IS_POINT_FEATURE = sql`bbox IS NULL`;
 
-/** The places within `radiusM` of `origin`, nearest first. */
+/** The places around `origin`, nearest first. */
 export async function listNearbyPlaces(
   { database, catalog }: AiDependencies,
   origin: LatLon,
-  { radiusM, limit }: { radiusM: number; limit: number },
 ): Promise<NearbyPlace[]> {
+  const { radiusM, limit } = POINT_SEARCH;
   const { rows } = await sql<NearbyPlace>`
     SELECT ${PLACE_COLUMNS}, distance_m
     FROM ${catalog.getTable('places')}
@@ -31,13 +36,13 @@ export async function listNearbyPlaces(
   return rows;
 }
 
-/** The most prominent places within `radiusM` of a line, in the order in which it passes them. */
+/** The most prominent places near a line, in the order in which it passes them. */
 export async function listPlacesAlongLine(
   { database, catalog }: AiDependencies,
   positions: Position[],
-  { radiusM, limit }: { radiusM: number; limit: number },
 ): Promise<Place[]> {
   if (positions.length < 2) return [];
+  const { radiusM, limit } = LINE_SEARCH;
   const lineJson = JSON.stringify({ type: 'LineString', coordinates: positions });
   const searchBbox = expandBbox(getBbox(positions), radiusM);
   const { rows } = await sql<Place>`

@@ -10,9 +10,6 @@ import { generateParagraph } from './generateParagraph';
 import type { RecapData } from './model/modelTask';
 import { listPlacesAlongLine } from './queries';
 
-/** A lake's point is its center, which can be a few hundred meters from the shore trail. */
-const PLACE_SEARCH = { radiusM: 400, limit: 8 };
-
 export async function recapHike(
   dependencies: AiDependencies,
   hike: RecapRequest,
@@ -20,7 +17,7 @@ export async function recapHike(
   const { database, catalog, languageModel } = dependencies;
   const { units } = hike;
   const trail = hike.trailId ? await findTrail(database, catalog, hike.trailId) : null;
-  const places = await listPlacesAlongLine(dependencies, hike.positions, PLACE_SEARCH);
+  const places = await listPlacesAlongLine(dependencies, hike.positions);
   const data: RecapData = {
     hikeName: hike.name,
     trailName: trail?.name ?? null,

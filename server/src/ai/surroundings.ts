@@ -1,5 +1,6 @@
 import type { AlertsResponse } from '@lodgepole/core/api/alerts';
 import type { ConditionReport } from '@lodgepole/core/api/reports';
+import type { Place } from '@lodgepole/core/api/search';
 import type { Trail } from '@lodgepole/core/api/trails';
 import { type LatLon, toLatLon } from '@lodgepole/core/geo/coordinates';
 import { getDistanceToLineM } from '@lodgepole/core/geo/distanceToLine';
@@ -13,12 +14,17 @@ import { getLandCellReader } from '../land/cellStore';
 import { listRecentReports } from '../reports/queries';
 import { findTrail, listNearbyTrails } from '../trails/queries';
 import type { AiDependencies } from './aiDependencies';
-import { roundLatLon, toAlertFacts, toLandFacts, toNearbyPlaceFacts, toTrailFacts } from './facts';
+import {
+  roundLatLon,
+  toAlertFacts,
+  toLandFacts,
+  toNearbyPlaceFacts,
+  toPlaceFacts,
+  toTrailFacts,
+} from './facts';
 import type { HikeContext, LandFacts } from './model/modelTask';
-import { listNearbyPlaces, type NearbyPlace } from './queries';
+import { listNearbyPlaces, listPlacesAlongLine, type NearbyPlace } from './queries';
 
-/** About an hour's walk. */
-const PLACE_SEARCH = { radiusM: 5000, limit: 15 };
 /** A hiker this close to a trail is on it, or at its parking lot. */
 const MAX_ON_TRAIL_DISTANCE_M = 200;
 /** A hiker farther than this from the trail in question is planning, not hiking it. */
@@ -31,6 +37,7 @@ export interface Surroundings {
   now: Date;
   origin: HikeContext['position'];
   trail: Trail | null;
+  placesAlongTrail: Place[];
   places: NearbyPlace[];
   land: LandFacts | null;
   reports: ConditionReport[];
@@ -80,21 +87,24 @@ export async function loadSurroundings(
   if (!origin) return null;
 
   const now = getNow();
-  const [places, ownership, reports, alerts] = await Promise.all([
-    listNearbyPlaces(dependencies, origin, PLACE_SEARCH),
+  const [placesAlongTrail, places, ownership, reports, alerts] = await Promise.all([
+    listPlacesAlongLine(dependencies, trail?.geometry.coordinates ?? []),
+    listNearbyPlaces(dependencies, origin),
     lookUpOwnership(getLandCellReader(catalog), origin),
     listRecentReports(database, trail ? [trail.id] : [], now),
     listAlerts(dependencies, origin, trail),
   ]);
-  return { now, origin, trail, places, land: toLandFacts(ownership), reports, alerts };
+  const land = toLandFacts(ownership);
+  return { now, origin, trail, placesAlongTrail, places, land, reports, alerts };
 }
 
 export function buildHikeContext(surroundings: Surroundings, units: UnitSystem): HikeContext {
-  const { now, origin, trail, places, land, reports, alerts } = surroundings;
+  const { now, origin, trail, placesAlongTrail, places, land, reports, alerts } = surroundings;
   return {
     now: now.toISOString(),
     position: { ...roundLatLon(origin, POSITION_DIGIT_COUNT), of: origin.of },
     trail: trail && toTrailFacts(trail, units),
+    placesAlongTrail: placesAlongTrail.map((place) => toPlaceFacts(place, units)),
     places: places.map((place) => toNearbyPlaceFacts(place, origin, units)),
     land,
     conditions: reports.slice(0, MAX_REPORT_COUNT).map(({ tags, note, createdAt }) => ({

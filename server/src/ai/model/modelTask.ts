@@ -47,6 +47,8 @@ export interface HikeContext {
   /** The origin of `places`, `land` and their distances. */
   position: LatLon & { of: 'hiker' | 'trail_start' };
   trail: TrailFacts | null;
+  /** In walking order. */
+  placesAlongTrail: PlaceFacts[];
   places: NearbyPlaceFacts[];
   land: LandFacts | null;
   conditions: { tags: ConditionTag[]; note: string; age: string }[];

@@ -86,14 +86,19 @@ export function listTrailsInBbox(
   return selectTrailsInBbox(database, catalog, query, sql`length_m DESC`);
 }
 
-/** Trails with a known trailhead and gain come first, then those closest to `targetLengthM`. */
+/** Round trips with a known trailhead and gain come first, then those closest to `targetLengthM`. */
 export async function listTrailsByLengthFit(
   database: Database,
   catalog: Catalog,
   targetLengthM: number,
   query: TrailsInBboxQuery,
 ): Promise<Trail[]> {
-  const order = sql`has_trailhead DESC, gain_m IS NULL, abs(length_m - ${targetLengthM})`;
+  const order = sql`
+    has_trailhead DESC,
+    route_type = 'point_to_point',
+    gain_m IS NULL,
+    abs(length_m - ${targetLengthM})
+  `;
   const { trails } = await selectTrailsInBbox(database, catalog, query, order);
   return trails;
 }

@@ -1,5 +1,5 @@
 import type { PlanDay, PlanRequest, PlanResponse } from '@lodgepole/core/api/ai';
-import { difficultySchema, type Trail } from '@lodgepole/core/api/trails';
+import { type Difficulty, difficultySchema, type Trail } from '@lodgepole/core/api/trails';
 import { getBboxAround } from '@lodgepole/core/geo/bbox';
 import { sumBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
@@ -32,14 +32,20 @@ const planOutputSchema = z.object({
 });
 export type PlanOutput = z.infer<typeof planOutputSchema>;
 
+/** An unrated trail can be of any difficulty, so only the highest limit admits it. */
+function getDifficultyFilter(maxDifficulty: Difficulty): Difficulty[] | undefined {
+  if (maxDifficulty === 'expert') return undefined;
+  const difficulties = difficultySchema.options;
+  return difficulties.slice(0, difficulties.indexOf(maxDifficulty) + 1);
+}
+
 function listCandidates(
   { database, catalog }: AiDependencies,
   { region, distancePerDayM, difficulty }: PlanRequest,
 ): Promise<Trail[]> {
-  const difficulties = difficultySchema.options;
   return listTrailsByLengthFit(database, catalog, distancePerDayM, {
     bbox: region.bbox ?? getBboxAround(region, POINT_REGION_RADIUS_M),
-    difficulty: difficulties.slice(0, difficulties.indexOf(difficulty) + 1),
+    difficulty: getDifficultyFilter(difficulty),
     minLengthM: distancePerDayM / MAX_TRAIL_COUNT_PER_DAY,
     maxLengthM: distancePerDayM * MAX_DAY_LENGTH_RATIO,
     limit: MAX_CANDIDATE_COUNT,

@@ -18,8 +18,8 @@ import { parseGridLine } from '../../importers/trails/__tests__/support/grid';
 import { AI_ROUTE_POLICIES } from '../routes';
 import {
   createPhoto,
-  LINK_TRAILHEAD,
   MID_TRAIL,
+  ONE_WAY_TRAILHEAD,
   OPEN_OCEAN,
   setUpAiServer,
 } from './support/aiServer';
@@ -187,7 +187,7 @@ describe('POST /ai/plan', () => {
   const { valley, ridge, creek } = trailIds;
 
   it('adds a notice to a day with a one-way trail', async () => {
-    const region = { name: 'Link', ...LINK_TRAILHEAD };
+    const region = { name: 'Falcon', ...ONE_WAY_TRAILHEAD };
 
     const response = await postJson('/ai/plan', { ...TRIP, region, dayCount: 1 });
 

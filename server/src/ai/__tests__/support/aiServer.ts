@@ -19,7 +19,7 @@ import { buildOsmFile } from '../../../importers/trails/__tests__/support/osmFil
 import { listNearbyTrails } from '../../../trails/queries';
 
 export const MID_TRAIL = toLatLon(fromGrid([0, 2000]));
-export const LINK_TRAILHEAD = toLatLon(fromGrid([60_000, 0]));
+export const ONE_WAY_TRAILHEAD = toLatLon(fromGrid([60_000, 0]));
 export const OPEN_OCEAN = { lat: 30, lon: -140 };
 
 /** Three out-and-back trails of 8, 6 and 4 km, north from one road. Far east, a one-way trail. */
@@ -28,11 +28,11 @@ const OSM_FILE = buildOsmFile([
   { tags: { highway: 'path', name: 'Valley Trail' }, positions: parseGridLine('0,0 0,4000') },
   { tags: { highway: 'path', name: 'Ridge Trail' }, positions: parseGridLine('800,0 800,3000') },
   { tags: { highway: 'path', name: 'Creek Trail' }, positions: parseGridLine('1600,0 1600,2000') },
-  { tags: { highway: 'secondary' }, positions: parseGridLine('59000,0 61000,0') },
-  { tags: { highway: 'secondary' }, positions: parseGridLine('59000,10000 61000,10000') },
+  { tags: { highway: 'secondary' }, positions: parseGridLine('59000,0 60000,0 61000,0') },
+  { tags: { highway: 'secondary' }, positions: parseGridLine('59000,4000 60000,4000 61000,4000') },
   {
-    tags: { highway: 'path', name: 'Link Trail' },
-    positions: parseGridLine('60000,0 60000,10000'),
+    tags: { highway: 'path', name: 'Falcon Trail' },
+    positions: parseGridLine('60000,0 60000,4000'),
   },
 ]);
 

@@ -1,9 +1,12 @@
 import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../lib/theme/theme';
+
+/** On a shorter screen, the rows sit closer together to leave room for the map. */
+const MIN_TALL_SCREEN_HEIGHT = 780;
 
 interface PlannerPanelProps extends PropsWithChildren {
   /** Stays in view when large text makes the content scroll. */
@@ -17,6 +20,7 @@ export function PlannerPanel({
   children,
 }: PlannerPanelProps): ReactElement {
   const styles = useStyles();
+  const gap = useSafeAreaFrame().height < MIN_TALL_SCREEN_HEIGHT ? SPACING.xs : SPACING.md;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -26,7 +30,7 @@ export function PlannerPanel({
 
   return (
     <View testID="planner-panel" style={[styles.panel, { paddingBottom }]} onLayout={handleLayout}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { gap }]}>
         {children}
       </ScrollView>
       <View style={styles.footer}>{footer}</View>
@@ -42,7 +46,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { gap: SPACING.xs, paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  content: { paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,7 +17,7 @@ const AIR_FILL_OPACITY = 0.06;
 
 export const FIRE_STYLES = {
   active: { label: 'Active fire', color: '#EA3A16', fillOpacity: 0.42 },
-  controlled: { label: 'Contained or planned', color: '#B07A55', fillOpacity: 0.42 },
+  controlled: { label: 'Contained/planned', color: '#B07A55', fillOpacity: 0.42 },
 };
 
 export const WEATHER_STYLES = {

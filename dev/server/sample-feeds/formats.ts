@@ -8,7 +8,7 @@ import { encodeDbf, encodeShp } from './shapefile';
 
 type FeedFeature = Feature<Polygon | null>;
 
-export interface SmokePlume {
+interface SmokePlume {
   ring: Position[];
   density: string;
   endMs: number;

@@ -52,7 +52,10 @@ function toDistanceMetric(distanceM: number, units: UnitSystem): Metric {
 export function AlertFigures({ alert }: { alert: Alert }): ReactElement {
   const units = useUnits();
   const location = useUserLocation();
+  // The edge of a reporting area is our own approximation, so no distance to it is shown.
   const distanceMetric =
-    location && toDistanceMetric(getAreaDistanceM(location, alert.area), units);
+    alert.feed !== 'airnow' &&
+    location &&
+    toDistanceMetric(getAreaDistanceM(location, alert.area), units);
   return <MetricRow metrics={compact([...listMetrics(alert, units), distanceMetric])} />;
 }

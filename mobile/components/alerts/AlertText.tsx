@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { splitParagraphs } from '../../lib/alerts/alertWording';
 import { createStyleHook } from '../../lib/theme/theme';
-import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -25,7 +24,9 @@ export function GuidanceSection({ alert }: { alert: Alert }): ReactElement {
         <View role="list" style={styles.steps}>
           {steps.map((step) => (
             <View key={step} role="listitem" style={styles.step}>
-              <Icon name="arrow-forward-circle-outline" size={22} color="accentText" />
+              <Text weight="bold" color="accentText" aria-hidden>
+                •
+              </Text>
               <Text style={styles.stepText}>{step}</Text>
             </View>
           ))}

@@ -1,7 +1,8 @@
-import { RADIUS } from '@lodgepole/core/design/layout';
+import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import { formatAge } from '@lodgepole/core/units/time';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { listAreaEntries } from '../../lib/alerts/alertEntries';
 import {
@@ -62,6 +63,18 @@ function NoAlertsCard({ areas }: { areas: WatchedArea[] }): ReactElement {
   );
 }
 
+function SkeletonRow(): ReactElement {
+  return (
+    <View style={styles.skeletonRow}>
+      <Skeleton width={40} height={40} borderRadius={RADIUS.control} />
+      <View style={styles.skeletonText}>
+        <Skeleton width="55%" height={16} />
+        <Skeleton width="80%" height={12} />
+      </View>
+    </View>
+  );
+}
+
 function formatCheckAge(areas: WatchedArea[], nowMs: number): string {
   const agesMs = areas.flatMap(({ snapshot }) =>
     snapshot ? getSnapshotAgeMs(snapshot, nowMs) : [],
@@ -87,7 +100,10 @@ function UnlockedAlertsSection(): ReactElement {
       {!location && <NoLocationNotice />}
       {failure &&
         (isLoading && isEmpty ? (
-          <Skeleton height={150} borderRadius={RADIUS.card} />
+          <ListGroup>
+            <SkeletonRow />
+            <SkeletonRow />
+          </ListGroup>
         ) : (
           <CheckFailureNotice failure={failure} />
         ))}
@@ -105,3 +121,13 @@ export function AlertsSection(): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  skeletonRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.lg,
+  },
+  skeletonText: { flex: 1, gap: SPACING.sm },
+});

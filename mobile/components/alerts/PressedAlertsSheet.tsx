@@ -31,7 +31,7 @@ export function PressedAlertsSheet({
       locationLabel: 'At this spot',
     }));
     return (
-      <Sheet title="Alerts here" hasClearBackdrop onClose={onClose}>
+      <Sheet title="Alerts here" onClose={onClose}>
         <AlertList entries={entries} nowMs={nowMs} onOpen={onClose} />
       </Sheet>
     );
@@ -40,7 +40,6 @@ export function PressedAlertsSheet({
     <Sheet
       overline={fire.alert.hazard === 'wildfire' ? 'Wildfire' : 'Planned fire'}
       title={fire.alert.headline}
-      hasClearBackdrop
       onClose={onClose}
       footer={
         <Button

@@ -38,7 +38,8 @@ function listDistinctEntries(entries: AlertEntry[]): AlertEntry[] {
   return uniqBy(sortEntries(entries), ({ alert }) => getDuplicateKey(alert));
 }
 
-export function formatDistanceFromHiker(distanceM: number, units: UnitSystem): string {
+function formatDistanceFromHiker({ feed }: Alert, distanceM: number, units: UnitSystem): string {
+  if (feed === 'airnow') return 'Near you';
   return distanceM === 0 ? 'Where you are' : `${formatProximity(distanceM, units)} away`;
 }
 
@@ -55,7 +56,11 @@ export function listAreaEntries(
         return { ...received, distanceM: Infinity, locationLabel: regionName };
       const distanceM = location ? getAreaDistanceM(location, received.alert.area) : Infinity;
       if (distanceM > NEARBY_RADIUS_M) return [];
-      return { ...received, distanceM, locationLabel: formatDistanceFromHiker(distanceM, units) };
+      return {
+        ...received,
+        distanceM,
+        locationLabel: formatDistanceFromHiker(received.alert, distanceM, units),
+      };
     });
   }
 

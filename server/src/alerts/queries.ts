@@ -87,14 +87,15 @@ export function listAlertsInBbox(
   bbox: Bbox,
   feedIds: FeedId[] = feedIdSchema.options,
 ): Promise<AlertsResponse> {
+  const envelope = sql`ST_MakeEnvelope(${sql.join(bbox)}, 4326)`;
   const matches = sql`
-    SELECT id, NULL
-    FROM alerts
-    WHERE feed_id = ANY(${feedIds}) AND EXISTS (
-      SELECT FROM alert_pieces AS piece
-      WHERE piece.alert_id = alerts.id
-        AND ST_Intersects(piece.geom, ST_MakeEnvelope(${sql.join(bbox)}, 4326))
-    )
+    SELECT DISTINCT alert_id, NULL
+    FROM alert_pieces AS piece
+    JOIN alerts ON alerts.id = piece.alert_id
+    WHERE feed_id = ANY(${feedIds})
+      AND piece.geom && ${envelope}
+      -- Only a piece on the edge of the bbox needs the exact test.
+      AND (piece.geom @ ${envelope} OR ST_Intersects(piece.geom, ${envelope}))
   `;
   return listMatchingAlerts(dependencies, matches, getToleranceDeg(bbox));
 }

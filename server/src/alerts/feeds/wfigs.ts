@@ -20,7 +20,8 @@ const attributesSchema = z.object({
   poly_IncidentName: z.string().nullish(),
   poly_GISAcres: z.number().nullish(),
   poly_PolygonDateTime: epochTimeSchema.nullish(),
-  poly_DateCurrent: epochTimeSchema,
+  poly_DateCurrent: epochTimeSchema.nullish(),
+  poly_CreateDate: epochTimeSchema.nullish(),
   attr_IncidentName: z.string().nullish(),
   attr_IncidentSize: z.number().nullish(),
   attr_IncidentTypeCategory: z.string().nullish(),
@@ -99,6 +100,16 @@ function formatReport(attributes: Attributes, acres: number | null): string {
     .join('\n\n');
 }
 
+function getMappingTime(attributes: Attributes): string {
+  const time =
+    attributes.poly_PolygonDateTime ??
+    attributes.poly_DateCurrent ??
+    attributes.poly_CreateDate ??
+    attributes.attr_FireDiscoveryDateTime;
+  if (!time) throw new Error(`perimeter with OBJECTID ${attributes.OBJECTID} has no date`);
+  return time;
+}
+
 function toRecord({ geometry, properties: attributes }: Perimeter): FeedRecord {
   const isPrescribed = attributes.attr_IncidentTypeCategory === 'RX';
   const acres = attributes.attr_IncidentSize ?? attributes.poly_GISAcres ?? null;
@@ -112,7 +123,7 @@ function toRecord({ geometry, properties: attributes }: Perimeter): FeedRecord {
       headline: formatHeadline(attributes, isPrescribed ? 'Prescribed Burn' : 'Fire'),
       text: formatReport(attributes, acres),
       issuer: FEED_DESCRIPTIONS.wfigs.credit,
-      issuedAt: attributes.poly_PolygonDateTime ?? attributes.poly_DateCurrent,
+      issuedAt: getMappingTime(attributes),
       startsAt: attributes.attr_FireDiscoveryDateTime ?? null,
       expires: null,
       fire: { areaM2: acres === null ? null : acres * SQUARE_METERS_PER_ACRE, containedPercent },

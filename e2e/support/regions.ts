@@ -23,9 +23,9 @@ export async function saveMap(page: Page) {
 
 /** Drags a map that fills the screen, so that the view moves west. */
 async function panWest(page: Page) {
-  await page.mouse.move(20, 300);
+  await page.mouse.move(20, 220);
   await page.mouse.down();
-  await page.mouse.move(300, 300, { steps: 2 });
+  await page.mouse.move(280, 220, { steps: 2 });
   await page.mouse.up();
 }
 

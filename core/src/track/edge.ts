@@ -65,7 +65,7 @@ export function listEdgePoints(edge: OpenEdge, jitterM: number): TrackPoint[] {
     end.accuracyM,
     clamp(EDGE_JITTER_RATIO * jitterM, MIN_EDGE_LENGTH_M, MAX_EDGE_LENGTH_M),
   );
-  if (isRestingEdge(edge)) return lengthM < noiseM + REST_DRIFT_M ? [] : [end];
-  if (lengthM < noiseM) return [];
-  return getDetourM(edge) < MIN_DETOUR_RATIO * noiseM ? [end] : [corner, end];
+  const driftM = isRestingEdge(edge) ? REST_DRIFT_M : 0;
+  if (lengthM < noiseM + driftM) return [];
+  return getDetourM(edge) < MIN_DETOUR_RATIO * noiseM + driftM ? [end] : [corner, end];
 }

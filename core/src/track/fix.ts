@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/coordinates';
 
 /** A fix with a larger `accuracyM` is stored, but adds nothing to a track. */
-const MAX_ACCURACY_M = 30;
+export const MAX_ACCURACY_M = 30;
 
 /** One position report of the phone. */
 export interface Fix extends LatLon {

@@ -1,6 +1,5 @@
 import { isNotNil, meanBy, median } from 'es-toolkit';
 
-import { getDistanceM } from '../geo/distance';
 import type { TrackPoint } from './fix';
 
 /** Long enough to average out fix-to-fix noise, and short enough to keep a switchback. */
@@ -8,9 +7,6 @@ const WINDOW_DURATION_MS = 5000;
 
 /** Bounds the cost per fix for a receiver that reports faster than 1 Hz. */
 const MAX_WINDOW_LENGTH = 15;
-
-/** The jitter reflects about the last 20 fixes. */
-const JITTER_SMOOTHING_FACTOR = 0.05;
 
 /** The points that are averaged once `point` has arrived, oldest first. */
 export function slideWindow(window: TrackPoint[], point: TrackPoint): TrackPoint[] {
@@ -35,12 +31,4 @@ export function averagePoints(window: TrackPoint[]): TrackPoint {
     altM: getMedianAltitudeM(window.map(({ altM }) => altM)),
     terrainAltM: getMedianAltitudeM(window.map(({ terrainAltM }) => terrainAltM)),
   };
-}
-
-/** A running mean of how far a fix lies from the midpoint of its two neighbors. */
-export function updateJitterM(jitterM: number, window: TrackPoint[]): number {
-  const [first, middle, last] = window.slice(-3);
-  if (!first || !middle || !last) return jitterM;
-  const midpoint = { lat: (first.lat + last.lat) / 2, lon: (first.lon + last.lon) / 2 };
-  return jitterM + JITTER_SMOOTHING_FACTOR * (getDistanceM(middle, midpoint) - jitterM);
 }

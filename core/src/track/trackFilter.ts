@@ -18,8 +18,9 @@ import {
   startEdge,
 } from './edge';
 import { isUsableFix, type TrackPoint } from './fix';
+import { addJitterSample, createJitterEstimator, getJitterM, type JitterEstimator } from './jitter';
 import { createJumpFilter, filterJump, type JumpFilter } from './jumpFilter';
-import { averagePoints, slideWindow, updateJitterM } from './smoothing';
+import { averagePoints, slideWindow } from './smoothing';
 
 /** Shorter fast movement is a jog or the GPS catching up. Longer is a ride, and ends the segment. */
 const MIN_RIDE_LENGTH_M = 150;
@@ -52,7 +53,7 @@ export interface TrackTotals {
 export interface TrackFilter {
   jumpFilter: JumpFilter;
   window: TrackPoint[];
-  jitterM: number;
+  jitter: JitterEstimator;
   edge: OpenEdge | null;
   isRiding: boolean;
   segmentId: number;
@@ -66,7 +67,7 @@ export function createTrackFilter(): TrackFilter {
   return {
     jumpFilter: createJumpFilter(),
     window: [],
-    jitterM: 0,
+    jitter: createJitterEstimator(),
     edge: null,
     isRiding: false,
     segmentId: 0,
@@ -121,12 +122,12 @@ function areConnected(from: TrackPoint, to: TrackPoint): boolean {
 
 function addAcceptedPoint(filter: TrackFilter, acceptedPoint: TrackPoint): TrackVertex[] {
   filter.window = slideWindow(filter.window, acceptedPoint);
-  filter.jitterM = updateJitterM(filter.jitterM, filter.window);
+  addJitterSample(filter.jitter, acceptedPoint);
   const point = averagePoints(filter.window);
   const edge = filter.edge ? extendEdge(filter.edge, point) : startEdge(point);
   filter.edge = edge;
 
-  const edgePoints = listEdgePoints(edge, filter.jitterM);
+  const edgePoints = listEdgePoints(edge, getJitterM(filter.jitter));
   if (edgePoints.length === 0) {
     if (isRestingEdge(edge)) filter.isRiding = false;
     return [];

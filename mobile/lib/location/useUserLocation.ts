@@ -1,5 +1,5 @@
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
-import type { Fix } from '@lodgepole/core/track/fix';
+import { type Fix, hasPosition } from '@lodgepole/core/track/fix';
 import { useEffect } from 'react';
 import { createStore, useStore } from 'zustand';
 
@@ -11,7 +11,7 @@ const getUserLocationStore = memoizeWeakly((_services: Services) =>
   createStore<{ fix: Fix | null }>(() => ({ fix: null })),
 );
 
-/** The latest fix, or null without one or without permission. It never asks for permission. */
+/** The latest valid fix, or null without one or without permission, which it never requests. */
 export function useUserLocation(): Fix | null {
   const services = useServices();
   const store = getUserLocationStore(services);
@@ -19,7 +19,9 @@ export function useUserLocation(): Fix | null {
 
   useEffect(() => {
     if (!isGranted) return undefined;
-    return services.location.watchFixes((fix) => store.setState({ fix }));
+    return services.location.watchFixes((fix) => {
+      if (hasPosition(fix)) store.setState({ fix });
+    });
   }, [isGranted, services, store]);
 
   return useStore(store, ({ fix }) => (isGranted ? fix : null));

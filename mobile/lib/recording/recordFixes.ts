@@ -81,7 +81,7 @@ function writeTerrain(
 /** Stores the state changes that failed, and withdraws the warning. */
 async function recoverFromStorageFailure(services: Services): Promise<void> {
   const store = getStorageFailureStore(services);
-  if (!store.getState().hasFailed) return;
+  if (!store.getState().hasFailed || getBacklog(services).unwrittenFixes.length > 0) return;
   const state = getRecordingStore(services).getState();
   if (!tryWrite(services, () => writeRecordingState(services, state))) return;
   store.setState({ hasFailed: false });
@@ -96,7 +96,8 @@ export async function recordFixes(services: Services, fixes: Fix[]): Promise<voi
   const newFixes = fixes.filter(
     (fix) => hasPosition(fix) && findIntervalIndex(hike.intervals, fix.timeMs) >= 0,
   );
-  if (newFixes.length === 0) return;
+  // After a failed write, a call with no new fixes retries it, as during a pause.
+  if (newFixes.length === 0 && !getStorageFailureStore(services).getState().hasFailed) return;
 
   const backlog = getBacklog(services);
   const pendingFixes = [...backlog.unwrittenFixes, ...newFixes];

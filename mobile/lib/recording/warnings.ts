@@ -16,6 +16,7 @@ export function listWarnings(services: Services): WarningKind[] {
   if (!hike) return [];
   const { problems } = getPhoneStatusStore(services).getState();
   const { filter } = getLiveTrackStore(services).getState();
+  const isStorageFull = getStorageFailureStore(services).getState().hasFailed;
   const awaitingFixSinceMs = Math.max(
     getLastUsablePoint(filter)?.timeMs ?? 0,
     hike.intervals.at(-1)?.startMs ?? 0,
@@ -24,11 +25,12 @@ export function listWarnings(services: Services): WarningKind[] {
 
   const isActiveByKind: Record<WarningKind, boolean> = {
     ...problems,
-    storageFull: getStorageFailureStore(services).getState().hasFailed,
+    storageFull: isStorageFull,
     notificationsDenied: problems.notificationsDenied && checkIn !== null,
     walkedOn: pause?.hasWalkedOn ?? false,
     offRoute: !pause && following.isOffRoute,
-    noFix: !pause && isFixOverdue && !isLocationBlocked(problems),
+    // On a full disk, fixes arrive but do not reach the filter.
+    noFix: !pause && isFixOverdue && !isStorageFull && !isLocationBlocked(problems),
     fastTravel: !pause && !isFixOverdue && isTravelingFast(filter),
   };
   return WARNING_KINDS.filter((kind) => isActiveByKind[kind]);

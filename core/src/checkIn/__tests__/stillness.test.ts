@@ -24,6 +24,22 @@ it('stays still through one stray fix outside 50 m', () => {
   expect(getStillSinceS(restingFixes.with(300, strayFix))).toBe(0);
 });
 
+it('stays still through 10 s of stray fixes outside 50 m', () => {
+  const strayFixes = restingFixes
+    .slice(300, 310)
+    .map((fix) => ({ ...fix, ...offsetCoordinate(80, 0) }));
+
+  expect(getStillSinceS(restingFixes.toSpliced(300, 10, ...strayFixes))).toBe(0);
+});
+
+it('stays still when an inaccurate position is followed by accurate ones', () => {
+  const inaccurateFixes = restingFixes
+    .slice(0, 300)
+    .map((fix) => ({ ...fix, ...offsetCoordinate(200, 0), accuracyM: 150 }));
+
+  expect(getStillSinceS([...inaccurateFixes, ...restingFixes.slice(300)])).toBe(0);
+});
+
 it('stays still through inaccurate fixes whose error explains their distance', () => {
   const inaccurateFixes = restingFixes
     .slice(300)
@@ -38,6 +54,15 @@ it('does not take a late first fix for movement', () => {
 
 it('follows a walking hiker', () => {
   expect(getStillSinceS(walkingFixes)).toBeGreaterThan(540);
+});
+
+it('follows a walking hiker within 10 minutes when a fix comes every 3 minutes', () => {
+  const sparseFixes = simulateLegs([{ durationS: 1800, northM: 2250 }], 0).filter(
+    (_fix, second) => second % 180 === 0,
+  );
+  const nextFixTimeS = 1800 + 180;
+
+  expect(nextFixTimeS - getStillSinceS(sparseFixes)).toBeLessThan(600);
 });
 
 it('follows a walking hiker whose fixes are all inaccurate', () => {

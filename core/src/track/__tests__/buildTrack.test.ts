@@ -44,6 +44,20 @@ describe('distance', () => {
     },
   );
 
+  it.each(
+    [0.5, 1.25].flatMap((speedMps) => [3, 5, 10].map((intervalS) => ({ speedMps, intervalS }))),
+  )(
+    'measures 1 km at $speedMps m/s within 5%, with 3 m noise and a fix every $intervalS s',
+    ({ speedMps, intervalS }) => {
+      const points = simulateLegs([{ durationS: 1000 / speedMps, northM: 1000 }]);
+      const sparsePoints = addNoise(points, { ...NOISE, correlationTimeS: 5 }).filter(
+        (_point, second) => second % intervalS === 0,
+      );
+
+      expectBetween(buildTrack(sparsePoints).distanceM, 950, 1050);
+    },
+  );
+
   it('adds a median of under 30 m in 30 minutes at rest', () => {
     const points = simulateLegs([{ durationS: 1800 }]);
 

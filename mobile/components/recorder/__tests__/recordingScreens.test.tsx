@@ -124,6 +124,17 @@ describe('Safety', () => {
     expect(services.system.store.getState().clipboardText).toBe('38.92000, -120.07000');
   });
 
+  it('keeps the coordinates after a fix at (0, 0)', async () => {
+    const { services, hiker } = await startRecording();
+    await hiker.emitCurrentFix();
+    await renderWithServices(<SafetyScreen />, services);
+
+    await act(() => hiker.setPosition({ lat: 0, lon: 0 }));
+    await pressButton('Copy coordinates');
+
+    expect(services.system.store.getState().clipboardText).toBe('38.92000, -120.07000');
+  });
+
   it('asks for notifications and offers a test alarm when check-in is turned on', async () => {
     const services = await renderWithServices(<SafetyScreen />);
     await fireEventAsync.press(screen.getByRole('switch'));

@@ -244,6 +244,28 @@ describe('on a full disk', () => {
     expect(listWarnings(services)).toEqual([]);
   });
 
+  it('stores every held fix when space is freed during a pause', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+    const freeSpace = fillDisk(services);
+    await hiker.walk(300);
+    await pauseHike(services);
+
+    freeSpace();
+    await hiker.standStill(5);
+
+    expect(readTrackPoints(services, hikeId)).toHaveLength(240);
+    expect(listWarnings(services)).toEqual([]);
+  });
+
+  it('does not report a lost GPS signal', async () => {
+    const { services, hiker } = await startRecording();
+    fillDisk(services);
+
+    await hiker.walk(300);
+
+    expect(listWarnings(services)).not.toContain('noFix');
+  });
+
   it('refuses to finish, and keeps the hike in progress', async () => {
     const { services, hiker } = await startRecording();
     fillDisk(services);

@@ -6,12 +6,48 @@ const BRAND_COLOR = '#AD5A33';
 
 const LOCATION_USAGE = 'Lodgepole shows where you are on the map and records your hikes.';
 const BACKGROUND_LOCATION_USAGE =
-  'Lodgepole keeps recording your hike and runs your safety check-in while the screen is off.';
+  'Lodgepole keeps your recording, safety check-in and live share going while the screen is off.';
 const MOTION_USAGE = 'Lodgepole counts your steps while you record a hike.';
 const MICROPHONE_USAGE = 'Lodgepole listens to your question while you hold the Ask button.';
 
-/** `assetDirectory` is the path to mobile/assets from the Expo project that is being built. */
-export function createAppConfig(assetDirectory: string): ExpoConfig {
+/** Apple's codes for why React Native, SQLite, MapLibre and the Expo modules call these APIs. */
+const REASON_CODES_BY_API_CATEGORY = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
+
+/** What the server receives. docs/phone-builds.md names the feature that sends each. */
+const COLLECTED_DATA_TYPES = [
+  'DeviceID',
+  'Fitness',
+  'OtherUserContent',
+  'PhotosorVideos',
+  'PreciseLocation',
+  'SearchHistory',
+];
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyAccessedAPITypes: Object.entries(REASON_CODES_BY_API_CATEGORY).map(
+    ([category, reasonCodes]) => ({
+      NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      NSPrivacyAccessedAPITypeReasons: reasonCodes,
+    }),
+  ),
+  NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    // Every request carries the install ID.
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  })),
+};
+
+/** `mobileDirectory` is the relative path to mobile/ from the Expo project that is being built. */
+export function createAppConfig(mobileDirectory: string): ExpoConfig {
+  const assetDirectory = `${mobileDirectory}/assets`;
   return {
     name: 'Lodgepole',
     slug: 'lodgepole',
@@ -20,13 +56,19 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: BRAND_COLOR,
     icon: `${assetDirectory}/brand/icon.png`,
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-      // The check-in alarm and narration play while the screen is off.
-      infoPlist: { UIBackgroundModes: ['audio'] },
+      infoPlist: {
+        // The check-in alarm and the narration play while the screen is off.
+        UIBackgroundModes: ['audio'],
+        // AsyncStorage holds the settings and the install ID, which the plan belongs to.
+        RCTAsyncStorageExcludeFromBackup: false,
+      },
+      privacyManifests: PRIVACY_MANIFEST,
     },
     android: {
       package: APPLICATION_ID,
@@ -47,12 +89,20 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       },
       // Expo's project template and libraries declare these, and the app uses none of them.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.WRITE_EXTERNAL_STORAGE',
+        'com.google.android.c2dm.permission.RECEIVE',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],
     },
     plugins: [
+      // Expo applies the first plugin's changes last, so this one can undo those of the others.
+      `${mobileDirectory}/plugins/withoutUnusedIosCapabilities`,
+      `${mobileDirectory}/plugins/withoutAndroidRtl`,
+      `${mobileDirectory}/plugins/withAndroidBackupRules`,
+      `${mobileDirectory}/plugins/withIosBackupExclusion`,
       'expo-router',
       'expo-sqlite',
       [
@@ -64,7 +114,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         },
       ],
       '@maplibre/maplibre-react-native',
-      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-location',
         {
@@ -132,4 +182,4 @@ function getApiBaseUrl(): string {
   return apiBaseUrl.replace(/\/$/, '');
 }
 
-export default createAppConfig('./assets');
+export default createAppConfig('.');

@@ -3,4 +3,4 @@ import 'tsx/cjs';
 
 import { createAppConfig } from '@lodgepole/mobile/app.config';
 
-export default createAppConfig('../../mobile/assets');
+export default createAppConfig('../../mobile');

@@ -33,12 +33,9 @@ export const IOS_USAGE_KEYS = [
   'NSSpeechRecognitionUsageDescription',
 ];
 
-/** expo-task-manager adds `fetch`. */
-export const IOS_BACKGROUND_MODES = ['audio', 'fetch', 'location'];
+export const IOS_BACKGROUND_MODES = ['audio', 'location'];
 
-/** expo-notifications adds `aps-environment`. */
 export const IOS_ENTITLEMENTS = [
-  'aps-environment',
   'com.apple.developer.healthkit',
   'com.apple.developer.usernotifications.time-sensitive',
 ];

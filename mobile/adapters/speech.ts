@@ -1,7 +1,11 @@
 import { setAudioModeAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import type { SpeechService } from '../lib/platform/speech';
+
+/** On Android, expo-speech cannot parse a region, and would speak in the phone's own language. */
+const LANGUAGE = Platform.OS === 'android' ? 'en' : 'en-US';
 
 export function createNativeSpeech(): SpeechService {
   let latestCallId = 0;
@@ -20,7 +24,7 @@ export function createNativeSpeech(): SpeechService {
       });
       // Another call can run during the awaits.
       if (callId !== latestCallId) return onEnd();
-      Speech.speak(text, { language: 'en-US', onDone: onEnd, onStopped: onEnd, onError: onEnd });
+      Speech.speak(text, { language: LANGUAGE, onDone: onEnd, onStopped: onEnd, onError: onEnd });
     },
 
     stopSpeaking() {

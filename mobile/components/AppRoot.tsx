@@ -1,4 +1,5 @@
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import type { Services } from '../lib/services';
@@ -7,8 +8,10 @@ import { AppProviders } from './AppProviders';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
 
+// Only expo-router's own entry point does this for an app. RootLayout hides the splash screen.
+void SplashScreen.preventAutoHideAsync();
+
 export function AppRoot({ services }: { services: Services }): ReactElement | null {
-  // The splash screen stays until the router has rendered its first screen.
   if (!useIsAppReady(services)) return null;
   return (
     <AppProviders services={services}>

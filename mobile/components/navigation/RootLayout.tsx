@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { useSetting } from '../../lib/settings/settingsStore';
 import { useTheme } from '../../lib/theme/theme';
@@ -14,6 +15,9 @@ export function RootLayout(): ReactElement {
   const { scheme, colors } = useTheme();
   const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
   const isDark = scheme === 'dark';
+
+  useEffect(() => SplashScreen.hide(), []);
+
   return (
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />

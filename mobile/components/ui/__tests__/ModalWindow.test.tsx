@@ -1,5 +1,5 @@
 import { expect, it } from '@jest/globals';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { Modal } from 'react-native';
@@ -23,8 +23,8 @@ function ScreenWithModal(): ReactElement {
 
 async function showToastOverModal(message: string): Promise<void> {
   const services = await renderWithServices(<ScreenWithModal />);
-  fireEvent.press(screen.getByText('Open'));
-  act(() => showToast(services, message));
+  await fireEventAsync.press(screen.getByText('Open'));
+  await act(async () => showToast(services, message));
 }
 
 it('shows a toast inside the open modal', async () => {
@@ -42,7 +42,7 @@ it('shows no second toast behind the open modal', async () => {
 it('keeps a toast after the modal closes', async () => {
   await showToastOverModal('Copied');
 
-  fireEvent(screen.getByLabelText('Options'), 'requestClose');
+  await fireEventAsync(screen.getByLabelText('Options'), 'requestClose');
 
   expect(screen.getByText('Copied')).toBeTruthy();
 });

@@ -69,7 +69,7 @@ function AimingView({
         <Text variant="bodySmall" color="textSecondary" align="center">
           {headingDeg === null
             ? 'Take a photo of the skyline, then tell us which way you faced.'
-            : 'Face the skyline first, then take a photo. We’ll name the summits you can see from here.'}
+            : 'Hold your phone flat, pointing at the skyline, then open the camera. We’ll name the summits.'}
         </Text>
       </View>
       {/* The system camera reports no heading, so this is the one from when it was opened. */}

@@ -34,6 +34,8 @@ export function TrailDetailLayout({ renderMap, children }: TrailDetailLayoutProp
       <ScrollView
         // Lets a hardware keyboard scroll a page that has no control.
         tabIndex={0}
+        // Otherwise it captures the first tap in its sections' sheets while the keyboard is open.
+        keyboardShouldPersistTaps="handled"
         bounces={false}
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={16}

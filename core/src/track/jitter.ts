@@ -1,10 +1,9 @@
-import { median } from 'es-toolkit';
-
 import { getDistanceM } from '../geo/distance';
 import { MS_PER_SECOND } from '../units/time';
 import type { Fix } from './fix';
 
-const MAX_DEVIATION_COUNT = 21;
+/** The jitter reflects about the last 20 fixes. */
+const SMOOTHING_FACTOR = 0.05;
 
 /** Between neighbors further apart in time, the trail's own bends exceed the GPS noise. */
 const MAX_NEIGHBOR_SPAN_MS = 20 * MS_PER_SECOND;
@@ -13,11 +12,12 @@ const MAX_NEIGHBOR_SPAN_MS = 20 * MS_PER_SECOND;
 export interface JitterEstimator {
   /** The last two, oldest first. */
   recentFixes: Fix[];
-  deviationsM: number[];
+  /** A running mean of `getDeviationM`. */
+  jitterM: number;
 }
 
 export function createJitterEstimator(): JitterEstimator {
-  return { recentFixes: [], deviationsM: [] };
+  return { recentFixes: [], jitterM: 0 };
 }
 
 /** The distance from `middle` to the position interpolated between its neighbors. */
@@ -35,11 +35,6 @@ export function addJitterSample(estimator: JitterEstimator, fix: Fix): void {
   estimator.recentFixes = [...estimator.recentFixes.slice(-1), fix];
   if (!first || !middle || fix.timeMs - first.timeMs > MAX_NEIGHBOR_SPAN_MS) return;
 
-  const deviationsM = [...estimator.deviationsM, getDeviationM(first, middle, fix)];
-  estimator.deviationsM = deviationsM.slice(-MAX_DEVIATION_COUNT);
-}
-
-/** A median, so that the corner of a switchback does not count as noise. */
-export function getJitterM({ deviationsM }: JitterEstimator): number {
-  return deviationsM.length > 0 ? median(deviationsM) : 0;
+  const deviationM = getDeviationM(first, middle, fix);
+  estimator.jitterM += SMOOTHING_FACTOR * (deviationM - estimator.jitterM);
 }

@@ -21,5 +21,5 @@ export function resolveSteps(pedometerStepCount: number | null, distanceM: numbe
     pedometerStepCount <= distanceM / MIN_STEP_LENGTH_M + RESTING_STEP_ALLOWANCE;
   return isPlausible
     ? { steps: pedometerStepCount, areStepsEstimated: false }
-    : { steps: Math.round(distanceM / TYPICAL_STEP_LENGTH_M), areStepsEstimated: true };
+    : { steps: Math.round(distanceM / TYPICAL_STEP_LENGTH_M), areStepsEstimated: distanceM > 0 };
 }

@@ -18,7 +18,7 @@ import {
   startEdge,
 } from './edge';
 import { isUsableFix, type TrackPoint } from './fix';
-import { addJitterSample, createJitterEstimator, getJitterM, type JitterEstimator } from './jitter';
+import { addJitterSample, createJitterEstimator, type JitterEstimator } from './jitter';
 import { createJumpFilter, filterJump, type JumpFilter } from './jumpFilter';
 import { averagePoints, slideWindow } from './smoothing';
 
@@ -127,7 +127,7 @@ function addAcceptedPoint(filter: TrackFilter, acceptedPoint: TrackPoint): Track
   const edge = filter.edge ? extendEdge(filter.edge, point) : startEdge(point);
   filter.edge = edge;
 
-  const edgePoints = listEdgePoints(edge, getJitterM(filter.jitter));
+  const edgePoints = listEdgePoints(edge, filter.jitter.jitterM);
   if (edgePoints.length === 0) {
     if (isRestingEdge(edge)) filter.isRiding = false;
     return [];

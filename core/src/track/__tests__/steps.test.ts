@@ -12,3 +12,7 @@ it.each([null, 0, 900, 50_000])(
     expect(resolveSteps(stepCount, 3000)).toEqual({ steps: 4000, areStepsEstimated: true });
   },
 );
+
+it('does not mark 0 steps as estimated before there is any distance', () => {
+  expect(resolveSteps(null, 0)).toEqual({ steps: 0, areStepsEstimated: false });
+});

@@ -19,7 +19,7 @@ import { RecorderScreen } from '../RecorderScreen';
 import { RecordingBar } from '../RecordingBar';
 
 jest.mock('expo-router', () => ({
-  router: { push: jest.fn(), navigate: jest.fn(), replace: jest.fn() },
+  ...jest.requireActual<object>('../../../__tests__/support/routerMock'),
   usePathname: () => '/recorder',
 }));
 

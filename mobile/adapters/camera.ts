@@ -31,6 +31,8 @@ async function reencodePhoto(asset: ImagePicker.ImagePickerAsset): Promise<Picke
     base64: true,
   });
   [context, original, resized].forEach((nativeObject) => nativeObject.release());
+  // Both are in the app's cache: the picker returns a copy, never the library's own file.
+  new File(asset.uri).delete();
   new File(uri).delete();
 
   if (!base64) throw new Error('saveAsync returned no base64');

@@ -2,9 +2,11 @@ import { SPACING } from '@lodgepole/core/design/layout';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useHasFeature } from '../../lib/billing/useTier';
 import { identifyPhoto } from '../../lib/companion/identifications';
+import { getNarrationStore } from '../../lib/companion/narrationStore';
 import { useAsk } from '../../lib/companion/useAsk';
 import { useDictation } from '../../lib/companion/useDictation';
 import { useIsKeyboardVisible } from '../../lib/keyboard/useIsKeyboardVisible';
@@ -19,6 +21,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { NeedsConnectionNotice } from './AiNotices';
 import { AnswerCard } from './AnswerCard';
+import { CompanionIntro } from './CompanionIntro';
 import { CompanionToolbar } from './CompanionToolbar';
 import { DictationFeedback } from './DictationFeedback';
 import { FindsSection } from './FindsSection';
@@ -50,6 +53,10 @@ function CompanionTools(): ReactElement {
   const isKeyboardVisible = useIsKeyboardVisible();
   const position = useUserLocation();
   const course = useRecording((state) => state.course);
+  const hasNarration = useStore(
+    getNarrationStore(services),
+    ({ endsAtMs, transcript }) => endsAtMs !== null && transcript.length > 0,
+  );
   const scrollView = useRef<ScrollView>(null);
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false);
 
@@ -89,6 +96,7 @@ function CompanionTools(): ReactElement {
         <TabHeader overline={course?.name ?? 'Around you'} title="Companion" />
         {!isOnline && <NeedsConnectionNotice />}
         <NarrationCard isCollapsed={hasResult} />
+        {!hasResult && !hasNarration && <CompanionIntro />}
         <DictationFeedback dictation={dictation} />
         <AnswerCard mutation={ask.mutation} onRetry={handleQuestion} />
         <IdentifyCard

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Dictation } from '../../lib/companion/useDictation';
 import { useIsOnline } from '../../lib/network/connectivityStore';
+import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
 import { MAX_HEADING_SCALE, Text } from '../ui/Text';
@@ -18,6 +19,7 @@ interface HoldToAskButtonProps {
 
 export function HoldToAskButton({ dictation, onHoldStart }: HoldToAskButtonProps): ReactElement {
   const styles = useStyles();
+  const { haptics } = useServices();
   const isOnline = useIsOnline();
   const isListening = dictation.status === 'listening';
 
@@ -34,6 +36,7 @@ export function HoldToAskButton({ dictation, onHoldStart }: HoldToAskButtonProps
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={handlePressIn}
       onPressOut={dictation.stopListening}
+      onPress={() => haptics.playEffect('selection')}
       style={[styles.button, isListening && styles.listeningButton]}
     >
       <Icon

@@ -3,8 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Identification } from '../../lib/companion/identifications';
@@ -15,8 +14,8 @@ import { AiFailureNotice } from './AiNotices';
 import { IdentificationResult } from './IdentificationResult';
 import { PendingAnswer } from './PendingAnswer';
 
-/** The height of everything else from the page's title to the toolbar. */
-const RESERVED_HEIGHT = 660;
+/** The height of the result's text, the toolbar, the tab bar and the status bar. */
+const RESERVED_HEIGHT = 470;
 const MIN_PHOTO_HEIGHT = 96;
 const MAX_PHOTO_HEIGHT = 240;
 

@@ -1,11 +1,15 @@
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
+import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { getCheckInPhaseStore } from '../checkIn/checkInAlarm';
 import { type Services, useServices } from '../services';
 
+/** An interrupted synthesizer may never report the end, which must not block narration for good. */
+const UTTERANCE_TIMEOUT_MS = 2 * MS_PER_MINUTE;
+
 interface VoiceState {
-  utterance: { text: string } | null;
+  utterance: { text: string; startedAtMs: number } | null;
   isListening: boolean;
 }
 
@@ -26,14 +30,16 @@ function isAlarmOn(services: Services): boolean {
 
 export function isAudioBusy(services: Services): boolean {
   const { utterance, isListening } = getVoiceStore(services).getState();
-  return utterance !== null || isListening || isAlarmOn(services);
+  const isSpeaking =
+    utterance !== null && services.clock.getNowMs() - utterance.startedAtMs < UTTERANCE_TIMEOUT_MS;
+  return isSpeaking || isListening || isAlarmOn(services);
 }
 
 /** Resolves when the speech starts. It never rejects, because `text` is also on the screen. */
 export async function speakText(services: Services, text: string): Promise<void> {
   const store = getVoiceStore(services);
   if (isAlarmOn(services) || store.getState().isListening) return;
-  const utterance = { text };
+  const utterance = { text, startedAtMs: services.clock.getNowMs() };
 
   function clearUtterance(): void {
     if (store.getState().utterance === utterance) store.setState({ utterance: null });

@@ -68,7 +68,7 @@ test('a trip plan links real trails', async ({ app, page }) => {
   await chooseRegion(page, 'Osprey Lake');
 
   await page.getByRole('button', { name: 'Plan my trip' }).click();
-  await page.getByTestId('trail-card').first().click();
+  await page.getByTestId('trail-card').filter({ visible: true }).first().click();
 
   await expect(page.getByRole('button', { name: /Ask about this trail/ })).toBeVisible();
 });

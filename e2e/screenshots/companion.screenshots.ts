@@ -99,7 +99,7 @@ test('trip plan', async ({ app, page, capture }) => {
   await page.getByRole('heading', { name: 'Day 1' }).waitFor();
   await capture('trip-plan');
 
-  await page.getByTestId('trail-card').first().click();
+  await page.getByTestId('trail-card').filter({ visible: true }).first().click();
   await pressButton(page, /Ask about this trail/);
   await pressButton(page, 'How hard is this trail?');
   await page.getByText('Based on', { exact: true }).waitFor();

@@ -4,6 +4,7 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { getCheckInPhaseStore } from '../checkIn/checkInAlarm';
 import { type Services, useServices } from '../services';
+import { expandUnits } from './expandUnits';
 
 /** An interrupted synthesizer may never report the end, which must not block narration for good. */
 const UTTERANCE_TIMEOUT_MS = 2 * MS_PER_MINUTE;
@@ -47,7 +48,7 @@ export async function speakText(services: Services, text: string): Promise<void>
 
   store.setState({ utterance });
   try {
-    await services.speech.startSpeaking(text, clearUtterance);
+    await services.speech.startSpeaking(expandUnits(text), clearUtterance);
   } catch (error) {
     console.warn('Speech synthesis failed', error);
     clearUtterance();

@@ -5,19 +5,26 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../ui/IconButton';
+import { CompactTextScale } from '../ui/textScale';
 import { LocationBanner } from './LocationBanner';
 import { MapSearchBar } from './MapSearchBar';
 
 interface MapControlsProps extends PropsWithChildren {
+  /** The height at the bottom of the screen that the buttons keep clear of. */
+  bottomInset: number;
   /** Reports how much of the map's top edge the search bar and the banners cover. */
   onCoveredHeightChange: (height: number) => void;
 }
 
 /** The search bar and banners at the top of the Map, and `children` in a column at the right. */
-export function MapControls({ onCoveredHeightChange, children }: MapControlsProps): ReactElement {
+export function MapControls({
+  bottomInset,
+  onCoveredHeightChange,
+  children,
+}: MapControlsProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, { bottom: bottomInset }]}>
       <View
         style={styles.stack}
         onLayout={({ nativeEvent: { layout } }) => {
@@ -34,7 +41,9 @@ export function MapControls({ onCoveredHeightChange, children }: MapControlsProp
             onPress={() => router.push('/settings')}
           />
         </View>
-        <LocationBanner />
+        <CompactTextScale>
+          <LocationBanner />
+        </CompactTextScale>
       </View>
       <View style={[styles.stack, styles.buttonColumn]}>{children}</View>
     </View>
@@ -52,5 +61,6 @@ const styles = StyleSheet.create({
   },
   stack: { gap: SPACING.sm, pointerEvents: 'box-none' },
   searchRow: { flexDirection: 'row', gap: SPACING.sm },
-  buttonColumn: { alignSelf: 'flex-end' },
+  // On a small phone, the buttons that do not fit above `bottomInset` wrap into another column.
+  buttonColumn: { flex: 1, flexWrap: 'wrap-reverse', alignContent: 'flex-start' },
 });

@@ -13,7 +13,7 @@ import { ExploreMap } from './ExploreMap';
 import { LocateButton } from './LocateButton';
 import { MapControls } from './MapControls';
 import { DEFAULT_SHEET_HEIGHT, NearbySheet } from './NearbySheet';
-import { RecordButton } from './RecordButton';
+import { RECORD_BUTTON_CLEARANCE, RecordButton } from './RecordButton';
 
 export function MapScreen(): ReactElement {
   const cards = useTrailCards();
@@ -30,7 +30,10 @@ export function MapScreen(): ReactElement {
         landInspector={landInspector}
         padding={{ top: paddingTop, bottom: paddingBottom }}
       />
-      <MapControls onCoveredHeightChange={setPaddingTop}>
+      <MapControls
+        bottomInset={paddingBottom + RECORD_BUTTON_CLEARANCE}
+        onCoveredHeightChange={setPaddingTop}
+      >
         <MapLayersButton />
         <DownloadRegionButton />
         <LocateButton userLocation={userLocation} />

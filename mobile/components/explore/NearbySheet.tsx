@@ -19,6 +19,7 @@ import { createStyleHook } from '../../lib/theme/theme';
 import { useExplore } from '../../lib/trails/exploreStore';
 import type { TrailCards } from '../../lib/trails/useTrailCards';
 import { TrailCard } from '../trails/TrailCard';
+import { CompactTextScale } from '../ui/textScale';
 import { Carousel, DRAG_THRESHOLD } from './Carousel';
 import { FilterBar } from './FilterBar';
 import { NEARBY_HEADER_HEIGHT, NearbyHeader } from './NearbyHeader';
@@ -120,24 +121,26 @@ export function NearbySheet({
       onChange={handleSnap}
     >
       <View onLayout={({ nativeEvent }) => handleCarouselLayout(nativeEvent.layout.height)}>
-        <FilterBar />
-        {!(isListOpen && isRestingAtList) && (
-          <View testID="trail-carousel" style={isListOpen ? styles.hidden : styles.carousel}>
-            {selectedTrail ? (
-              <Carousel
-                key={listKey}
-                items={trails}
-                activeIndex={trails.indexOf(selectedTrail)}
-                renderItem={renderCard}
-                onSwipe={handleSwipe}
-              />
-            ) : (
-              <View style={styles.message}>
-                <NoTrailsCard cards={cards} />
-              </View>
-            )}
-          </View>
-        )}
+        <CompactTextScale>
+          <FilterBar />
+          {!(isListOpen && isRestingAtList) && (
+            <View testID="trail-carousel" style={isListOpen ? styles.hidden : styles.carousel}>
+              {selectedTrail ? (
+                <Carousel
+                  key={listKey}
+                  items={trails}
+                  activeIndex={trails.indexOf(selectedTrail)}
+                  renderItem={renderCard}
+                  onSwipe={handleSwipe}
+                />
+              ) : (
+                <View style={styles.message}>
+                  <NoTrailsCard cards={cards} />
+                </View>
+              )}
+            </View>
+          )}
+        </CompactTextScale>
       </View>
       {(isListOpen || isRestingAtList) && (
         <BottomSheetFlatList

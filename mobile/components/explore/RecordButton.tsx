@@ -6,9 +6,13 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useStartHike } from '../../lib/recording/useStartHike';
 import { Button } from '../ui/Button';
+import { CompactTextScale } from '../ui/textScale';
 
 /** The button stops following here, so that the fully open sheet covers it. */
 const MIN_SHEET_TOP = 200;
+
+/** The height that the button and its margin take above the sheet. */
+export const RECORD_BUTTON_CLEARANCE = 64;
 
 interface RecordButtonProps {
   /** The distance from the top of the screen to the sheet that the button floats above. */
@@ -24,12 +28,14 @@ export function RecordButton({ sheetTop }: RecordButtonProps): ReactElement | nu
   if (useIsRecording()) return null;
   return (
     <Animated.View style={[styles.anchor, positionStyle]}>
-      <Button
-        label="Record"
-        icon="radio-button-on"
-        onPress={() => startHike()}
-        style={styles.button}
-      />
+      <CompactTextScale>
+        <Button
+          label="Record"
+          icon="radio-button-on"
+          onPress={() => startHike()}
+          style={styles.button}
+        />
+      </CompactTextScale>
     </Animated.View>
   );
 }

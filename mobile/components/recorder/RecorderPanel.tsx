@@ -17,11 +17,18 @@ import { LiveMetrics } from './LiveMetrics';
 import { RecordingStatus } from './RecordingStatus';
 import { WayBackChip } from './WayBackChip';
 
-export function RecorderPanel({ onFinish }: { onFinish: () => void }): ReactElement {
+interface RecorderPanelProps {
+  /** Applies until the hiker expands or collapses the panel. */
+  isExpandedByDefault: boolean;
+  onFinish: () => void;
+}
+
+export function RecorderPanel({ isExpandedByDefault, onFinish }: RecorderPanelProps): ReactElement {
   const styles = useStyles();
   const services = useServices();
   const isPaused = useRecording(({ pause }) => pause !== null);
-  const [isExpanded, setIsExpanded] = useState(true);
+  const [isExpandedOverride, setIsExpandedOverride] = useState<boolean | null>(null);
+  const isExpanded = isExpandedOverride ?? isExpandedByDefault;
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
 
   function togglePause(): void {
@@ -45,7 +52,7 @@ export function RecorderPanel({ onFinish }: { onFinish: () => void }): ReactElem
           icon={isExpanded ? 'chevron-down' : 'chevron-up'}
           variant="plain"
           accessibilityLabel={isExpanded ? 'Show more map' : 'Show all figures'}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setIsExpandedOverride(!isExpanded)}
         />
       </View>
       <ScrollView bounces={false} contentContainerStyle={styles.figures}>

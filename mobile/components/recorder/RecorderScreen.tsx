@@ -8,14 +8,15 @@ import { finishHike } from '../../lib/recording/finishHike';
 import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useFinishHike } from '../../lib/recording/useFinishHike';
 import { LandCard } from '../land/LandCard';
-import { SaveMapOffer } from '../regions/SaveMapOffer';
-import { ShareBar } from '../share/ShareBar';
 import { Screen } from '../ui/Screen';
-import { GuidanceCard } from './GuidanceCard';
+import { CompactTextScale } from '../ui/textScale';
 import { IdleRecorder } from './IdleRecorder';
+import { RecorderBanners } from './RecorderBanners';
 import { RecorderMap } from './RecorderMap';
 import { RecorderPanel } from './RecorderPanel';
-import { RecorderWarnings } from './RecorderWarnings';
+
+/** The height below the banners that fits the expanded panel and a usable map. */
+const MIN_EXPANDED_LAYOUT_HEIGHT = 500;
 
 export function RecorderScreen(): ReactElement {
   const isRecording = useIsRecording();
@@ -48,12 +49,16 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
           },
         ]}
       >
-        <GuidanceCard />
-        <ShareBar />
-        <RecorderWarnings />
-        <SaveMapOffer />
+        <RecorderBanners />
         <View style={styles.uncoveredArea} onLayout={measureUncoveredArea} />
-        {!landInspector.selection && <RecorderPanel onFinish={onFinish} />}
+        {!landInspector.selection && (
+          <CompactTextScale>
+            <RecorderPanel
+              isExpandedByDefault={frame.height - padding.top >= MIN_EXPANDED_LAYOUT_HEIGHT}
+              onFinish={onFinish}
+            />
+          </CompactTextScale>
+        )}
       </View>
       <LandCard inspector={landInspector} bottomInset={insets.bottom} />
     </View>

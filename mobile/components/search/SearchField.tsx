@@ -6,7 +6,7 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import { createStyleHook, useTheme } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
-import { MAX_BODY_SCALE } from '../ui/Text';
+import { MAX_BODY_SCALE } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 
 export const SEARCH_PROMPT = 'Search trails, towns, peaks';

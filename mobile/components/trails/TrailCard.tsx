@@ -23,7 +23,7 @@ export const TRAIL_CARD_HEIGHT = 124;
 const THUMBNAIL_WIDTH = '33%';
 
 /** With larger text, the words need the thumbnail's width. */
-const MAX_THUMBNAIL_FONT_SCALE = 1.3;
+const MAX_THUMBNAIL_FONT_SCALE = 1.15;
 
 /** A card moves with the pointer that drags it, so a drag also ends on the card. */
 const MAX_PRESS_TRAVEL = 12;

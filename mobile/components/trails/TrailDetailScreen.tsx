@@ -55,14 +55,16 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
         <ListGroup>
           <SaveMapRow name={trail.name} bbox={trail.bbox} />
+        </ListGroup>
+        <TrailLandSection trail={trail} />
+        <ConditionsSection trail={trail} />
+        <PhotoGallery trail={trail} />
+        {trail.trailhead && <TrailheadSection trailhead={trail.trailhead} />}
+        <ListGroup>
           <SendToWatchRow buildPath={() => buildTrailGpxPath(trail)} />
           <AskAboutTrailRow trail={trail} />
         </ListGroup>
-        <TrailLandSection trail={trail} />
-        <PhotoGallery trail={trail} />
-        <ConditionsSection trail={trail} />
         <RatingSection trail={trail} />
-        {trail.trailhead && <TrailheadSection trailhead={trail.trailhead} />}
       </TrailDetailLayout>
       <TrailTopBar>
         <IconButton

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import type { Tone } from './tone';
 import { Touchable } from './Touchable';
 
@@ -32,10 +33,12 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+  const contentStyle = [styles.content, isTextLarge && styles.wideContent];
   const hasChevron = onPress !== undefined && !accessory && !control;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
         <Text weight="medium">{title}</Text>
         {subtitle !== undefined && (
@@ -50,13 +53,13 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.wrappingRow]}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {control}
     </View>
@@ -73,5 +76,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  wrappingRow: { flexWrap: 'wrap', paddingVertical: SPACING.md },
+  // Below this width the control wraps onto its own line.
+  wideContent: { minWidth: '70%', paddingVertical: 0 },
   text: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { createContext, type PropsWithChildren, type ReactElement, useContext } 
 import { Modal, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { MAX_BODY_SCALE, MaxTextScaleContext } from './textScale';
 import { ToastHost } from './ToastHost';
 
 const IsInModalContext = createContext(false);
@@ -15,7 +16,8 @@ interface ModalWindowProps extends PropsWithChildren {
 
 /**
  * A transparent, edge-to-edge modal, open while it is mounted. On a phone it is a separate native
- * window, so it needs its own gesture root and toast host.
+ * window, so it needs its own gesture root and toast host. It lifts the text scale limit of the
+ * control that opened it.
  */
 export function ModalWindow({
   accessibilityLabel,
@@ -35,8 +37,10 @@ export function ModalWindow({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={[styles.window, style]}>
-        <IsInModalContext value>{children}</IsInModalContext>
-        <ToastHost />
+        <MaxTextScaleContext value={MAX_BODY_SCALE}>
+          <IsInModalContext value>{children}</IsInModalContext>
+          <ToastHost />
+        </MaxTextScaleContext>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,4 +1,5 @@
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import { TEXT_STYLES } from '@lodgepole/core/design/typography';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -6,6 +7,7 @@ import { useTheme } from '../../lib/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type Action, TextButton } from './TextButton';
+import { useTextScale } from './textScale';
 import { type Tone, TONE_COLORS } from './tone';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -29,6 +31,7 @@ interface NoticeProps {
 export function Notice({ tone, title, message, icon, action, style }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { fill, foreground } = TONE_COLORS[tone];
+  const titleLineHeight = TEXT_STYLES.bodySmall.lineHeight * useTextScale();
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -36,7 +39,9 @@ export function Notice({ tone, title, message, icon, action, style }: NoticeProp
       style={[styles.notice, { backgroundColor: colors[fill] }, style]}
     >
       <View style={styles.body}>
-        <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={foreground} />
+        <View style={[styles.icon, { height: titleLineHeight }]}>
+          <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={foreground} />
+        </View>
         <View style={styles.text}>
           <Text variant="bodySmall" weight="semibold" color={foreground}>
             {title}
@@ -72,5 +77,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: 10,
   },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -43,4 +43,6 @@ export function Slider({
   );
 }
 
-const styles = StyleSheet.create({ slider: { flexGrow: 1, height: MIN_TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  slider: { flexGrow: 1, flexShrink: 1, height: MIN_TOUCH_TARGET },
+});

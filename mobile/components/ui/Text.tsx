@@ -1,13 +1,22 @@
 import type { Colors } from '@lodgepole/core/design/colors';
 import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '@lodgepole/core/design/typography';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from '../../lib/theme/theme';
+import { MAX_BODY_SCALE, MaxTextScaleContext } from './textScale';
 
 /** Headings start large, so they grow less than body text, as in both platforms' own apps. */
 export const MAX_HEADING_SCALE = 1.4;
-export const MAX_BODY_SCALE = 2;
+
+/** Keeps the smallest headings larger than body text at `MAX_BODY_SCALE`. */
+const MAX_SUBHEADING_SCALE = 1.7;
+
+function getMaxScale(variant: TextVariant): number {
+  if (variant === 'sectionTitle' || variant === 'cardTitle') return MAX_SUBHEADING_SCALE;
+  const isHeading = TEXT_STYLES[variant].fontFamily === FONT_FAMILIES.heading;
+  return isHeading ? MAX_HEADING_SCALE : MAX_BODY_SCALE;
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,10 +37,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const isHeading = TEXT_STYLES[variant].fontFamily === FONT_FAMILIES.heading;
+  const maxScale = Math.min(getMaxScale(variant), useContext(MaxTextScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : MAX_BODY_SCALE}
+      maxFontSizeMultiplier={maxScale}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color], textAlign: align },

@@ -4,7 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyleHook, useTheme } from '../../lib/theme/theme';
-import { MAX_BODY_SCALE, Text } from './Text';
+import { Text } from './Text';
+import { MAX_BODY_SCALE } from './textScale';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;

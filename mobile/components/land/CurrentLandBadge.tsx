@@ -9,14 +9,19 @@ import { findEntryWarning } from '@lodgepole/core/land/entryWarning';
 import { ACCESS_LABELS, describeAccess } from '@lodgepole/core/land/wording';
 import type { Fix } from '@lodgepole/core/track/fix';
 import { formatProximity } from '@lodgepole/core/units/length';
+import { formatAge, MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import { type ReactElement, useMemo } from 'react';
 
+import { useNowMs } from '../../lib/clock/useNowMs';
 import { useNeighborhood } from '../../lib/land/useNeighborhood';
 import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { Icon } from '../ui/Icon';
 import { MapBadge } from './MapBadge';
 import { OwnershipSwatch } from './Swatch';
+
+/** In this time a hiker walks about 400 m, and can be on other land. */
+const MAX_FIX_AGE_MS = 5 * MS_PER_MINUTE;
 
 interface CurrentLandBadgeProps {
   fix: Fix;
@@ -47,6 +52,7 @@ function LoadedBadge({
   onPress,
 }: CurrentLandBadgeProps & { cells: LandCell[] }): ReactElement {
   const units = useUnits();
+  const fixAgeMs = useNowMs(MS_PER_MINUTE) - fix.timeMs;
   const land = useMemo(() => findCurrentLand(cells, fix), [cells, fix]);
   const warning = useMemo(() => findEntryWarning(cells, fix), [cells, fix]);
   if (land.status === 'no_data') return <NoWarningsBadge reason="No land data where you are" />;
@@ -56,6 +62,9 @@ function LoadedBadge({
     title: describeCurrentLand(land),
     onPress,
   };
+  if (fixAgeMs >= MAX_FIX_AGE_MS) {
+    return <MapBadge {...badge} tone="warning" detail={`Last GPS fix ${formatAge(fixAgeMs)}`} />;
+  }
   const boundaryNote = land.isNearBoundary ? 'Near a boundary' : undefined;
   if (getProhibitedAccess(land.parcel))
     return <MapBadge {...badge} tone="error" detail={boundaryNote} />;

@@ -191,6 +191,14 @@ describe('the current land', () => {
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
+
+  it('gives the age of an old fix', async () => {
+    await renderOnPro(
+      <CurrentLandBadge fix={{ ...toPoint(500), accuracyM: 10, timeMs: 0 }} onPress={noop} />,
+    );
+
+    expect(await screen.findByText(/^Last GPS fix/)).toBeOnTheScreen();
+  });
 });
 
 describe('the land along a line', () => {

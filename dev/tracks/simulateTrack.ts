@@ -1,5 +1,5 @@
 import { type LatLon, toLatLon, toPosition } from '@lodgepole/core/geo/coordinates';
-import { EARTH_RADIUS_M, toRadians } from '@lodgepole/core/geo/distance';
+import { METERS_PER_DEGREE, toRadians } from '@lodgepole/core/geo/distance';
 import { getPositionAlong, measureLine } from '@lodgepole/core/geo/measuredLine';
 import type { TrackPoint } from '@lodgepole/core/track/fix';
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
@@ -7,7 +7,6 @@ import { range } from 'es-toolkit';
 
 const ORIGIN: LatLon = { lat: 38.92, lon: -120.07 };
 const ORIGIN_ALTITUDE_M = 2000;
-const METERS_PER_DEGREE = EARTH_RADIUS_M * toRadians(1);
 const START_TIME_MS = Date.parse('2027-07-17T16:00:00Z');
 
 /** A straight stretch at constant speed. With no offsets, it is a rest. */

@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit';
+
 import type { Bbox, LatLon, Position } from './coordinates';
-import { EARTH_RADIUS_M, toRadians } from './distance';
+import { getDistanceM, METERS_PER_DEGREE, toRadians } from './distance';
 
 /** `positions` must not be empty. */
 export function getBbox(positions: Iterable<Position>): Bbox {
@@ -21,6 +23,14 @@ export function isInBbox({ lat, lon }: LatLon, [west, south, east, north]: Bbox)
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
 
+/** 0 for a point inside the bbox. */
+export function getDistanceToBboxM(point: LatLon, [west, south, east, north]: Bbox): number {
+  return getDistanceM(point, {
+    lat: clamp(point.lat, south, north),
+    lon: clamp(point.lon, west, east),
+  });
+}
+
 /** Returns null when the boxes are disjoint. */
 export function intersectBboxes(first: Bbox, second: Bbox): Bbox | null {
   const west = Math.max(first[0], second[0]);
@@ -32,7 +42,7 @@ export function intersectBboxes(first: Bbox, second: Bbox): Bbox | null {
 
 /** The bbox of the circle around a point. It is not wrapped at the antimeridian. */
 export function getBboxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
-  const latRadiusDeg = radiusM / (EARTH_RADIUS_M * toRadians(1));
+  const latRadiusDeg = radiusM / METERS_PER_DEGREE;
   const lonRadiusDeg = latRadiusDeg / Math.cos(toRadians(lat));
   return [lon - lonRadiusDeg, lat - latRadiusDeg, lon + lonRadiusDeg, lat + latRadiusDeg];
 }

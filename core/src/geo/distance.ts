@@ -7,6 +7,9 @@ export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }
 
+/** Along a meridian. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * toRadians(1);
+
 /** Haversine distance. */
 export function getDistanceM(from: LatLon, to: LatLon): number {
   const haversine =

@@ -3,6 +3,8 @@ import { clamp } from 'es-toolkit';
 import type { Bbox, LatLon } from './coordinates';
 import { toRadians } from './distance';
 
+export const WEB_MERCATOR_WIDTH_M = 40_075_016.686;
+
 const MAX_MERCATOR_LATITUDE = 85.051129;
 
 /** An XYZ tile: `y` counts from the north. */

@@ -1,9 +1,8 @@
-import { clamp, sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 
 import type { LandCell, LandDesignation, LandParcel, LandStatus } from '../api/land';
-import { isInBbox } from '../geo/bbox';
+import { getDistanceToBboxM, isInBbox } from '../geo/bbox';
 import type { Bbox, LatLon } from '../geo/coordinates';
-import { getDistanceM } from '../geo/distance';
 import { getRingsDistanceM, isInRings } from './cellGeometry';
 
 /** Returns every cell whose bbox intersects `bbox`, ordered by id. Extra cells are harmless. */
@@ -31,16 +30,6 @@ export function isSameUnit(first: LandParcel | null, second: LandParcel | null):
   );
 }
 
-export function getCellDistanceM(
-  { bbox: [west, south, east, north] }: LandCell,
-  point: LatLon,
-): number {
-  return getDistanceM(point, {
-    lat: clamp(point.lat, south, north),
-    lon: clamp(point.lon, west, east),
-  });
-}
-
 /** The matching piece whose edge is nearest to `point`, if one is within `maxDistanceM`. */
 export function findNearestPiece(
   cells: LandCell[],
@@ -48,7 +37,10 @@ export function findNearestPiece(
   maxDistanceM: number,
   isMatch: (parcel: LandParcel | null) => boolean,
 ): NearestPiece | null {
-  const candidates = cells.map((cell) => ({ cell, cellDistanceM: getCellDistanceM(cell, point) }));
+  const candidates = cells.map((cell) => ({
+    cell,
+    cellDistanceM: getDistanceToBboxM(point, cell.bbox),
+  }));
   let nearest: NearestPiece | null = null;
   let radiusM = maxDistanceM;
   for (const { cell, cellDistanceM } of sortBy(candidates, ['cellDistanceM'])) {

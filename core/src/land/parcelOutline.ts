@@ -1,10 +1,10 @@
 import { isEqual, sortBy, sumBy } from 'es-toolkit';
 
 import type { LandCell, LandParcel, LandPointResponse } from '../api/land';
-import { getBboxAround, intersectBboxes } from '../geo/bbox';
+import { getBboxAround, getDistanceToBboxM, intersectBboxes } from '../geo/bbox';
 import type { LatLon, Position } from '../geo/coordinates';
 import { fromCellPoint, type Rings, visitEdges } from './cellGeometry';
-import { getCellDistanceM, type LandCellReader } from './cellSearch';
+import type { LandCellReader } from './cellSearch';
 
 /** Reaches the corners of a phone's screen from z12 inward. */
 const MAX_OUTLINE_RADIUS_M = 8000;
@@ -49,7 +49,7 @@ export async function readParcelOutline(
   const cells = (await readCells(bbox)).filter((cell) => intersectBboxes(cell.bbox, bbox));
   const geometry = { type: 'MultiLineString' as const, coordinates: [] as Position[][] };
   let vertexCount = 0;
-  for (const cell of sortBy(cells, [(candidate) => getCellDistanceM(candidate, point)])) {
+  for (const cell of sortBy(cells, [(candidate) => getDistanceToBboxM(point, candidate.bbox)])) {
     const lines = cell.pieces
       .filter((piece) => piece.parcel?.id === parcel.id)
       .flatMap(({ rings }) => listBoundaryLines(cell, rings));

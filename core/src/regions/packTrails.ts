@@ -1,4 +1,4 @@
-import { chunk, clamp, sortBy, uniqBy } from 'es-toolkit';
+import { chunk, sortBy, uniqBy } from 'es-toolkit';
 
 import type {
   NearbyTrailsQuery,
@@ -7,8 +7,8 @@ import type {
   TrailFilters,
   TrailListResponse,
 } from '../api/trails';
+import { getDistanceToBboxM } from '../geo/bbox';
 import type { LatLon } from '../geo/coordinates';
-import { getDistanceM } from '../geo/distance';
 import { getDistanceToLineM } from '../geo/distanceToLine';
 import type { SelectRows } from '../search/searchIndex';
 import { sortTrails } from '../trails/sortTrails';
@@ -74,8 +74,10 @@ async function listCandidates(
 ): Promise<Candidate[]> {
   const rows = await Promise.all(catalogs.map((catalog) => selectBounds(catalog, filters)));
   const candidates = uniqBy(rows.flat(), ({ id }) => id).map(({ id, west, south, east, north }) => {
-    const nearest = { lat: clamp(origin.lat, south, north), lon: clamp(origin.lon, west, east) };
-    return { id, bboxDistanceM: Math.floor(getDistanceM(origin, nearest)) };
+    return {
+      id,
+      bboxDistanceM: Math.floor(getDistanceToBboxM(origin, [west, south, east, north])),
+    };
   });
   return sortBy(candidates, ['bboxDistanceM']);
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { startTestAlarm } from '../../lib/checkIn/checkInAlarm';
+import { startTimeout } from '../../lib/clock/timeout';
 import { useServices } from '../../lib/services';
 import { Button } from '../ui/Button';
 
@@ -13,9 +14,9 @@ export function TestAlarmButton(): ReactElement {
   useEffect(() => {
     if (!isTesting) return undefined;
     const stopAlarm = startTestAlarm(services);
-    const stopTimer = services.clock.startInterval(() => setIsTesting(false), TEST_DURATION_MS);
+    const cancelTimeout = startTimeout(services.clock, TEST_DURATION_MS, () => setIsTesting(false));
     return () => {
-      stopTimer();
+      cancelTimeout();
       stopAlarm();
     };
   }, [isTesting, services]);

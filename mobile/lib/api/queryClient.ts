@@ -3,7 +3,7 @@ import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import { QueryClient } from '@tanstack/react-query';
 
-import { getConnectivityStore } from '../network/connectivityStore';
+import { getConnectivityStore, watchReconnect } from '../network/connectivityStore';
 import type { Services } from '../services';
 
 const MAX_RETRY_COUNT = 1;
@@ -24,8 +24,6 @@ export const getQueryClient = memoizeWeakly((services: Services): QueryClient =>
       mutations: { networkMode: 'always' },
     },
   });
-  connectivityStore.subscribe((current, previous) => {
-    if (current.isOnline && !previous.isOnline) void queryClient.invalidateQueries();
-  });
+  watchReconnect(services, () => void queryClient.invalidateQueries());
   return queryClient;
 });

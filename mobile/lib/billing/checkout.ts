@@ -1,6 +1,7 @@
 import type { PaidTier } from '@lodgepole/core/tiers/features';
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
 
+import { startTimeout } from '../clock/timeout';
 import type { Services } from '../services';
 import { cacheEntitlement } from './entitlementStore';
 
@@ -16,12 +17,12 @@ function runWithTimeout(
   checkout: () => Promise<CheckoutOutcome>,
 ): Promise<CheckoutOutcome> {
   return new Promise((resolve) => {
-    const stopTimer = clock.startInterval(() => settle('timeout'), CHECKOUT_TIMEOUT_MS);
-    function settle(outcome: CheckoutOutcome): void {
-      stopTimer();
+    const cancelTimeout = startTimeout(clock, CHECKOUT_TIMEOUT_MS, () => resolve('timeout'));
+    function endCheckout(outcome: CheckoutOutcome): void {
+      cancelTimeout();
       resolve(outcome);
     }
-    checkout().then(settle, () => settle('unreachable'));
+    checkout().then(endCheckout, () => endCheckout('unreachable'));
   });
 }
 

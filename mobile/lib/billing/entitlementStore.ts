@@ -4,7 +4,7 @@ import { getActiveTier } from '@lodgepole/core/tiers/activeTier';
 import { hasFeature, type PaidFeature, type Tier } from '@lodgepole/core/tiers/features';
 import { MS_PER_HOUR } from '@lodgepole/core/units/time';
 
-import { getConnectivityStore } from '../network/connectivityStore';
+import { watchReconnect } from '../network/connectivityStore';
 import type { Services } from '../services';
 import { createPersistedStore } from '../state/persistedStore';
 
@@ -56,8 +56,6 @@ export function startEntitlementSync(services: Services): void {
   services.billing.onChange((entitlement) => void cacheEntitlement(services, entitlement));
   services.system.watchForeground(refresh);
   services.clock.startInterval(refresh, MS_PER_HOUR);
-  getConnectivityStore(services).subscribe(({ isOnline }, previous) => {
-    if (isOnline && !previous.isOnline) refresh();
-  });
+  watchReconnect(services, refresh);
   refresh();
 }

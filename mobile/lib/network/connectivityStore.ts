@@ -9,6 +9,13 @@ export const getConnectivityStore = memoizeWeakly(({ network }: Services) => {
   return store;
 });
 
+/** Calls `listener` each time the phone goes from offline to online. */
+export function watchReconnect(services: Services, listener: () => void): void {
+  getConnectivityStore(services).subscribe((current, previous) => {
+    if (current.isOnline && !previous.isOnline) listener();
+  });
+}
+
 export function useIsOnline(): boolean {
   return useStore(getConnectivityStore(useServices()), (state) => state.isOnline);
 }

@@ -8,11 +8,11 @@ import type { HikeState } from '../hikes/hike';
 import { dismissNotice } from '../notifications/notices';
 import type { Services } from '../services';
 import { getRecordingStore, updateRecording } from './recordingStore';
-import { tryWrite } from './storageFailure';
+import { tryWriteRecording } from './storageFailure';
 import { notifyWarning } from './warningText';
 
 function writeHikeState(services: Services, hikeId: string, state: HikeState): void {
-  tryWrite(services, () =>
+  tryWriteRecording(services, () =>
     getAppDatabase(services).execute('UPDATE hikes SET state = ? WHERE id = ?', [state, hikeId]),
   );
 }

@@ -10,7 +10,7 @@ import type { Services } from '../services';
 import { getLocalElevationModel } from '../terrain/terrainTiles';
 import { updateLiveTrack } from './liveTrack';
 import { type ActiveHike, getRecordingStore, writeRecordingState } from './recordingStore';
-import { getStorageFailureStore, tryWrite } from './storageFailure';
+import { getStorageFailureStore, tryWriteRecording } from './storageFailure';
 
 /** A full disk fails only at the commit, so this bounds the work of each failed attempt. */
 const MAX_FIXES_PER_COMMIT = 120;
@@ -83,7 +83,7 @@ async function recoverFromStorageFailure(services: Services): Promise<void> {
   const store = getStorageFailureStore(services);
   if (!store.getState().hasFailed || getBacklog(services).unwrittenFixes.length > 0) return;
   const state = getRecordingStore(services).getState();
-  if (!tryWrite(services, () => writeRecordingState(services, state))) return;
+  if (!tryWriteRecording(services, () => writeRecordingState(services, state))) return;
   store.setState({ hasFailed: false });
   await dismissNotice(services, 'storageFull');
 }
@@ -102,14 +102,14 @@ export async function recordFixes(services: Services, fixes: Fix[]): Promise<voi
   const backlog = getBacklog(services);
   const pendingFixes = [...backlog.unwrittenFixes, ...newFixes];
   const isWritten = chunk(pendingFixes, MAX_FIXES_PER_COMMIT).every((batch) =>
-    tryWrite(services, () => insertFixes(services, hike, batch)),
+    tryWriteRecording(services, () => insertFixes(services, hike, batch)),
   );
   backlog.unwrittenFixes = isWritten ? [] : pendingFixes;
   if (!isWritten) return;
 
   const elevationsM = await sampleTerrain(services, pendingFixes);
   if (store.getState().hike?.id !== hike.id) return;
-  const isFiltered = tryWrite(services, () => {
+  const isFiltered = tryWriteRecording(services, () => {
     writeTerrain(services, hike.id, pendingFixes, elevationsM);
     updateLiveTrack(services, hike.id, backlog.unfilteredFromMs);
   });

@@ -9,7 +9,7 @@ import { createStore, useStore } from 'zustand';
 
 import { readStateTable, writeStateTable } from '../database/stateTable';
 import { type Services, useServices } from '../services';
-import { tryWrite } from './storageFailure';
+import { tryWriteRecording } from './storageFailure';
 
 export interface ActiveHike {
   id: string;
@@ -55,7 +55,7 @@ export function writeRecordingState(services: Services, state: Partial<Recording
 
 /** The change applies even when it cannot be stored, so check-in works on a full disk. */
 export function updateRecording(services: Services, change: Partial<RecordingState>): void {
-  tryWrite(services, () => writeRecordingState(services, change));
+  tryWriteRecording(services, () => writeRecordingState(services, change));
   getRecordingStore(services).setState(change);
 }
 

@@ -11,7 +11,7 @@ export const getStorageFailureStore = memoizeWeakly((_services: Services) =>
 );
 
 /** Runs `write` in a transaction. A failure is reported to the hiker at once, and returns false. */
-export function tryWrite(services: Services, write: () => void): boolean {
+export function tryWriteRecording(services: Services, write: () => void): boolean {
   try {
     runInTransaction(getAppDatabase(services), write);
     return true;

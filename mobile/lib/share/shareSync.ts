@@ -2,7 +2,7 @@ import { acknowledgementSchema } from '@lodgepole/core/api/share';
 import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
 
-import { getConnectivityStore } from '../network/connectivityStore';
+import { watchReconnect } from '../network/connectivityStore';
 import { showNotice } from '../notifications/notices';
 import { getRecordingStore } from '../recording/recordingStore';
 import type { Services } from '../services';
@@ -27,8 +27,7 @@ const STOP_RETRY_INTERVAL_MS = 15 * MS_PER_SECOND;
 /** Requests are tried whatever the phone says of its network, and at once when that returns. */
 const getSchedulers = memoizeWeakly((services: Services) => {
   const schedulers = { activeShare: createSendScheduler(), stops: createSendScheduler() };
-  getConnectivityStore(services).subscribe((current, previous) => {
-    if (!current.isOnline || previous.isOnline) return;
+  watchReconnect(services, () => {
     schedulers.activeShare.reset();
     schedulers.stops.reset();
     void syncShare(services);

@@ -3,7 +3,8 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@lodgepole/core/units/time';
 import { Mutex, noop, random } from 'es-toolkit';
 
 import { getQueryClient } from '../api/queryClient';
-import { getConnectivityStore } from '../network/connectivityStore';
+import { startTimeout } from '../clock/timeout';
+import { watchReconnect } from '../network/connectivityStore';
 import type { Services } from '../services';
 import { sendUpload } from './sendUpload';
 import type { Upload } from './upload';
@@ -58,10 +59,8 @@ export async function flushUploads(services: Services): Promise<void> {
 
 function scheduleRetry(services: Services): void {
   const queue = getQueueState(services);
-  queue.cancelRetry = services.clock.startInterval(() => {
-    queue.cancelRetry();
-    void flushUploads(services);
-  }, getRetryDelayMs(queue.retryCount));
+  const delayMs = getRetryDelayMs(queue.retryCount);
+  queue.cancelRetry = startTimeout(services.clock, delayMs, () => void flushUploads(services));
   queue.retryCount += 1;
 }
 
@@ -72,9 +71,7 @@ export function startUploadQueue(services: Services): void {
     void flushUploads(services);
   }
 
-  getConnectivityStore(services).subscribe((current, previous) => {
-    if (current.isOnline && !previous.isOnline) resumeQueue();
-  });
+  watchReconnect(services, resumeQueue);
   services.system.watchForeground(resumeQueue);
   resumeQueue();
 }

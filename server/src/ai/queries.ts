@@ -3,6 +3,7 @@ import { expandBbox, getBbox, getBboxAround } from '@lodgepole/core/geo/bbox';
 import type { LatLon, Position } from '@lodgepole/core/geo/coordinates';
 import { sql } from 'kysely';
 
+import { buildEnvelope } from '../database/envelope';
 import type { AiDependencies } from './aiDependencies';
 
 export type NearbyPlace = Place & { distanceM: number };
@@ -27,7 +28,7 @@ export async function listNearbyPlaces(
     SELECT ${PLACE_COLUMNS}, distance_m
     FROM ${catalog.getTable('places')}
     CROSS JOIN ST_DistanceSphere(geom, ST_Point(${origin.lon}, ${origin.lat}, 4326)) AS distance_m
-    WHERE geom && ST_MakeEnvelope(${sql.join(getBboxAround(origin, radiusM))}, 4326)
+    WHERE geom && ${buildEnvelope(getBboxAround(origin, radiusM))}
       AND distance_m <= ${radiusM}
       AND ${IS_POINT_FEATURE}
     ORDER BY distance_m, id
@@ -49,7 +50,7 @@ export async function listPlacesAlongLine(
     WITH passed_places AS (
       SELECT places.*, ST_LineLocatePoint(line, geom) AS line_fraction
       FROM ${catalog.getTable('places')}, ST_GeomFromGeoJSON(${lineJson}::text) AS line
-      WHERE geom && ST_MakeEnvelope(${sql.join(searchBbox)}, 4326)
+      WHERE geom && ${buildEnvelope(searchBbox)}
         AND ST_DWithin(geom::geography, line::geography, ${radiusM}, false)
         AND ${IS_POINT_FEATURE}
       ORDER BY prominence DESC, id

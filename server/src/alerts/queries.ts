@@ -11,6 +11,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { buildEnvelope } from '../database/envelope';
 import type { ServerDependencies } from '../dependencies';
 import type { AlertProperties } from './feeds/feed';
 import { getToleranceDeg, MIN_TOLERANCE_DEG } from './outlineLevels';
@@ -87,7 +88,7 @@ export function listAlertsInBbox(
   bbox: Bbox,
   feedIds: FeedId[] = feedIdSchema.options,
 ): Promise<AlertsResponse> {
-  const envelope = sql`ST_MakeEnvelope(${sql.join(bbox)}, 4326)`;
+  const envelope = sql`${buildEnvelope(bbox)}`;
   const matches = sql`
     SELECT DISTINCT alert_id, NULL
     FROM alert_pieces AS piece

@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { BYTES_PER_MEGABYTE } from '@lodgepole/core/units/dataSize';
 import pRetry from 'p-retry';
 
 import { getErrorMessage, OperatorError } from '../errors';
 import type { StageProgress } from '../importers/progress';
 
 export const MAX_RETRY_COUNT = 5;
-const BYTES_PER_MB = 1e6;
 
 export interface DownloadContext {
   progress: StageProgress;
@@ -95,7 +95,7 @@ export async function downloadFile(
     let sizeBytes = 0;
     for await (const bytes of (body ?? []) as AsyncIterable<Uint8Array>) {
       sizeBytes += bytes.length;
-      const sizeMb = (sizeBytes / BYTES_PER_MB).toFixed(1);
+      const sizeMb = (sizeBytes / BYTES_PER_MEGABYTE).toFixed(1);
       context.progress.setStatus(`${path.basename(filePath)}, ${sizeMb} MB`);
       yield bytes;
     }

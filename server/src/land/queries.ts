@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { buildEnvelope } from '../database/envelope';
 
 export const MAX_LISTED_PARCEL_COUNT = 500;
 
@@ -14,7 +15,7 @@ type ListedParcel = LandListResponse['parcels'][number];
 
 /** `ST_Envelope` turns a bbox without area into a valid point or line. */
 function toEnvelope(bbox: Bbox): RawBuilder<unknown> {
-  return sql`ST_Envelope(ST_MakeEnvelope(${sql.join(bbox)}, 4326))`;
+  return sql`ST_Envelope(${buildEnvelope(bbox)})`;
 }
 
 export async function listParcels(

@@ -1,3 +1,5 @@
+import { WEB_MERCATOR_WIDTH_M } from '@lodgepole/core/geo/tiles';
+
 /** Tile coordinate units per side. */
 export const TILE_EXTENT = 4096;
 
@@ -5,8 +7,6 @@ export const TILE_SIZE_PX = 512;
 
 /** Closer zooms draw the full geometry, which rounding moves by less than 3 m. */
 export const MAX_GENERALIZED_ZOOM = 10;
-
-const WEB_MERCATOR_WIDTH_M = 40_075_016.686;
 
 /** The side of one pixel in Web Mercator meters. */
 export function getPixelSizeM(zoom: number): number {

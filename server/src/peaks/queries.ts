@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { buildEnvelope } from '../database/envelope';
 
 export type Summit = Pick<Place, 'id' | 'name' | 'lat' | 'lon' | 'elevationM'>;
 
@@ -15,7 +16,7 @@ export async function listSummits(
   const { rows } = await sql<Summit>`
     SELECT id, name, ST_Y(geom) AS lat, ST_X(geom) AS lon, elevation_m
     FROM ${catalog.getTable('places')}
-    WHERE kind = 'peak' AND geom && ST_MakeEnvelope(${sql.join(bbox)}, 4326)
+    WHERE kind = 'peak' AND geom && ${buildEnvelope(bbox)}
   `.execute(database);
   return rows;
 }

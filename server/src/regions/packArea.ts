@@ -1,20 +1,17 @@
 import { expandBbox } from '@lodgepole/core/geo/bbox';
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { MAX_BOUNDARY_DISTANCE_M } from '@lodgepole/core/land/pointLookup';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { buildEnvelope } from '../database/envelope';
 
 /** The part of a catalog that a pack holds. */
 export interface PackArea {
   database: Database;
   catalog: Catalog;
   bounds: Bbox;
-}
-
-export function buildEnvelope(bbox: Bbox): RawBuilder<unknown> {
-  return sql`ST_MakeEnvelope(${sql.join(bbox)}, 4326)`;
 }
 
 /** Extends `bounds` by the farthest that a land lookup from within them reads. */

@@ -1,13 +1,13 @@
 import { MAX_SNAP_DISTANCE_M } from '@lodgepole/core/api/routing';
 import type { Bbox, LatLon, LineString } from '@lodgepole/core/geo/coordinates';
-import { EARTH_RADIUS_M, toRadians } from '@lodgepole/core/geo/distance';
+import { METERS_PER_DEGREE } from '@lodgepole/core/geo/distance';
 import { PROHIBITED_ACCESSES } from '@lodgepole/core/land/access';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { buildEnvelope } from '../database/envelope';
 
-const METERS_PER_DEGREE = EARTH_RADIUS_M * toRadians(1);
 const MAX_SNAP_DISTANCE_DEG = MAX_SNAP_DISTANCE_M / METERS_PER_DEGREE;
 
 /** Scrambles and climbing routes are in the graph, but no route may use one. */
@@ -127,7 +127,7 @@ export async function listEdges(
     FROM ${catalog.getTable('trail_edges')} AS edge
     WHERE ${IS_WALKABLE}
       AND component_id = ${componentId}
-      AND geom && ST_MakeEnvelope(${sql.join(bbox)}, 4326)
+      AND geom && ${buildEnvelope(bbox)}
   `.execute(database);
   return rows;
 }

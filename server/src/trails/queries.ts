@@ -12,6 +12,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { buildEnvelope } from '../database/envelope';
 import { listTrailPhotos } from '../photos/photoIndex';
 import { toTrailSummary, TRAIL_SUMMARY_COLUMNS, type TrailSummaryRow } from './trailSummary';
 
@@ -69,7 +70,7 @@ async function selectTrailsInBbox(
     SELECT ${TRAIL_COLUMNS}, ST_AsGeoJSON(simplified_geom)::json AS geometry
     FROM ${catalog.getTable('trails')}
     -- ST_Envelope turns a box without area into a valid point or line.
-    WHERE ST_Intersects(geom, ST_Envelope(ST_MakeEnvelope(${sql.join(bbox)}, 4326)))
+    WHERE ST_Intersects(geom, ST_Envelope(${buildEnvelope(bbox)}))
       AND ${buildFilterCondition(filters)}
     ORDER BY ${order}, id
     LIMIT ${limit + 1}

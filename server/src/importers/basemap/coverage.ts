@@ -7,6 +7,7 @@ import { uniqBy } from 'es-toolkit';
 import type { MultiPolygon } from 'geojson';
 import { sql } from 'kysely';
 
+import { buildEnvelope } from '../../database/envelope';
 import type { MbtilesReader } from '../../tiles/mbtiles';
 import type { TileFeature } from '../../tiles/vectorTile';
 import type { ImportContext } from '../stage';
@@ -39,7 +40,7 @@ export async function insertCoverage(
   );
   const { rows } = await sql<{ coverage: Coverage }>`
     WITH bounds AS (
-      SELECT ST_MakeEnvelope(${sql.join(bounds)}, 4326) AS geom
+      SELECT ${buildEnvelope(bounds)} AS geom
     ),
     cells AS (
       SELECT ST_Union(ST_Transform(ST_TileEnvelope(z, x, y), 4326)) AS geom
@@ -57,7 +58,7 @@ export async function insertCoverage(
     covered AS (
       SELECT ST_CollectionExtract(
         ST_Difference(
-          ST_Intersection(cells.geom, ST_MakeEnvelope(${sql.join(clipBbox)}, 4326)),
+          ST_Intersection(cells.geom, ${buildEnvelope(clipBbox)}),
           ST_Union(uncovered_states.geom, earlier_coverage.geom)
         ),
         3

@@ -1,6 +1,7 @@
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import { sql } from 'kysely';
 
+import { buildEnvelope } from '../../database/envelope';
 import type { ImportContext } from '../stage';
 
 /** About 2 km, so that the land just outside a dataset's outermost parcel has an answer. */
@@ -40,7 +41,7 @@ export async function buildCoverage({ database, bbox }: ImportContext): Promise<
     clipped AS (
       SELECT ST_Intersection(
         ST_Union(geom),
-        ST_MakeEnvelope(${sql.join(bbox ?? WORLD_BBOX)}, 4326)
+        ${buildEnvelope(bbox ?? WORLD_BBOX)}
       ) AS geom
       FROM extents
     )

@@ -3,6 +3,7 @@ import { UNITS_PER_DEGREE } from '@lodgepole/core/land/cellGeometry';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { buildEnvelope } from '../../database/envelope';
 import type { ImportContext } from '../stage';
 import { WORLD_BBOX } from './coverage';
 import { runConcurrently } from './runConcurrently';
@@ -62,7 +63,7 @@ function defineLeaves({ west, south }: RootCell, bbox: Bbox): RawBuilder<unknown
       SELECT
         square.*,
         ST_Envelope(
-          ST_Intersection(${SQUARE_ENVELOPE}, ST_MakeEnvelope(${sql.join(bbox)}, 4326))
+          ST_Intersection(${SQUARE_ENVELOPE}, ${buildEnvelope(bbox)})
         ) AS envelope
       FROM (
         VALUES (${west}::integer, ${south}::integer, ${ROOT_CELL_SIZE}::integer)

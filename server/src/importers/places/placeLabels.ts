@@ -1,9 +1,8 @@
+import { WEB_MERCATOR_WIDTH_M } from '@lodgepole/core/geo/tiles';
 import { MIN_PLACE_LABEL_ZOOM, PLACE_LABEL_KINDS } from '@lodgepole/core/map/tileSources';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-
-const WEB_MERCATOR_WIDTH_M = 40_075_016.686;
 
 /** One label of each kind per cell of 128 screen pixels leaves room for its text. */
 const CELLS_PER_TILE_SIDE = 4;

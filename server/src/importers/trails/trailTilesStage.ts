@@ -12,6 +12,7 @@ import type { Feature } from 'geojson';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { buildEnvelope } from '../../database/envelope';
 import type { MbtilesWriter } from '../../tiles/mbtiles';
 import type { TileFeature } from '../../tiles/vectorTile';
 import { TRAIL_TILESET } from '../../trails/trailTileset';
@@ -100,7 +101,7 @@ async function readTileIndex(database: Database, rootTile: TileId): Promise<GeoJ
   const { rows: features } = await sql<Feature<LineString, LineProperties>>`
     SELECT 'Feature' AS type, properties, ST_AsGeoJSON(geom)::json AS geometry
     FROM staged_map_lines
-    WHERE geom && ST_Expand(ST_MakeEnvelope(${sql.join(getTileBbox(rootTile))}, 4326), ${BUFFER_DEG})
+    WHERE geom && ST_Expand(${buildEnvelope(getTileBbox(rootTile))}, ${BUFFER_DEG})
   `.execute(database);
   return new GeoJSONVT(
     { type: 'FeatureCollection', features },

@@ -3,7 +3,8 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Catalog } from '../../catalog/catalog';
 import type { Database } from '../../database/connection';
-import { buildEnvelope, type PackArea } from '../packArea';
+import { buildEnvelope } from '../../database/envelope';
+import type { PackArea } from '../packArea';
 
 /** Intersection over union. An area that fits the bbox worse than this does not describe it. */
 const MIN_NAMED_AREA_FIT = 0.1;

@@ -6,6 +6,7 @@ import { createPackClient, type PackServer } from '@lodgepole/dev/packs/packClie
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 
+import { buildEnvelope } from '../../../database/envelope';
 import { buildEnvelope } from '../../packArea';
 
 const RANDOM_SEED = 5;

@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import type { RatingUpload, ReportUpload, SyncStatus, Upload } from './upload';
 
 async function postReport(services: Services, report: ReportUpload): Promise<void> {
-  const { id, trailId, tags, note, createdAtMs } = report;
+  const { id, trailId, tags, note, createdAtMs, installId } = report;
   const createdAt = new Date(createdAtMs).toISOString();
   const sentAt = new Date(services.clock.getNowMs()).toISOString();
   await requestApi(services, {
@@ -16,15 +16,20 @@ async function postReport(services: Services, report: ReportUpload): Promise<voi
     path: '/reports',
     body: { id, trailId, tags, note, createdAt, sentAt } satisfies ReportRequest,
     responseSchema: conditionReportSchema,
+    installId,
   });
 }
 
-async function postRating(services: Services, { trailId, stars }: RatingUpload): Promise<void> {
+async function postRating(
+  services: Services,
+  { trailId, stars, installId }: RatingUpload,
+): Promise<void> {
   await requestApi(services, {
     method: 'POST',
     path: '/ratings',
     body: { trailId, stars },
     responseSchema: ratingSchema,
+    installId,
   });
 }
 

@@ -9,6 +9,8 @@ type UploadBase = SyncStatus & {
   trailId: string;
   /** On the phone's clock. */
   createdAtMs: number;
+  /** The ID that it was queued under, once that has been reset. The server may already hold it. */
+  installId?: string;
 };
 
 export type ReportUpload = UploadBase & ReportDraft & { kind: 'report' };

@@ -53,8 +53,11 @@ export function removeUpload(services: Services, uploadId: string): Promise<void
   return updateUploads(services, (uploads) => uploads.filter(({ id }) => id !== uploadId));
 }
 
-export function removeSentUploads(services: Services): Promise<void> {
+/** Removes the sent uploads, and leaves the others to be sent under `previousInstallId`. */
+export function detachUploads(services: Services, previousInstallId: string): Promise<void> {
   return updateUploads(services, (uploads) =>
-    uploads.filter(({ syncState }) => syncState !== 'sent'),
+    uploads
+      .filter(({ syncState }) => syncState !== 'sent')
+      .map((upload) => ({ ...upload, installId: upload.installId ?? previousInstallId })),
   );
 }

@@ -7,6 +7,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { resetInstall } from '../../installId/resetInstall';
 import { getToastStore } from '../../toast/toastStore';
 import { queueRating, queueReport } from '../uploadActions';
 import { flushUploads, startUploadQueue } from '../uploadQueue';
@@ -75,6 +76,14 @@ describe('a report that got no response', () => {
     services.clock.advanceTime(5000);
 
     await expect.poll(listSyncStates).toEqual(['sent']);
+  });
+
+  it('is retried under its own install ID after a reset', async () => {
+    await resetInstall(services);
+    await flushUploads(services);
+
+    const [firstHeaders, retryHeaders] = request.mock.calls.map(([config]) => config.headers);
+    expect(retryHeaders).toEqual(firstHeaders);
   });
 
   it('keeps its id and createdAt, with a new sentAt', async () => {

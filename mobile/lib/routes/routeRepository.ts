@@ -24,7 +24,7 @@ type RouteRow = JsonColumns<
   'stops' | 'geometry' | 'elevationProfile'
 > & { avoidPrivateLand: number | null };
 
-function buildOutline({ coordinates }: LineString): Position[] {
+function sampleOutline({ coordinates }: LineString): Position[] {
   const line = measureLine(coordinates);
   return range(OUTLINE_EDGE_COUNT + 1).map((index) =>
     getPositionAlong(line, (line.lengthM * index) / OUTLINE_EDGE_COUNT),
@@ -45,7 +45,7 @@ export function writeRoute(services: Services, route: PlannedRoute, savedAtMs: n
       route.distanceM,
       route.gainM,
       JSON.stringify(route.stops),
-      JSON.stringify([buildOutline(route.geometry)]),
+      JSON.stringify([sampleOutline(route.geometry)]),
       JSON.stringify(route.geometry),
       JSON.stringify(route.elevationProfile),
       route.avoidPrivateLand === undefined ? null : Number(route.avoidPrivateLand),

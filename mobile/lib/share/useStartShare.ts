@@ -52,7 +52,7 @@ export function useStartShare(onStarted: () => void): ShareStarter {
   const [isPending, setIsPending] = useState(false);
   const [failure, setFailure] = useState<StartFailure | null>(null);
 
-  async function start(options: ShareOptions): Promise<void> {
+  async function startSharing(options: ShareOptions): Promise<void> {
     setIsPending(true);
     const nextFailure = await startAndSendLink(services, options).catch(classifyFailure);
     setIsPending(false);
@@ -60,5 +60,5 @@ export function useStartShare(onStarted: () => void): ShareStarter {
     if (!nextFailure) onStarted();
   }
 
-  return { start, isPending, failure };
+  return { start: startSharing, isPending, failure };
 }

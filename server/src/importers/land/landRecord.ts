@@ -4,11 +4,14 @@ import { getAgency } from '@lodgepole/core/land/agencies';
 
 export type Properties = Record<string, unknown>;
 
-export type Ownership = Omit<LandParcel, 'id' | 'isAccessDisputed' | 'areaM2' | 'bbox' | 'source'>;
+export type RecordOwnership = Omit<
+  LandParcel,
+  'id' | 'isAccessDisputed' | 'areaM2' | 'bbox' | 'source'
+>;
 
 /** What one source feature says about its polygons. A private easement has both parts. */
 export interface LandRecord {
-  ownership?: Ownership;
+  ownership?: RecordOwnership;
   designation?: LandDesignation;
   /** Records of one file with equal keys become one parcel. */
   mergeKey?: string;
@@ -47,7 +50,7 @@ export function requireAnyField(properties: Properties, ...fieldNames: string[])
 }
 
 interface OwnershipFields extends Partial<
-  Pick<Ownership, 'name' | 'ownerClass' | 'manager' | 'managerName'>
+  Pick<RecordOwnership, 'name' | 'ownerClass' | 'manager' | 'managerName'>
 > {
   owner: string;
   statedAccess?: LandAccess | null;
@@ -61,7 +64,7 @@ export function buildOwnership({
   manager = null,
   managerName = null,
   statedAccess = null,
-}: OwnershipFields): Ownership {
+}: OwnershipFields): RecordOwnership {
   const canNamePerson = ownerClass === 'private' || ownerClass === 'unknown';
   return {
     owner,

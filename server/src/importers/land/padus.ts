@@ -7,8 +7,8 @@ import {
   getFieldText,
   type LandFormat,
   type LandRecord,
-  type Ownership,
   type Properties,
+  type RecordOwnership,
   requireAnyField,
 } from './landRecord';
 import { normalizeUnitName } from './unitName';
@@ -110,7 +110,7 @@ function findControllingClass({
   return undefined;
 }
 
-function parseFee(fields: PadusFields): Ownership {
+function parseFee(fields: PadusFields): RecordOwnership {
   const owner = fields.owner ?? UNKNOWN_AGENCY_CODE;
   const ownerClass = owner === 'PVT' ? 'private' : findControllingClass(fields);
   return buildOwnership({ ...fields, owner, ownerClass });
@@ -124,7 +124,10 @@ function parseEasement({ owner, manager }: PadusFields): LandRecord {
 }
 
 /** PAD-US has military and tribal areas only as boundaries, which must not make land public. */
-function parseControlledArea(fields: PadusFields, ownerClass: 'military' | 'tribal'): Ownership {
+function parseControlledArea(
+  fields: PadusFields,
+  ownerClass: 'military' | 'tribal',
+): RecordOwnership {
   return buildOwnership({
     ...fields,
     owner: ownerClass === 'military' ? 'DOD' : 'TRIB',

@@ -4,7 +4,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
 import type { LocationService } from '../lib/platform/location';
-import { requestBackgroundPermission } from './backgroundLocationRequest';
+import { backgroundLocationPermission } from './backgroundLocationPermission';
 import { createPermission } from './permission';
 
 const TASK_NAME = 'lodgepole-location';
@@ -50,10 +50,7 @@ export const nativeLocation: LocationService = {
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,
   ),
-  backgroundPermission: createPermission(
-    Location.getBackgroundPermissionsAsync,
-    requestBackgroundPermission,
-  ),
+  backgroundPermission: backgroundLocationPermission,
 
   async getStatus() {
     const { ios, android } = await Location.getForegroundPermissionsAsync();

@@ -2,6 +2,8 @@ import type { PermissionResponse } from 'expo';
 import { getBackgroundPermissionsAsync, requestBackgroundPermissionsAsync } from 'expo-location';
 import { Alert, Platform } from 'react-native';
 
+import { createPermission } from './permission';
+
 /** Resolves to whether the hiker agreed to continue. */
 function showDisclosure(): Promise<boolean> {
   return new Promise((resolve) => {
@@ -21,9 +23,20 @@ function showDisclosure(): Promise<boolean> {
  * iOS shows the app's usage string with the request. Android opens a settings page with no
  * explanation, and Google Play requires a disclosure before it.
  */
-export async function requestBackgroundPermission(): Promise<PermissionResponse> {
+async function requestBackgroundPermission(): Promise<PermissionResponse> {
   const current = await getBackgroundPermissionsAsync();
   const needsDisclosure = Platform.OS === 'android' && !current.granted && current.canAskAgain;
   if (needsDisclosure && !(await showDisclosure())) return current;
   return requestBackgroundPermissionsAsync();
 }
+
+/** iOS offers "Always" once, at the first hike or share. expo-location forgets that on restart. */
+async function getBackgroundPermission(): Promise<PermissionResponse> {
+  const response = await getBackgroundPermissionsAsync();
+  return Platform.OS === 'ios' ? { ...response, canAskAgain: false } : response;
+}
+
+export const backgroundLocationPermission = createPermission(
+  getBackgroundPermission,
+  requestBackgroundPermission,
+);

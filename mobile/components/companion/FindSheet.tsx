@@ -1,5 +1,5 @@
 import { RADIUS } from '@lodgepole/core/design/layout';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';

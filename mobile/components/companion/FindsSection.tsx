@@ -1,5 +1,5 @@
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

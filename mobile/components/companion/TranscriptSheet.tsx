@@ -1,5 +1,5 @@
 import { SPACING } from '@lodgepole/core/design/layout';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

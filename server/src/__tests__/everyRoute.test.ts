@@ -1,3 +1,4 @@
+import { createModelStandIn } from '@lodgepole/dev/server/ai/modelStandIn';
 import { createInstallHeaders } from '@lodgepole/dev/server/installs';
 import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
@@ -8,7 +9,7 @@ import { createTestServer } from './support/testServer';
 
 const PAID_PATH = /^\/(land|alerts|fire|routes|ai)\b|^\/share$|^\/tiles\/[^/]+\/land\//;
 
-const testServer = await createTestServer();
+const testServer = await createTestServer({ languageModel: createModelStandIn().languageModel });
 afterAll(testServer.close);
 await importRegionFixture(testServer);
 const { server, dependencies } = testServer;

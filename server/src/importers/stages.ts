@@ -3,6 +3,7 @@ import { basemapStage } from './basemap/basemapStage';
 import { landStage } from './land/landStage';
 import { photosStage } from './photos/photosStage';
 import { placesStage } from './places/placesStage';
+import { routingStage } from './routingStage';
 import { searchStage } from './searchStage';
 import type { ImportPhase } from './stage';
 import { statesStage } from './states';
@@ -17,7 +18,7 @@ export const IMPORT_PHASES: ImportPhase[] = [
     concurrentStage: terrainStage,
   },
   {
-    stages: [placesStage, trailsStage, trailTilesStage, photosStage, searchStage],
+    stages: [placesStage, trailsStage, routingStage, trailTilesStage, photosStage, searchStage],
     concurrentStage: contourStage,
   },
 ];

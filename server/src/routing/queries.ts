@@ -1,11 +1,11 @@
 import { MAX_SNAP_DISTANCE_M } from '@lodgepole/core/api/routing';
 import type { Bbox, LatLon, LineString } from '@lodgepole/core/geo/coordinates';
 import { METERS_PER_DEGREE } from '@lodgepole/core/geo/distance';
-import { PROHIBITED_ACCESSES } from '@lodgepole/core/land/access';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
+import { selectProhibitedM } from './prohibitedLength';
 import { buildEnvelope } from '../database/envelope';
 
 const MAX_SNAP_DISTANCE_DEG = MAX_SNAP_DISTANCE_M / METERS_PER_DEGREE;
@@ -53,14 +53,6 @@ export interface EdgeLine {
   trailName: string | null;
 }
 
-function selectProhibitedM(catalog: Catalog, line: RawBuilder<unknown>): RawBuilder<number> {
-  return sql`(
-    SELECT coalesce(sum(ST_Length(ST_Intersection(piece.geom, ${line})::geography)), 0)
-    FROM ${catalog.getTable('land_pieces')} AS piece
-    WHERE piece.access = ANY(${PROHIBITED_ACCESSES}) AND ST_Intersects(piece.geom, ${line})
-  )`;
-}
-
 /** For each stop, one snap per component within `MAX_SNAP_DISTANCE_M`. */
 export async function listSnaps(
   { database, catalog }: RoutingContext,
@@ -98,8 +90,11 @@ export async function listSnaps(
       trail.name AS trail_name,
       ST_X(scaled_point) / lon_scale AS lon,
       ST_Y(scaled_point) AS lat,
-      ${selectProhibitedM(catalog, sql`edge.geom`)} AS prohibited_m,
-      ${selectProhibitedM(catalog, lineToPoint)} AS prohibited_offset_m
+      prohibited_m,
+      CASE
+        WHEN prohibited_m = 0 THEN 0
+        ELSE ${selectProhibitedM(catalog, lineToPoint)}
+      END AS prohibited_offset_m
     FROM
       nearest_edges AS edge
       JOIN ${catalog.getTable('trail_components')} AS component ON component.id = component_id
@@ -118,12 +113,11 @@ export async function listEdges(
 ): Promise<LocatedEdge[]> {
   const { rows } = await sql<LocatedEdge>`
     SELECT
-      id AS edge_id, start_node_id, end_node_id, length_m,
+      id AS edge_id, start_node_id, end_node_id, length_m, prohibited_m,
       ST_X(ST_StartPoint(geom)) AS start_lon,
       ST_Y(ST_StartPoint(geom)) AS start_lat,
       ST_X(ST_EndPoint(geom)) AS end_lon,
-      ST_Y(ST_EndPoint(geom)) AS end_lat,
-      ${selectProhibitedM(catalog, sql`edge.geom`)} AS prohibited_m
+      ST_Y(ST_EndPoint(geom)) AS end_lat
     FROM ${catalog.getTable('trail_edges')} AS edge
     WHERE ${IS_WALKABLE}
       AND component_id = ${componentId}

@@ -55,7 +55,7 @@ test('land ownership works in airplane mode after Save map', async ({ app, page 
   await expect
     .poll(() => queryRenderedFeatures(page, 'land-fill'))
     .toContainEqual(expect.objectContaining({ owner_class: 'forest_service' }));
-  await expect(page.getByText(/^You're on/)).toBeVisible();
+  await expect(page.getByText(/^You’re on/)).toBeVisible();
 });
 
 test('search and Trail detail use a saved region while every request hangs', async ({

@@ -97,9 +97,6 @@ test('saved regions', async ({ app, page, capture }) => {
 test('Save map', async ({ app, page, capture }) => {
   const trail = await app.findTrail('Mirror Lake');
   await app.open(`/trails/${trail.id}`);
-  await page.getByText(/^About [\d.]+ MB/).scrollIntoViewIfNeeded();
-  await capture('save-map');
-
   await page.getByRole('button', { name: 'Start hike here' }).click();
   await page.getByRole('button', { name: 'Not now' }).waitFor();
   await capture('save-map-offer');
@@ -111,4 +108,7 @@ test('Save map', async ({ app, page, capture }) => {
     .last()
     .waitFor();
   await capture('save-map-downloading');
+
+  await page.getByRole('button', { name: 'Back, and keep recording' }).click();
+  await capture('trail-saving-map');
 });

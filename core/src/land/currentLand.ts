@@ -55,5 +55,5 @@ export function findCurrentLand(cells: LandCell[], fix: LandFix): CurrentLand {
 export function describeCurrentLand({ status, parcel }: Ownership): string {
   if (!parcel) return WORDING_BY_STATUS[status === 'no_data' ? 'no_data' : 'no_record'].headline;
   const { phrase } = OWNER_CLASSES[parcel.access === 'private' ? 'private' : parcel.ownerClass];
-  return parcel.access === 'closed' ? `You're on closed ${phrase}` : `You're on ${phrase}`;
+  return parcel.access === 'closed' ? `You’re on closed ${phrase}` : `You’re on ${phrase}`;
 }

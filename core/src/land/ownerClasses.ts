@@ -5,7 +5,7 @@ interface OwnerClassStyle {
   label: string;
   /** For the card's overline, and the title of a parcel without a name. */
   title: string;
-  /** Completes "You're on …". */
+  /** Completes "You’re on …". */
   phrase: string;
   color: string;
 }

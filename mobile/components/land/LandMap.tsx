@@ -1,3 +1,4 @@
+import { isInBbox } from '@lodgepole/core/geo/bbox';
 import type { Viewport } from '@lodgepole/core/map/camera';
 import { buildParcelOverlay } from '@lodgepole/core/map/overlays/landOverlays';
 import { buildPinOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
@@ -17,6 +18,7 @@ import { useLandStyle } from '../../lib/land/landLayerStore';
 import { useLandAtPoint } from '../../lib/land/landQueries';
 import type { LandInspector } from '../../lib/land/useLandInspector';
 import { useTileSets } from '../../lib/map/useTileSets';
+import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useTheme } from '../../lib/theme/theme';
 import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
 import { CoverageBadge } from './CoverageBadge';
@@ -43,9 +45,13 @@ export function LandMap({
   const tileSets = useTileSets();
   const landStyle = useLandStyle();
   const isUnlocked = useHasFeature('landOwnership');
+  const isRecording = useIsRecording();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const point = selection?.coordinate ?? null;
   const land = useLandAtPoint(point).data;
+  const isUserInView = !viewport || (userLocation && isInBbox(userLocation, viewport.bbox));
+  // Over a distant view the badge would seem to describe that view, but a hike needs its warnings.
+  const hasCurrentLandBadge = isUnlocked && !point && (isUserInView || isRecording);
 
   useEffect(() => {
     if (point) ref.current?.moveCamera({ center: point });
@@ -67,7 +73,7 @@ export function LandMap({
       land={landStyle}
       badges={
         <>
-          {isUnlocked && userLocation && !point && (
+          {hasCurrentLandBadge && userLocation && (
             <CurrentLandBadge
               fix={userLocation}
               onPress={() => selectPoint({ coordinate: userLocation, trailId: null })}

@@ -19,6 +19,9 @@ import { ScaleBar } from './ScaleBar';
 /** Leaves room for a button in the opposite corner of a 360-point screen. */
 const MAX_CAPTION_WIDTH = 184;
 
+/** On a shorter map the scale bar would cover the line shown, so the caption is one thin row. */
+const MIN_SCALE_BAR_MAP_HEIGHT = 400;
+
 /** Clears the compass on one side and the map's buttons on the other. */
 const BADGE_MARGIN = SCREEN_MARGIN + MIN_TOUCH_TARGET + SPACING.xs;
 
@@ -44,6 +47,7 @@ export function MapControls({
 
   const { center, zoom, bearingDeg } = getViewport(camera, { size, padding });
   const isRotated = Math.round(bearingDeg) % 360 !== 0;
+  const hasScaleBar = size.height >= MIN_SCALE_BAR_MAP_HEIGHT;
   return (
     <View style={[styles.area, padding]}>
       <View style={styles.badges}>
@@ -62,10 +66,10 @@ export function MapControls({
         testID="map-credits"
         accessibilityHint="Shows the map credits"
         onPress={() => setIsSheetOpen(true)}
-        style={styles.captionTarget}
+        style={[styles.captionTarget, !hasScaleBar && styles.thinCaptionTarget]}
       >
-        <View style={styles.caption}>
-          <ScaleBar metersPerPoint={getMetersPerPoint(center.lat, zoom)} />
+        <View style={[styles.caption, !hasScaleBar && styles.thinCaption]}>
+          {hasScaleBar && <ScaleBar metersPerPoint={getMetersPerPoint(center.lat, zoom)} />}
           {/* The sheet has the same credits at the hiker's text size. */}
           <Text
             variant="caption"
@@ -110,5 +114,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.small,
     backgroundColor: colors.mapCaption,
   },
+  thinCaptionTarget: { bottom: SPACING.xs, maxWidth: '96%' },
+  thinCaption: { paddingHorizontal: 6, paddingVertical: 1 },
   credits: { fontSize: 9, lineHeight: 11 },
 }));

@@ -8,7 +8,7 @@ import { TrailAlerts } from '../alerts/TrailAlerts';
 import { AskAboutTrailRow } from '../companion/AskAboutTrailRow';
 import { TrailLandSection } from '../land/LandSection';
 import { PhotoGallery } from '../photos/PhotoGallery';
-import { SaveMapRow } from '../regions/SaveMapRow';
+import { SaveMapButton } from '../regions/SaveMapButton';
 import { ConditionsSection } from '../reports/ConditionsSection';
 import { RatingSection } from '../reports/RatingSection';
 import { ActionBar } from '../ui/ActionBar';
@@ -53,9 +53,6 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <TrailFigures trail={trail} />
         <TrailAlerts trail={trail} />
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
-        <ListGroup>
-          <SaveMapRow name={trail.name} bbox={trail.bbox} />
-        </ListGroup>
         <TrailLandSection trail={trail} />
         <ConditionsSection trail={trail} />
         <PhotoGallery trail={trail} />
@@ -81,6 +78,7 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         />
       </TrailTopBar>
       <ActionBar>
+        <SaveMapButton name={trail.name} bbox={trail.bbox} />
         <StartHikeButton trail={trail} />
       </ActionBar>
     </>

@@ -54,13 +54,13 @@ describe('land wording', () => {
   });
 
   it.each([
-    ["You're on Forest Service land", 'parcel', FOREST],
+    ['You’re on Forest Service land', 'parcel', FOREST],
     [
-      "You're on private land",
+      'You’re on private land',
       'parcel',
       buildParcel({ access: 'private', isAccessDisputed: true }),
     ],
-    ["You're on closed local government land", 'parcel', WATERSHED],
+    ['You’re on closed local government land', 'parcel', WATERSHED],
     ['No public record: may be private', 'no_record', null],
     ['No land data for this area', 'no_data', null],
   ] as const)('says "%s"', (expected, status, parcel) => {

@@ -178,9 +178,9 @@ describe('the card', () => {
 
 describe('the current land', () => {
   it.each([
-    [500, "You're on Forest Service land"],
+    [500, 'You’re on Forest Service land'],
     [940, 'Private land 200 ft away'],
-    [1250, "You're on private land"],
+    [1250, 'You’re on private land'],
     [2000, 'No public record: may be private'],
     [3005, 'Near a boundary'],
     [4500, 'Access unknown'],

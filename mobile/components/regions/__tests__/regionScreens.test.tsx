@@ -17,6 +17,7 @@ import { getExploreStore } from '../../../lib/trails/exploreStore';
 import { TopoMap } from '../../map/TopoMap';
 import { AddRegionScreen } from '../AddRegionScreen';
 import { RegionsSection } from '../RegionsSection';
+import { SaveMapButton } from '../SaveMapButton';
 import { SaveMapOffer } from '../SaveMapOffer';
 import { SaveMapRow } from '../SaveMapRow';
 
@@ -183,6 +184,28 @@ describe('Save map', () => {
       pathname: '/paywall',
       params: { feature: 'unlimitedRegions' },
     });
+  });
+});
+
+describe('Save map in the action bar', () => {
+  const button = <SaveMapButton name="Summit Trail" bbox={TRAIL_BBOX} />;
+
+  it('shows the progress of the download that it starts', async () => {
+    await renderWithServices(button);
+
+    await userEvent.press(await screen.findByLabelText('Save map, about 24 MB'));
+
+    expect(await screen.findByRole('button', { name: 'Saving 0%' })).toBeOnTheScreen();
+  });
+
+  it('asks before saving an area that has no terrain', async () => {
+    serveEstimate({ terrainCoverage: 'none' });
+    const services = await renderWithServices(button);
+
+    await userEvent.press(await screen.findByLabelText('Save map, about 24 MB'));
+
+    expect(screen.getByText('It has no contours or hill shading.')).toBeOnTheScreen();
+    expect(listRegions(services)).toEqual([]);
   });
 });
 

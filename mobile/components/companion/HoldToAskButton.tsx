@@ -1,5 +1,6 @@
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 
 import type { Dictation } from '../../lib/companion/useDictation';
 import { useIsOnline } from '../../lib/network/connectivityStore';
@@ -7,7 +8,6 @@ import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
 import { MAX_HEADING_SCALE, Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 /** A thumb drifts while the hiker walks and talks. */
 const PRESS_RETENTION_OFFSET = 120;
@@ -22,22 +22,29 @@ export function HoldToAskButton({ dictation, onHoldStart }: HoldToAskButtonProps
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const isListening = dictation.status === 'listening';
+  const isDisabled = !isOnline && !isListening;
 
   function handlePressIn(): void {
     onHoldStart();
     dictation.startListening();
   }
 
+  // Not a Touchable, which would dim the label for the whole hold.
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label="Hold to ask"
       accessibilityHint="Double-tap and hold, speak, then let go"
-      disabled={!isOnline && !isListening}
+      disabled={isDisabled}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={handlePressIn}
       onPressOut={dictation.stopListening}
       onPress={() => haptics.playEffect('selection')}
-      style={[styles.button, isListening && styles.listeningButton]}
+      style={[
+        styles.button,
+        isListening && styles.listeningButton,
+        isDisabled && styles.disabledButton,
+      ]}
     >
       <Icon
         name={isListening ? 'radio-button-on' : 'mic'}
@@ -51,7 +58,7 @@ export function HoldToAskButton({ dictation, onHoldStart }: HoldToAskButtonProps
       >
         {isListening ? 'Let go to ask' : 'Hold to ask'}
       </Text>
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -67,5 +74,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.accent,
   },
   listeningButton: { backgroundColor: colors.text },
+  disabledButton: { opacity: 0.5 },
   label: { flexShrink: 1, userSelect: 'none' },
 }));

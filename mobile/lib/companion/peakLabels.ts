@@ -98,15 +98,17 @@ function areOverlapping(first: PeakLabel, second: PeakLabel): boolean {
   );
 }
 
-/** The rows above the summit, nearest first. A summit at the top edge gets one below it. */
+/** The rows above the summit, nearest first. The last resort is one row below it. */
 function listCandidateLabels(summit: ProjectedPeak, viewport: PhotoViewport): PeakLabel[] {
   const { width, height } = PEAK_LABEL_SIZE;
   const left = clamp(summit.x - width / 2, LABEL_GAP, viewport.width - width - LABEL_GAP);
   const nearestTop = summit.y - MIN_LEADER_LENGTH - height;
-  if (nearestTop < 0) return [{ ...summit, left, top: summit.y + MIN_LEADER_LENGTH }];
-  return range(MAX_ROW_COUNT)
-    .map((rowIndex) => ({ ...summit, left, top: nearestTop - rowIndex * (height + LABEL_GAP) }))
-    .filter(({ top }) => top >= 0);
+  const topsAbove = range(MAX_ROW_COUNT).map(
+    (rowIndex) => nearestTop - rowIndex * (height + LABEL_GAP),
+  );
+  return [...topsAbove, summit.y + MIN_LEADER_LENGTH]
+    .filter((top) => top >= 0 && top + height <= viewport.height)
+    .map((top) => ({ ...summit, left, top }));
 }
 
 /** Greedy placement: earlier summits have priority, and one with no free row gets no label. */

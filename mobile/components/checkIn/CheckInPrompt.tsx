@@ -20,6 +20,7 @@ import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { SosDisclaimer } from '../share/SosDisclaimer';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 import { CheckInOutcome } from './CheckInOutcome';
 import { CountdownRing } from './CountdownRing';
@@ -64,17 +65,19 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
     >
       <StatusBar style="light" />
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.group}>
-          <Text variant="overline" color="onAccent" align="center">
-            Safety check-in
-          </Text>
-          <Text variant="display" color="onAccent" align="center" role="heading">
-            Are you OK?
-          </Text>
-          <Text color="onAccent" align="center">
-            {getReason()}
-          </Text>
-        </View>
+        <CompactTextScale>
+          <View style={styles.group}>
+            <Text variant="overline" color="onAccent" align="center">
+              Safety check-in
+            </Text>
+            <Text variant="display" color="onAccent" align="center" role="heading">
+              Are you OK?
+            </Text>
+            <Text color="onAccent" align="center">
+              {getReason()}
+            </Text>
+          </View>
+        </CompactTextScale>
         <CountdownRing
           size={Math.round(
             height * (isUnanswered ? UNANSWERED_RING_HEIGHT_RATIO : RING_HEIGHT_RATIO),
@@ -102,8 +105,10 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
             {"I'm OK"}
           </Text>
         </Touchable>
-        <NeedHelpButton />
-        <SosDisclaimer color="onAccent" />
+        <CompactTextScale>
+          <NeedHelpButton />
+          <SosDisclaimer color="onAccent" />
+        </CompactTextScale>
       </View>
     </View>
   );

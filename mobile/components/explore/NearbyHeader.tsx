@@ -9,6 +9,7 @@ import { useTrailCards } from '../../lib/trails/useTrailCards';
 import { IconButton } from '../ui/IconButton';
 import { SheetHandle } from '../ui/SheetHandle';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 import { SNAP_INDEXES, useIsListOpen } from './sheetSnapping';
 import { SortButton } from './SortButton';
 
@@ -31,9 +32,11 @@ export function NearbyHeader(): ReactElement {
       <SheetHandle />
       <View style={styles.row}>
         <View style={styles.title}>
-          <Text variant="cardTitle" role="heading" numberOfLines={1} style={styles.titleText}>
-            Trails nearby
-          </Text>
+          <CompactTextScale>
+            <Text variant="cardTitle" role="heading" numberOfLines={1} style={styles.titleText}>
+              Trails nearby
+            </Text>
+          </CompactTextScale>
           {isLoading && trails.length > 0 && (
             <ActivityIndicator color={colors.textMuted} aria-label="Updating trails" />
           )}

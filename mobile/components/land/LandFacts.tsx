@@ -54,11 +54,13 @@ export function LandFacts({
 }): ReactElement | null {
   const styles = useStyles();
   if (!parcel && designations.length === 0) return null;
+  const ownerName = parcel && getAgency(parcel.owner).name;
+  const managerName = parcel && getManagerName(parcel);
   return (
     <>
       <View style={styles.group}>
-        {parcel && <FactRow label="Owner" values={[getAgency(parcel.owner).name]} />}
-        {parcel && <FactRow label="Manager" values={compact([getManagerName(parcel)])} />}
+        <FactRow label="Owner" values={compact([ownerName])} />
+        {managerName !== ownerName && <FactRow label="Manager" values={compact([managerName])} />}
         <FactRow label="Within" values={uniq(designations.map(getDesignationTitle))} />
         {designations.length > 0 && parcel?.access !== 'public' && (
           <Text variant="footnote" color="textMuted">

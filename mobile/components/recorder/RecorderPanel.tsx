@@ -11,24 +11,29 @@ import { CheckInRow } from '../checkIn/CheckInRow';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
+import { useTextScale } from '../ui/textScale';
 import { DistanceFigure } from './DistanceFigure';
 import { FloatingCard } from './FloatingCard';
 import { LiveMetrics } from './LiveMetrics';
 import { RecordingStatus } from './RecordingStatus';
 import { WayBackChip } from './WayBackChip';
 
+/** Fits the expanded panel and a usable map at the default text size. */
+const MIN_EXPANDED_LAYOUT_HEIGHT = 480;
+
 interface RecorderPanelProps {
-  /** Applies until the hiker expands or collapses the panel. */
-  isExpandedByDefault: boolean;
+  /** The height that the panel shares with the map. */
+  availableHeight: number;
   onFinish: () => void;
 }
 
-export function RecorderPanel({ isExpandedByDefault, onFinish }: RecorderPanelProps): ReactElement {
+export function RecorderPanel({ availableHeight, onFinish }: RecorderPanelProps): ReactElement {
   const styles = useStyles();
   const services = useServices();
   const isPaused = useRecording(({ pause }) => pause !== null);
   const [isExpandedOverride, setIsExpandedOverride] = useState<boolean | null>(null);
-  const isExpanded = isExpandedOverride ?? isExpandedByDefault;
+  const canFitExpanded = availableHeight >= MIN_EXPANDED_LAYOUT_HEIGHT * useTextScale();
+  const isExpanded = isExpandedOverride ?? canFitExpanded;
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
 
   function togglePause(): void {
@@ -55,7 +60,7 @@ export function RecorderPanel({ isExpandedByDefault, onFinish }: RecorderPanelPr
           onPress={() => setIsExpandedOverride(!isExpanded)}
         />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={styles.figures}>
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.figures}>
         <DistanceFigure />
         {isExpanded && <LiveMetrics />}
         {isExpanded && (

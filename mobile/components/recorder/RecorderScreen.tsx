@@ -15,9 +15,6 @@ import { RecorderBanners } from './RecorderBanners';
 import { RecorderMap } from './RecorderMap';
 import { RecorderPanel } from './RecorderPanel';
 
-/** The height below the banners that fits the expanded panel and a usable map. */
-const MIN_EXPANDED_LAYOUT_HEIGHT = 500;
-
 export function RecorderScreen(): ReactElement {
   const isRecording = useIsRecording();
   const { isFinishing, finish } = useFinishHike(finishHike);
@@ -53,10 +50,7 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
         <View style={styles.uncoveredArea} onLayout={measureUncoveredArea} />
         {!landInspector.selection && (
           <CompactTextScale>
-            <RecorderPanel
-              isExpandedByDefault={frame.height - padding.top >= MIN_EXPANDED_LAYOUT_HEIGHT}
-              onFinish={onFinish}
-            />
+            <RecorderPanel availableHeight={frame.height - padding.top} onFinish={onFinish} />
           </CompactTextScale>
         )}
       </View>

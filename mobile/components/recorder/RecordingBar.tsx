@@ -14,12 +14,18 @@ import { useUnits } from '../../lib/settings/settingsStore';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 import { RecordingStatus } from './RecordingStatus';
 
 /** Sits above the tabs during a hike, and leads back to the Recorder. */
 export function RecordingBar(): ReactElement | null {
-  return useIsRecording() ? <ActiveBar /> : null;
+  if (!useIsRecording()) return null;
+  return (
+    <CompactTextScale>
+      <ActiveBar />
+    </CompactTextScale>
+  );
 }
 
 function ActiveBar(): ReactElement {

@@ -56,7 +56,12 @@ export function Chip({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  touchTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: {
+    minHeight: MIN_TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   pill: {
     minHeight: 34,
     maxWidth: '100%',

@@ -7,7 +7,7 @@ import { useTheme } from '../../lib/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type Action, TextButton } from './TextButton';
-import { useTextScale } from './textScale';
+import { useIsTextLarge, useTextScale } from './textScale';
 import { type Tone, TONE_COLORS } from './tone';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -32,13 +32,20 @@ export function Notice({ tone, title, message, icon, action, style }: NoticeProp
   const { colors } = useTheme();
   const { fill, foreground } = TONE_COLORS[tone];
   const titleLineHeight = TEXT_STYLES.bodySmall.lineHeight * useTextScale();
+  const isTextLarge = useIsTextLarge();
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[fill] }, style]}
     >
-      <View style={styles.body}>
+      <View
+        style={[
+          styles.body,
+          message === undefined && styles.titleOnlyBody,
+          isTextLarge && styles.fullWidthBody,
+        ]}
+      >
         <View style={[styles.icon, { height: titleLineHeight }]}>
           <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={foreground} />
         </View>
@@ -77,6 +84,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: 10,
   },
+  titleOnlyBody: { flexBasis: 150 },
+  fullWidthBody: { flexBasis: '100%' },
   icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -21,6 +21,9 @@ import { SheetHandle } from './SheetHandle';
 const ENTRY_OFFSET = 160;
 const CLOSE_DRAG_DISTANCE = 80;
 
+/** Covers the Map's own sheet, whose edge would otherwise show through a clear backdrop. */
+const MIN_LOW_SHEET_HEIGHT = 304;
+
 interface SheetProps extends PropsWithChildren {
   title: string;
   overline?: string;
@@ -71,7 +74,10 @@ export function Sheet({
         <Animated.View
           style={[
             styles.sheet,
-            hasClearBackdrop && styles.lowSheet,
+            hasClearBackdrop && [
+              styles.lowSheet,
+              { minHeight: MIN_LOW_SHEET_HEIGHT + insets.bottom },
+            ],
             { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
             slideStyle,
           ]}

@@ -15,7 +15,7 @@ const MAX_SUBHEADING_SCALE = 1.7;
 function getMaxScale(variant: TextVariant): number {
   if (variant === 'sectionTitle' || variant === 'cardTitle') return MAX_SUBHEADING_SCALE;
   const isHeading = TEXT_STYLES[variant].fontFamily === FONT_FAMILIES.heading;
-  return isHeading ? MAX_HEADING_SCALE : MAX_BODY_SCALE;
+  return isHeading || variant === 'overline' ? MAX_HEADING_SCALE : MAX_BODY_SCALE;
 }
 
 interface TextProps extends NativeTextProps {

@@ -8,7 +8,7 @@ const MAX_COMPACT_SCALE = 1.3;
 
 export const MaxTextScaleContext = createContext(MAX_BODY_SCALE);
 
-/** Limits the text scale of controls that float over a map, which would otherwise cover it. */
+/** Limits the text scale of fixed controls, which would otherwise cover the map or page. */
 export function CompactTextScale({ children }: PropsWithChildren): ReactElement {
   return <MaxTextScaleContext value={MAX_COMPACT_SCALE}>{children}</MaxTextScaleContext>;
 }

@@ -69,7 +69,10 @@ export async function queryLandTile(
     WITH polygons AS MATERIALIZED (
       SELECT id, name, owner_class, access, area_m2, ${toTileGeometry(sql`geom`)} AS geom
       FROM (${selectPolygons(catalog, z, bounds)}) AS polygon
-      JOIN ${catalog.getTable('land_parcels')} AS parcel ON parcel.id = polygon.parcel_id
+      -- LIMIT forces an index lookup. For a join, the planner overrates ST_Dump and scans the table.
+      CROSS JOIN LATERAL (
+        SELECT * FROM ${catalog.getTable('land_parcels')} WHERE id = polygon.parcel_id LIMIT 1
+      ) AS parcel
       WHERE ST_Area(geom) >= ${minAreaPx2 * pixelSizeM ** 2}
     ),
     parcels AS (

@@ -31,7 +31,7 @@ async function deriveTables(context: ImportContext): Promise<number> {
 
 export const landStage: ImportStage = {
   title: 'Land',
-  version: 2,
+  version: 3,
   async run(context) {
     const { database, catalog } = context;
     await createLandTables(database);

@@ -9,7 +9,7 @@ import type { ImportContext } from '../stage';
 import { runConcurrently } from './runConcurrently';
 
 /** Up to this zoom a tile can hold thousands of parcels, too many to render on request. */
-const MAX_STORED_ZOOM = 8;
+const MAX_STORED_ZOOM = 9;
 
 export async function writeOverviewTiles({
   database,

@@ -54,6 +54,15 @@ test('land cards', async ({ app, hiker, page, capture }) => {
   }
 });
 
+test('expanded land card', async ({ app, hiker, page, capture }, { project }) => {
+  test.skip(project.name.endsWith('large'), 'The whole card fits a large phone.');
+  await app.open('/', { tier: 'pro' });
+  await moveMapTo({ page, hiker }, POINTS_BY_KIND.wilderness);
+  await page.getByText('You’re on Forest Service land').click();
+  await page.getByRole('button', { name: 'More', exact: true }).click();
+  await capture('land-card-expanded');
+});
+
 test('land along a trail', async ({ app, hiker, page, capture }) => {
   const trail = await app.findTrail('Granite Creek');
   await app.open(`/trails/${trail.id}`);

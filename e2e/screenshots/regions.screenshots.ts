@@ -85,7 +85,7 @@ test('saved regions', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'Osprey Lake' }).click();
   await page.getByRole('button', { name: 'Show on map' }).click();
   await page.getByTestId('topo-map').waitFor();
-  await capture('map-offline');
+  await capture('map-saved-region');
   await panUntilNotDownloaded(page);
   await capture('map-not-downloaded');
 

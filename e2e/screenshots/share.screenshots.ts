@@ -67,3 +67,15 @@ test('recorder and check-in while sharing', async ({ app, hiker, page, capture }
   await page.getByRole('button', { name: 'Live share is on' }).waitFor();
   await capture('recorder-sharing');
 });
+
+test('recorder with every banner', async ({ app, hiker, page, capture }) => {
+  const permissions = { backgroundLocation: 'denied', notifications: 'denied' } as const;
+  await startTrailHike({ app, hiker, page }, { tier: 'pro', permissions });
+  await app.restart('/safety');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Share my location');
+  await submitShare(page);
+  await page.getByRole('button', { name: /^Recording/ }).click();
+  await page.getByRole('button', { name: 'Live share is on' }).waitFor();
+  await capture('recorder-all-banners');
+});

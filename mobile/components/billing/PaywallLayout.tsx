@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../lib/theme/theme';
+import { CompactTextScale } from '../ui/textScale';
 import { PaywallArtwork } from './PaywallArtwork';
 
 interface PaywallLayoutProps extends PropsWithChildren {
@@ -29,7 +30,7 @@ export function PaywallLayout({
         <View style={styles.sheet}>{children}</View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
-        {footer}
+        <CompactTextScale>{footer}</CompactTextScale>
       </View>
     </View>
   );

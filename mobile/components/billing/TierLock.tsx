@@ -7,6 +7,7 @@ import { TIER_NAMES } from '../../lib/billing/plans';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 
 /** Marks a locked feature with the tier that unlocks it. */
 export function TierLock({ feature }: { feature: PaidFeature }): ReactElement {
@@ -15,9 +16,11 @@ export function TierLock({ feature }: { feature: PaidFeature }): ReactElement {
   return (
     <View accessible role="img" aria-label={`Needs ${tierName}`} style={styles.badge}>
       <Icon name="lock-closed" size={12} color="accentText" />
-      <Text variant="caption" weight="semibold" color="accentText">
-        {tierName}
-      </Text>
+      <CompactTextScale>
+        <Text variant="caption" weight="semibold" color="accentText">
+          {tierName}
+        </Text>
+      </CompactTextScale>
     </View>
   );
 }

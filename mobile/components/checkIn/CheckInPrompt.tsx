@@ -27,6 +27,8 @@ import { CountdownRing } from './CountdownRing';
 import { NeedHelpButton } from './NeedHelpButton';
 
 const TICK_INTERVAL_MS = 250;
+/** A second line of the title would push the countdown out of view on a small phone. */
+const MAX_TITLE_SCALE = 1.2;
 const RING_HEIGHT_RATIO = 0.28;
 /** Leaves room for the coordinates and the SOS button. */
 const UNANSWERED_RING_HEIGHT_RATIO = 0.18;
@@ -70,7 +72,13 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
             <Text variant="overline" color="onAccent" align="center">
               Safety check-in
             </Text>
-            <Text variant="display" color="onAccent" align="center" role="heading">
+            <Text
+              variant="display"
+              color="onAccent"
+              align="center"
+              role="heading"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
               Are you OK?
             </Text>
             <Text color="onAccent" align="center">

@@ -8,6 +8,7 @@ import { buildProfileChart, type ProfileChart } from '../../lib/elevation/profil
 import { type ProfileSample, sampleProfile } from '../../lib/elevation/profileSample';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 import { ProfilePlot } from './ProfilePlot';
 import { Scrubber } from './Scrubber';
 
@@ -62,41 +63,43 @@ export function ElevationProfile({
 
   const readout = cursor ? formatSample(cursor, units) : formatRange(chart, units);
   return (
-    <View style={styles.container}>
-      <View aria-hidden style={styles.row}>
-        <Text
-          variant="footnote"
-          weight="semibold"
-          color={cursor ? 'text' : 'textSecondary'}
-          isTabular
-        >
-          {readout}
-        </Text>
-        {!cursor && (
-          <Text variant="caption" color="textMuted">
-            Drag to explore
+    <CompactTextScale>
+      <View style={styles.container}>
+        <View aria-hidden style={styles.row}>
+          <Text
+            variant="footnote"
+            weight="semibold"
+            color={cursor ? 'text' : 'textSecondary'}
+            isTabular
+          >
+            {readout}
           </Text>
+          {!cursor && (
+            <Text variant="caption" color="textMuted">
+              Drag to explore
+            </Text>
+          )}
+        </View>
+        <Scrubber
+          accessibilityLabel="Elevation profile"
+          valueText={readout}
+          width={width}
+          fraction={scrubFraction ?? 0}
+          onChange={handleScrub}
+        >
+          {plot}
+        </Scrubber>
+        {variant === 'full' && (
+          <View aria-hidden style={styles.row}>
+            {[0, lengthM / 2, lengthM].map((distanceM) => (
+              <Text key={distanceM} variant="caption" color="textMuted">
+                {distanceM === 0 ? 'Start' : formatDistance(distanceM, units)}
+              </Text>
+            ))}
+          </View>
         )}
       </View>
-      <Scrubber
-        accessibilityLabel="Elevation profile"
-        valueText={readout}
-        width={width}
-        fraction={scrubFraction ?? 0}
-        onChange={handleScrub}
-      >
-        {plot}
-      </Scrubber>
-      {variant === 'full' && (
-        <View aria-hidden style={styles.row}>
-          {[0, lengthM / 2, lengthM].map((distanceM) => (
-            <Text key={distanceM} variant="caption" color="textMuted">
-              {distanceM === 0 ? 'Start' : formatDistance(distanceM, units)}
-            </Text>
-          ))}
-        </View>
-      )}
-    </View>
+    </CompactTextScale>
   );
 }
 

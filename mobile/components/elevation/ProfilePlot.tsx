@@ -83,17 +83,18 @@ const Grid = memo(function Grid(area: PlotArea): ReactElement[] {
   const units = useUnits();
   return getGridElevationsM(area.chart, units).map((elevationM) => {
     const y = toY(area, elevationM);
+    const labelProps = {
+      y: y - GRID_LABEL_OFFSET,
+      fontFamily: FONT_FAMILIES.medium,
+      fontSize: GRID_LABEL_SIZE,
+      children: formatElevation(elevationM, units),
+    };
     return (
       <G key={elevationM}>
         <Line x1={0} x2={area.width} y1={y} y2={y} stroke={colors.textMuted} strokeOpacity={0.2} />
-        <Text
-          y={y - GRID_LABEL_OFFSET}
-          fill={colors.textMuted}
-          fontFamily={FONT_FAMILIES.medium}
-          fontSize={GRID_LABEL_SIZE}
-        >
-          {formatElevation(elevationM, units)}
-        </Text>
+        {/* The halo keeps the label readable where the curve crosses it. */}
+        <Text {...labelProps} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round" />
+        <Text {...labelProps} fill={colors.textMuted} />
       </G>
     );
   });

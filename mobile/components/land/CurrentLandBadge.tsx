@@ -69,11 +69,13 @@ function LoadedBadge({
   if (getProhibitedAccess(land.parcel))
     return <MapBadge {...badge} tone="error" detail={boundaryNote} />;
   if (warning) {
-    const detail = boundaryNote
+    const title = boundaryNote
       ? `${boundaryNote} with ${warning.access} land`
       : `${ACCESS_LABELS[warning.access]} land ${formatProximity(warning.distanceM, units)} away`;
     const symbol = <Icon name="warning" size={18} color="warningText" />;
-    return <MapBadge {...badge} tone="warning" symbol={symbol} detail={detail} />;
+    return (
+      <MapBadge {...badge} tone="warning" symbol={symbol} title={title} detail={badge.title} />
+    );
   }
   return <MapBadge {...badge} detail={boundaryNote ?? getAccessNote(land)} />;
 }

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useUnits } from '../../lib/settings/settingsStore';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 import { OwnershipSwatch } from './Swatch';
 
 const WARNING_COLORS = {
@@ -24,11 +25,12 @@ function getAccessLabel({ status, parcel }: LandStretch): string {
 export function StretchRow({ stretch }: { stretch: LandStretch }): ReactElement {
   const { startM, warning } = stretch;
   const units = useUnits();
+  const isTextLarge = useIsTextLarge();
   const start = startM === 0 ? 'from the start' : `after ${formatStretchLength(startM, units)}`;
   return (
-    <View accessible testID="land-stretch" style={styles.row}>
+    <View accessible testID="land-stretch" style={[styles.row, isTextLarge && styles.column]}>
       <OwnershipSwatch ownership={stretch} />
-      <View style={styles.text}>
+      <View style={!isTextLarge && styles.text}>
         <Text variant="bodySmall" weight="medium">
           {getOwnershipTitle(stretch)}
         </Text>
@@ -45,5 +47,6 @@ export function StretchRow({ stretch }: { stretch: LandStretch }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  column: { flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs },
   text: { flex: 1 },
 });

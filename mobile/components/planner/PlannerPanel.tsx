@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../lib/theme/theme';
+import { CompactTextScale } from '../ui/textScale';
 
 /** On a shorter screen, the rows sit closer together to leave room for the map. */
 const MIN_TALL_SCREEN_HEIGHT = 780;
@@ -30,10 +31,12 @@ export function PlannerPanel({
 
   return (
     <View testID="planner-panel" style={[styles.panel, { paddingBottom }]} onLayout={handleLayout}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { gap }]}>
-        {children}
-      </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      <CompactTextScale>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { gap }]}>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </CompactTextScale>
     </View>
   );
 }

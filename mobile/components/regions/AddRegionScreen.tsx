@@ -12,6 +12,7 @@ import { requireRegionSlot } from '../../lib/regions/regionNavigation';
 import { useDownloadPreview } from '../../lib/regions/useDownloadPreview';
 import { useServices } from '../../lib/services';
 import { useExplore } from '../../lib/trails/exploreStore';
+import { CompactTextScale } from '../ui/textScale';
 import { AddRegionPanel } from './AddRegionPanel';
 import { AreaPicker } from './AreaPicker';
 
@@ -64,11 +65,13 @@ export function AddRegionScreen(): ReactElement {
         behavior="padding"
         style={[styles.panelArea, { paddingTop: insets.top }]}
       >
-        <AddRegionPanel
-          preview={preview}
-          onDownload={startDownload}
-          onHeightChange={(height) => setPanelHeight((firstHeight) => firstHeight || height)}
-        />
+        <CompactTextScale>
+          <AddRegionPanel
+            preview={preview}
+            onDownload={startDownload}
+            onHeightChange={(height) => setPanelHeight((firstHeight) => firstHeight || height)}
+          />
+        </CompactTextScale>
       </KeyboardAvoidingView>
     </View>
   );

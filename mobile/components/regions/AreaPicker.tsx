@@ -16,8 +16,8 @@ import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
 import { AreaPickerBar, PICKER_BAR_HEIGHT } from './AreaPickerBar';
 import { SelectionRectangle } from './SelectionRectangle';
 
-/** The rectangle opens above the map's scale bar and credits. */
-const CREDITS_CLEARANCE = 68;
+/** The rectangle opens above the map's scale bar and four lines of credits. */
+const CREDITS_CLEARANCE = 84;
 
 interface AreaPickerProps {
   initialCamera: CameraTarget;

@@ -54,7 +54,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   bar: {
     minHeight: MIN_TOUCH_TARGET,
     maxWidth: '100%',
-    alignSelf: 'flex-start',
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

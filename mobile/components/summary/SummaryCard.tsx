@@ -8,6 +8,7 @@ import { MapThumbnail } from '../map/MapThumbnail';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 
 const THUMBNAIL_SIZE = 84;
@@ -23,6 +24,16 @@ interface SummaryCardProps {
   control?: ReactNode;
 }
 
+function Thumbnail({ outline }: Pick<SummaryCardProps, 'outline'>): ReactElement {
+  const styles = useStyles();
+  if (outline.length > 0) return <MapThumbnail segments={outline} style={styles.thumbnail} />;
+  return (
+    <View style={[styles.thumbnail, styles.emptyThumbnail]}>
+      <Icon name="footsteps-outline" size={26} color="accentText" />
+    </View>
+  );
+}
+
 /** A hike or route in a list. */
 export function SummaryCard({
   name,
@@ -33,20 +44,15 @@ export function SummaryCard({
   control,
 }: SummaryCardProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card style={styles.card}>
       <Touchable
         aria-label={[name, caption, ...figures].join(', ')}
         onPress={onPress}
-        style={styles.content}
+        style={[styles.content, isTextLarge && styles.textOnlyContent]}
       >
-        {outline.length > 0 ? (
-          <MapThumbnail segments={outline} style={styles.thumbnail} />
-        ) : (
-          <View style={[styles.thumbnail, styles.emptyThumbnail]}>
-            <Icon name="footsteps-outline" size={26} color="accentText" />
-          </View>
-        )}
+        {!isTextLarge && <Thumbnail outline={outline} />}
         <View style={styles.text}>
           <View style={control !== undefined && styles.besideControl}>
             <Text variant="footnote" color="textMuted">
@@ -70,6 +76,7 @@ export function SummaryCard({
 const useStyles = createStyleHook(({ colors }) => ({
   card: { padding: 0, gap: 0 },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
+  textOnlyContent: { paddingLeft: SPACING.lg },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.control },
   emptyThumbnail: {
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
+import { MIN_TOUCH_TARGET, RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import type { MapPadding } from '@lodgepole/core/map/camera';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -27,7 +27,7 @@ export function TrailDetailLayout({ renderMap, children }: TrailDetailLayoutProp
     <View style={styles.layout}>
       <View style={[styles.map, { height: maxMapHeight + RADIUS.card }]}>
         {renderMap({
-          top: insets.top + SPACING.xl,
+          top: insets.top + MIN_TOUCH_TARGET,
           bottom: RADIUS.card + (isScrolled ? overlap : 0),
         })}
       </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../lib/theme/theme';
+import { CompactTextScale } from './textScale';
 
 /** Buttons fixed above the home indicator. Give each a `flexGrow` for its share of the width. */
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
@@ -11,7 +12,7 @@ export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
-      {children}
+      <CompactTextScale>{children}</CompactTextScale>
     </View>
   );
 }

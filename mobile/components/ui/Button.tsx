@@ -6,7 +6,11 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import { useTheme } from '../../lib/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 import { Touchable } from './Touchable';
+
+/** With larger text, the label needs the icon's width. */
+const MAX_ICON_TEXT_SCALE = 1.1;
 
 const VARIANT_COLORS = {
   primary: { fill: 'accent', border: 'accent', label: 'onAccent' },
@@ -42,6 +46,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const palette = VARIANT_COLORS[variant];
+  const hasRoomForIcon = useTextScale() <= MAX_ICON_TEXT_SCALE;
   return (
     <Touchable
       onPress={onPress}
@@ -56,7 +61,7 @@ export function Button({
       ]}
     >
       {isPending && <ActivityIndicator color={colors[palette.label]} aria-hidden />}
-      {icon && !isPending && <Icon name={icon} color={palette.label} />}
+      {icon && hasRoomForIcon && !isPending && <Icon name={icon} color={palette.label} />}
       <Text
         variant={size === 'compact' ? 'bodySmall' : 'body'}
         weight="semibold"

@@ -36,7 +36,11 @@ export function MetricRow({
             accessible
             role="group"
             aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
-            style={[styles.metric, isDense && styles.denseMetric, hasEqualColumns && { minWidth }]}
+            style={[
+              styles.metric,
+              isDense && styles.denseMetric,
+              hasEqualColumns && { minWidth, flexGrow: 0 },
+            ]}
           >
             <View style={styles.figure}>
               <Text variant={isDense ? 'cardTitle' : 'metric'} isTabular>

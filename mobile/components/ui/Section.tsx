@@ -38,7 +38,13 @@ export function Section({ title, caption, action, children }: SectionProps): Rea
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.md, marginTop: SPACING.xs },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
   // The touch target overhangs the heading, so that headings with and without one align.
   action: { marginVertical: (TEXT_STYLES.sectionTitle.lineHeight - MIN_TOUCH_TARGET) / 2 },

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Text } from './Text';
+import { useIsTextLarge } from './textScale';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 2;
@@ -24,6 +25,8 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
+  // Side by side, large labels would break inside their words.
+  const isStacked = useIsTextLarge();
 
   function selectValue(nextValue: Value): void {
     haptics.playEffect('selection');
@@ -31,7 +34,11 @@ export function SegmentedControl<Value extends string | number>({
   }
 
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.track, !isStacked && styles.row]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -40,7 +47,11 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !isStacked && styles.rowSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text
               variant="bodySmall"
@@ -58,14 +69,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  rowSegment: { flex: 1 },
   track: {
-    flexDirection: 'row',
     padding: TRACK_PADDING,
     borderRadius: RADIUS.control + TRACK_PADDING,
     backgroundColor: colors.surfacePressed,
   },
   segment: {
-    flex: 1,
     minHeight: MIN_TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

@@ -17,6 +17,7 @@ import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
 import { PageHeader } from './PageHeader';
 import { SheetHandle } from './SheetHandle';
+import { CompactTextScale } from './textScale';
 
 const ENTRY_OFFSET = 160;
 const CLOSE_DRAG_DISTANCE = 80;
@@ -96,7 +97,11 @@ export function Sheet({
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          {footer !== undefined && (
+            <View style={styles.footer}>
+              <CompactTextScale>{footer}</CompactTextScale>
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalWindow>

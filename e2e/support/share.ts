@@ -30,7 +30,7 @@ export async function addContact(page: Page, name: string, phone: string) {
   await pressButton(page, 'Save contact');
 }
 
-export function readLastText(page: Page) {
+function readLastText(page: Page) {
   return page.evaluate(() => window.preview.services.sms.store.getState().sentMessages.at(-1));
 }
 

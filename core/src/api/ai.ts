@@ -8,7 +8,7 @@ import { difficultySchema, trailIdSchema, trailSchema } from './trails';
 export const MODEL_TIMEOUT_MS = 25_000;
 
 export const MAX_QUESTION_LENGTH = 500;
-export const MAX_NARRATED_ID_COUNT = 500;
+const MAX_NARRATED_ID_COUNT = 500;
 export const MAX_SUBJECT_ID_LENGTH = 100;
 /** About 1.5 MB of JPEG, several times a photo of 1,024 px. */
 export const MAX_PHOTO_BASE64_LENGTH = 2_000_000;

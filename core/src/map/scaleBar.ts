@@ -20,7 +20,7 @@ const SCALE_UNITS = {
   },
 };
 
-export const MAX_SCALE_BAR_WIDTH = 84;
+const MAX_SCALE_BAR_WIDTH = 84;
 
 /** The largest of 1, 2 or 5 times a power of ten that does not exceed `value`. */
 function floorToRoundNumber(value: number): number {

@@ -19,7 +19,7 @@ export const getCatalogVersionStore = memoizeWeakly(({ keyValueStore }: Services
   }),
 );
 
-export async function refreshCatalogVersion(services: Services): Promise<VersionResponse> {
+async function refreshCatalogVersion(services: Services): Promise<VersionResponse> {
   const version = await requestApi(services, {
     path: '/version',
     responseSchema: versionResponseSchema,

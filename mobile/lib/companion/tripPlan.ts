@@ -12,7 +12,7 @@ export interface TripPlan {
 }
 
 /** The latest plan, which stays readable offline. */
-export const getTripPlanStore = memoizeWeakly(({ keyValueStore }: Services) =>
+const getTripPlanStore = memoizeWeakly(({ keyValueStore }: Services) =>
   createPersistedStore<{ plan: TripPlan | null }>(keyValueStore, 'tripPlan', { plan: null }),
 );
 

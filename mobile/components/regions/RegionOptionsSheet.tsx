@@ -1,6 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { useNameDraft } from '../../lib/naming/useNameDraft';
 import type { OfflineRegion } from '../../lib/regions/region';
 import {
   cancelUpdate,
@@ -11,12 +10,8 @@ import {
 import { describePack } from '../../lib/regions/regionLabels';
 import { showRegionOnMap } from '../../lib/regions/regionNavigation';
 import { useServices } from '../../lib/services';
-import { RenameField } from '../summary/RenameField';
-import { Button } from '../ui/Button';
-import { ListGroup } from '../ui/ListGroup';
+import { OptionsSheet } from '../summary/OptionsSheet';
 import { ListRow } from '../ui/ListRow';
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 interface RegionOptionsSheetProps {
   region: OfflineRegion;
@@ -27,80 +22,43 @@ interface RegionOptionsSheetProps {
 export function RegionOptionsSheet({ region, onClose }: RegionOptionsSheetProps): ReactElement {
   const { id, name, pack, download } = region;
   const services = useServices();
-  const [step, setStep] = useState<'options' | 'rename' | 'delete'>('options');
-  const nameDraft = useNameDraft(name, (newName) => renameRegion(services, id, newName));
 
   function closeAndRun(action: () => void): void {
     onClose();
     action();
   }
 
-  if (step === 'rename') {
-    return (
-      <Sheet
-        title="Rename region"
-        onClose={onClose}
-        footer={<Button label="Done" onPress={onClose} />}
-      >
-        <RenameField label="Region name" draft={nameDraft} onSubmit={onClose} />
-      </Sheet>
-    );
-  }
-  if (step === 'delete') {
-    return (
-      <Sheet
-        title="Delete this region?"
-        onClose={onClose}
-        footer={
-          <>
-            <Button
-              label="Delete region"
-              variant="destructive"
-              onPress={() => closeAndRun(() => deleteRegion(services, id))}
-            />
-            <Button label="Keep region" variant="inverse" onPress={onClose} />
-          </>
-        }
-      >
-        <Text color="textSecondary">
-          “{name}” will be removed from this phone, and you’ll need a signal to see its map. Your
-          hikes and routes stay.
-        </Text>
-      </Sheet>
-    );
-  }
   return (
-    <Sheet title={name} overline={pack ? describePack(pack) : 'Not saved yet'} onClose={onClose}>
-      <ListGroup>
+    <OptionsSheet
+      kindLabel="Region"
+      name={name}
+      overline={pack ? describePack(pack) : 'Not saved yet'}
+      deletionMessage={`“${name}” will be removed from this phone, and you’ll need a signal to see its map. Your hikes and routes stay.`}
+      onRename={(newName) => renameRegion(services, id, newName)}
+      onDelete={() => deleteRegion(services, id)}
+      onClose={onClose}
+    >
+      <ListRow
+        icon="map-outline"
+        title="Show on map"
+        onPress={() => closeAndRun(() => showRegionOnMap(services, region))}
+      />
+      {pack && !download && (
         <ListRow
-          icon="map-outline"
-          title="Show on map"
-          onPress={() => closeAndRun(() => showRegionOnMap(services, region))}
+          icon="refresh"
+          title="Update"
+          subtitle="Get the latest map and trails"
+          onPress={() => closeAndRun(() => startUpdate(services, id))}
         />
-        <ListRow icon="create-outline" title="Rename" onPress={() => setStep('rename')} />
-        {pack && !download && (
-          <ListRow
-            icon="refresh"
-            title="Update"
-            subtitle="Get the latest map and trails"
-            onPress={() => closeAndRun(() => startUpdate(services, id))}
-          />
-        )}
-        {pack && download && (
-          <ListRow
-            icon="close"
-            title="Cancel update"
-            subtitle="Your saved map still works"
-            onPress={() => closeAndRun(() => cancelUpdate(services, id))}
-          />
-        )}
+      )}
+      {pack && download && (
         <ListRow
-          icon="trash-outline"
-          tone="error"
-          title="Delete"
-          onPress={() => setStep('delete')}
+          icon="close"
+          title="Cancel update"
+          subtitle="Your saved map still works"
+          onPress={() => closeAndRun(() => cancelUpdate(services, id))}
         />
-      </ListGroup>
-    </Sheet>
+      )}
+    </OptionsSheet>
   );
 }

@@ -92,7 +92,6 @@ export function createAppConfig(mobileDirectory: string): ExpoConfig {
         'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
         'com.google.android.c2dm.permission.RECEIVE',
         'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],

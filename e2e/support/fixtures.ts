@@ -42,7 +42,7 @@ function buildStoredState({ isFreshInstall, settings, permissions = {} }: Instal
 }
 
 /** The preview, driven as a phone. */
-function createApp(page: Page) {
+export function createApp(page: Page) {
   const installId = randomUUID();
   const apiHeaders = { [INSTALL_ID_HEADER]: installId };
   const waitForStartup = () =>
@@ -104,7 +104,7 @@ function createApp(page: Page) {
 }
 
 /** Moves the phone. Walking and standing advance its clock, and take no real time. */
-function createHiker(page: Page) {
+export function createHiker(page: Page) {
   const setPath = (path: HikerPath) =>
     page.evaluate((value) => window.preview.hiker.setPath(value), path);
   return {

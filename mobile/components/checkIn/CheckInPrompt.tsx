@@ -27,8 +27,6 @@ import { CountdownRing } from './CountdownRing';
 import { NeedHelpButton } from './NeedHelpButton';
 
 const TICK_INTERVAL_MS = 250;
-/** A second line of the title would push the countdown out of view on a small phone. */
-const MAX_TITLE_SCALE = 1.2;
 const RING_HEIGHT_RATIO = 0.28;
 /** Leaves room for the coordinates and the SOS button. */
 const UNANSWERED_RING_HEIGHT_RATIO = 0.18;
@@ -72,13 +70,7 @@ export function CheckInPrompt({ checkIn }: { checkIn: CheckIn }): ReactElement {
             <Text variant="overline" color="onAccent" align="center">
               Safety check-in
             </Text>
-            <Text
-              variant="display"
-              color="onAccent"
-              align="center"
-              role="heading"
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
-            >
+            <Text variant="display" color="onAccent" align="center" role="heading">
               Are you OK?
             </Text>
             <Text color="onAccent" align="center">

@@ -64,7 +64,6 @@ export function AddRegionPanel({
           onChangeText={setTypedName}
         />
         <MetricRow
-          hasEqualColumns
           metrics={[
             {
               label: 'Area',

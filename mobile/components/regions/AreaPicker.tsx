@@ -13,6 +13,7 @@ import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useSavedPacks } from '../../lib/regions/regionStore';
 import { useTheme } from '../../lib/theme/theme';
 import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
+import { CompactTextScale } from '../ui/textScale';
 import { AreaPickerBar, PICKER_BAR_HEIGHT } from './AreaPickerBar';
 import { SelectionRectangle } from './SelectionRectangle';
 
@@ -106,7 +107,9 @@ export function AreaPicker({
         isInvalid={isInvalid}
         onChange={handleRectChange}
       />
-      <AreaPickerBar onZoom={changeZoom} />
+      <CompactTextScale>
+        <AreaPickerBar onZoom={changeZoom} />
+      </CompactTextScale>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { describePack } from '../../lib/regions/regionLabels';
 import { useRegionDisplay } from '../../lib/regions/useRegionDisplay';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 import { RegionActionButton } from './RegionActionButton';
 import { RegionOptionsSheet } from './RegionOptionsSheet';
@@ -16,6 +17,7 @@ import { RegionThumbnail } from './RegionThumbnail';
 export function RegionRow({ region }: { region: OfflineRegion }): ReactElement {
   const display = useRegionDisplay(region);
   const { status } = display;
+  const isTextLarge = useIsTextLarge();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View style={styles.row}>
@@ -24,7 +26,7 @@ export function RegionRow({ region }: { region: OfflineRegion }): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         style={styles.content}
       >
-        <RegionThumbnail bbox={region.bbox} status={status} />
+        {!isTextLarge && <RegionThumbnail bbox={region.bbox} status={status} />}
         <View style={styles.text}>
           <Text weight="medium" numberOfLines={2}>
             {region.name}

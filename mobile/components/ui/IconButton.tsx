@@ -1,5 +1,6 @@
 import { FLOATING_SHADOW, MIN_TOUCH_TARGET, RADIUS } from '@lodgepole/core/design/layout';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon, type IconName } from './Icon';
@@ -36,7 +37,9 @@ export function IconButton({
       aria-label={accessibilityLabel}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
+      <View style={isDisabled && styles.disabledIcon}>
+        <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
+      </View>
     </Touchable>
   );
 }
@@ -48,7 +51,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.control,
     alignItems: 'center',
     justifyContent: 'center',
+    // Only the icon fades when disabled, or the map would show through the button.
+    opacity: 1,
   },
+  disabledIcon: { opacity: 0.35 },
   plain: {},
   muted: { backgroundColor: colors.surfaceMuted },
   map: {

@@ -9,14 +9,19 @@ import { MAX_BODY_SCALE, MaxTextScaleContext } from './textScale';
 /** Headings start large, so they grow less than body text, as in both platforms' own apps. */
 export const MAX_HEADING_SCALE = 1.4;
 
-/** Keeps the smallest headings larger than body text at `MAX_BODY_SCALE`. */
-const MAX_SUBHEADING_SCALE = 1.7;
-
-function getMaxScale(variant: TextVariant): number {
-  if (variant === 'sectionTitle' || variant === 'cardTitle') return MAX_SUBHEADING_SCALE;
-  const isHeading = TEXT_STYLES[variant].fontFamily === FONT_FAMILIES.heading;
-  return isHeading || variant === 'overline' ? MAX_HEADING_SCALE : MAX_BODY_SCALE;
-}
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  // Two or three words still fit on a line of a 360-point screen.
+  display: 1.2,
+  heroTitle: 1.1,
+  pageTitle: MAX_HEADING_SCALE,
+  sheetTitle: MAX_HEADING_SCALE,
+  metric: MAX_HEADING_SCALE,
+  metricUnit: MAX_HEADING_SCALE,
+  overline: MAX_HEADING_SCALE,
+  // These stay larger than body text at `MAX_BODY_SCALE`.
+  cardTitle: 1.7,
+  sectionTitle: 1.7,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -37,7 +42,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const maxScale = Math.min(getMaxScale(variant), useContext(MaxTextScaleContext));
+  const maxScale = Math.min(MAX_SCALES[variant] ?? MAX_BODY_SCALE, useContext(MaxTextScaleContext));
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

@@ -7,10 +7,13 @@ import { useIsOnline } from '../../lib/network/connectivityStore';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
-import { MAX_HEADING_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 
 /** A thumb drifts while the hiker walks and talks. */
 const PRESS_RETENTION_OFFSET = 120;
+
+/** The label stays on one line between the toolbar's other buttons. */
+const MAX_LABEL_SCALE = 1.15;
 
 interface HoldToAskButtonProps {
   dictation: Dictation;
@@ -53,7 +56,7 @@ export function HoldToAskButton({ dictation, onHoldStart }: HoldToAskButtonProps
       <Text
         weight="semibold"
         color={isListening ? 'surface' : 'onAccent'}
-        maxFontSizeMultiplier={MAX_HEADING_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         style={styles.label}
       >
         {isListening ? 'Let go to ask' : 'Hold to ask'}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getIdentificationLabels } from '../../lib/companion/identificationLabels';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/textScale';
 import { AnswerDisclosure } from './AnswerDisclosure';
 
 export function IdentificationResult({ result }: { result: IdentifyResponse }): ReactElement {
@@ -14,10 +15,11 @@ export function IdentificationResult({ result }: { result: IdentifyResponse }): 
   // The app builds the warning from `kind`, so that no response can omit or soften it.
   const warningDetail = getIdentificationWarning(result.kind).replace(NEVER_EAT_WARNING, '').trim();
 
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.result}>
-      <View style={styles.heading}>
-        <View style={styles.names}>
+      <View style={isTextLarge ? styles.stackedHeading : styles.heading}>
+        <View style={!isTextLarge && styles.names}>
           <Text variant="overline" color={isUnsure ? 'warningText' : 'accentText'}>
             {category}
           </Text>
@@ -32,7 +34,11 @@ export function IdentificationResult({ result }: { result: IdentifyResponse }): 
         </View>
         {confidencePercent !== null && (
           <View accessible>
-            <Text variant="metric" align="right" color={isUnsure ? 'warningText' : 'text'}>
+            <Text
+              variant="metric"
+              align={isTextLarge ? undefined : 'right'}
+              color={isUnsure ? 'warningText' : 'text'}
+            >
               {confidencePercent}%
             </Text>
             <Text variant="caption" color="textMuted">
@@ -55,5 +61,6 @@ export function IdentificationResult({ result }: { result: IdentifyResponse }): 
 const styles = StyleSheet.create({
   result: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stackedHeading: { alignItems: 'flex-start', gap: SPACING.sm },
   names: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-n
 import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 
 import { layOutMaps } from '../../../__tests__/support/layOutMaps';
 import { RIDGE_COURSE, startRecording } from '../../../__tests__/support/recordingPhone';
@@ -52,7 +53,11 @@ async function renderWithSavedRegion(element: ReactElement) {
   return renderWithServices(element, services);
 }
 
-beforeEach(() => serveEstimate());
+beforeEach(() => {
+  // Jest's preset reports 200% text, at which a region has no thumbnail.
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+  serveEstimate();
+});
 
 describe('the region list', () => {
   async function renderSavedList() {

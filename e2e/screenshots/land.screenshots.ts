@@ -54,8 +54,7 @@ test('land cards', async ({ app, hiker, page, capture }) => {
   }
 });
 
-test('expanded land card', async ({ app, hiker, page, capture }, { project }) => {
-  test.skip(project.name.endsWith('large'), 'The whole card fits a large phone.');
+test('expanded land card', async ({ app, hiker, page, capture }) => {
   await app.open('/', { tier: 'pro' });
   await moveMapTo({ page, hiker }, POINTS_BY_KIND.wilderness);
   await page.getByText('You’re on Forest Service land').click();

@@ -11,6 +11,7 @@ import { createStyleHook } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
 import { ScreenContent } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 
 /** The headings as they lie on a compass rose. Null is its center. */
@@ -42,7 +43,9 @@ export function DirectionStep({ photo, onSelect }: DirectionStepProps): ReactEle
         onPress={() => onSelect(headingDeg)}
         style={[styles.cell, styles.button]}
       >
-        <Text variant="sectionTitle">{capitalize(getCompassDirection(headingDeg))}</Text>
+        <CompactTextScale>
+          <Text variant="sectionTitle">{capitalize(getCompassDirection(headingDeg))}</Text>
+        </CompactTextScale>
       </Touchable>
     );
   }

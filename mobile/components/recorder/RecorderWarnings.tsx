@@ -15,6 +15,10 @@ import { type Services, useServices } from '../../lib/services';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import type { Action } from '../ui/TextButton';
+import { useTextScale } from '../ui/textScale';
+
+/** With larger text, a banner that opens the sheet leaves its message to the sheet. */
+const MAX_BANNER_MESSAGE_SCALE = 1.1;
 
 function getRemedy(services: Services, kind: WarningKind): Action | undefined {
   const { location, notifications } = services;
@@ -55,10 +59,12 @@ function WarningStack({
   warnings: WarningKind[];
 }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasRoomForMessage = useTextScale() <= MAX_BANNER_MESSAGE_SCALE;
   return (
     <>
       <WarningNotice
         kind={firstKind}
+        hasMessage={hasRoomForMessage}
         action={{ label: `See all ${warnings.length}`, onPress: () => setIsSheetOpen(true) }}
         style={styles.banner}
       />
@@ -75,18 +81,24 @@ function WarningStack({
 
 interface WarningNoticeProps {
   kind: WarningKind;
+  hasMessage?: boolean;
   /** Replaces the warning's own remedy. */
   action?: Action;
   style?: StyleProp<ViewStyle>;
 }
 
-function WarningNotice({ kind, action, style }: WarningNoticeProps): ReactElement {
+function WarningNotice({
+  kind,
+  hasMessage = true,
+  action,
+  style,
+}: WarningNoticeProps): ReactElement {
   const services = useServices();
   return (
     <Notice
       tone={isRecordingBlocked(kind) ? 'error' : 'warning'}
       title={WARNING_TEXTS[kind].title}
-      message={WARNING_TEXTS[kind].body}
+      message={hasMessage ? WARNING_TEXTS[kind].body : undefined}
       action={action ?? getRemedy(services, kind)}
       style={style}
     />

@@ -1,5 +1,4 @@
 import { FEED_DESCRIPTIONS } from '@lodgepole/core/alerts/feeds';
-import type { AlertsResponse } from '@lodgepole/core/api/alerts';
 import type { LandPointResponse } from '@lodgepole/core/api/land';
 import type { Place } from '@lodgepole/core/api/search';
 import type { TrailSummary } from '@lodgepole/core/api/trails';
@@ -23,6 +22,7 @@ import {
 import { formatDuration } from '@lodgepole/core/units/time';
 import { pick, round } from 'es-toolkit';
 
+import type { AlertList } from '../alerts/queries';
 import type {
   AlertFacts,
   LandFacts,
@@ -90,7 +90,7 @@ export function toLandFacts(
   };
 }
 
-export function toAlertFacts({ alerts, feeds, serverTime }: AlertsResponse): AlertFacts {
+export function toAlertFacts({ alerts, feeds, serverTime }: AlertList): AlertFacts {
   const staleFeeds = feeds.filter(
     ({ id, succeededAt }) =>
       succeededAt === null ||

@@ -1,4 +1,3 @@
-import type { AlertsResponse } from '@lodgepole/core/api/alerts';
 import type { ConditionReport } from '@lodgepole/core/api/reports';
 import type { Place } from '@lodgepole/core/api/search';
 import type { Trail } from '@lodgepole/core/api/trails';
@@ -9,7 +8,7 @@ import type { UnitSystem } from '@lodgepole/core/units/length';
 import { formatAge } from '@lodgepole/core/units/time';
 import { uniqBy } from 'es-toolkit';
 
-import { listAlertsAtPoint, listTrailAlerts } from '../alerts/queries';
+import { type AlertList, listAlertsAtPoint, listTrailAlerts } from '../alerts/queries';
 import { getLandCellReader } from '../land/cellStore';
 import { listRecentReports } from '../reports/queries';
 import { findTrail, listNearbyTrails } from '../trails/queries';
@@ -41,7 +40,7 @@ export interface Surroundings {
   places: NearbyPlace[];
   land: LandFacts | null;
   reports: ConditionReport[];
-  alerts: AlertsResponse;
+  alerts: AlertList;
 }
 
 async function findContextTrail(
@@ -68,7 +67,7 @@ async function listAlerts(
   dependencies: AiDependencies,
   origin: LatLon,
   trail: Trail | null,
-): Promise<AlertsResponse> {
+): Promise<AlertList> {
   const atOrigin = await listAlertsAtPoint(dependencies, origin);
   if (!trail) return atOrigin;
   const onTrail = await listTrailAlerts(dependencies, dependencies.catalog, trail.id);

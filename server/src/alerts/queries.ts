@@ -21,7 +21,16 @@ const MAX_ALERT_COUNT = 1000;
 
 type QueryDependencies = Pick<ServerDependencies, 'database' | 'getNow'>;
 
-interface AlertRow extends Pick<Alert, 'id' | 'feed' | 'area' | 'labelPosition'> {
+interface StoredAlert extends Omit<Alert, 'area'> {
+  /** `area` as GeoJSON text. Parsing and rewriting it would cost more than the query. */
+  areaJson: string;
+}
+
+export interface AlertList extends Omit<AlertsResponse, 'alerts'> {
+  alerts: StoredAlert[];
+}
+
+interface AlertRow extends Pick<StoredAlert, 'id' | 'feed' | 'areaJson' | 'labelPosition'> {
   properties: AlertProperties;
   trailDistanceM: number | null;
 }
@@ -36,7 +45,7 @@ async function listFeedStatuses(database: Database): Promise<AlertsResponse['fee
   }));
 }
 
-function toAlert({ properties, trailDistanceM, ...row }: AlertRow): Alert {
+function toAlert({ properties, trailDistanceM, ...row }: AlertRow): StoredAlert {
   return {
     ...row,
     ...properties,
@@ -50,7 +59,7 @@ async function listMatchingAlerts(
   { database, getNow }: QueryDependencies,
   matches: RawBuilder<unknown>,
   toleranceDeg: number,
-): Promise<AlertsResponse> {
+): Promise<AlertList> {
   const now = getNow();
   // Read first, so that a concurrent ingestion cannot make old alerts look current.
   const feeds = await listFeedStatuses(database);
@@ -63,12 +72,12 @@ async function listMatchingAlerts(
       trail_distance_m,
       json_build_array(ST_X(label_point), ST_Y(label_point)) AS label_position,
       (
-        SELECT geojson
+        SELECT geojson::text
         FROM alert_outlines AS outline
         WHERE outline.alert_id = alerts.id AND tolerance_deg >= ${toleranceDeg}
         ORDER BY tolerance_deg
         LIMIT 1
-      ) AS area
+      ) AS area_json
     FROM matches
     JOIN alerts ON alerts.id = matches.alert_id
     WHERE expires_at IS NULL OR expires_at > ${now}
@@ -87,7 +96,7 @@ export function listAlertsInBbox(
   dependencies: QueryDependencies,
   bbox: Bbox,
   feedIds: FeedId[] = feedIdSchema.options,
-): Promise<AlertsResponse> {
+): Promise<AlertList> {
   const envelope = sql`${buildEnvelope(bbox)}`;
   const matches = sql`
     SELECT DISTINCT alert_id, NULL
@@ -104,7 +113,7 @@ export function listAlertsInBbox(
 export function listAlertsAtPoint(
   dependencies: QueryDependencies,
   { lat, lon }: LatLon,
-): Promise<AlertsResponse> {
+): Promise<AlertList> {
   const matches = sql`
     SELECT DISTINCT alert_id, NULL
     FROM alert_pieces
@@ -118,7 +127,7 @@ export function listTrailAlerts(
   dependencies: QueryDependencies,
   catalog: Catalog,
   trailId: string,
-): Promise<AlertsResponse> {
+): Promise<AlertList> {
   const matches = sql`
     WITH trail AS MATERIALIZED (
       SELECT
@@ -150,6 +159,6 @@ export function listTrailAlerts(
 export function listAlertsById(
   dependencies: QueryDependencies,
   alertId: string,
-): Promise<AlertsResponse> {
+): Promise<AlertList> {
   return listMatchingAlerts(dependencies, sql`SELECT ${alertId}::text, NULL`, MIN_TOLERANCE_DEG);
 }

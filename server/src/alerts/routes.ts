@@ -8,13 +8,14 @@ import { requireFeature } from '../entitlements/requireFeature';
 import type { ApiServer } from '../http/apiServer';
 import { assertTrailExists } from '../trails/assertTrailExists';
 import { listAlertsById, listAlertsInBbox, listTrailAlerts } from './queries';
+import { serializeAlertList } from './serializeAlertList';
 
 export function registerAlertRoutes(server: ApiServer, dependencies: ServerDependencies): void {
-  const response = { 200: alertsResponseSchema };
+  // The handlers return an AlertList, which the serializer writes in the shape of this schema.
+  const response: Record<200, z.ZodType> = { 200: alertsResponseSchema };
   const options = {
     onRequest: requireFeature(dependencies, 'alerts'),
-    // Validating each position of a response costs more than its query.
-    serializerCompiler: () => (body: unknown) => JSON.stringify(body),
+    serializerCompiler: () => serializeAlertList,
   };
 
   server.get(

@@ -18,6 +18,7 @@ import { z } from 'zod';
 import type { ServerDependencies } from '../dependencies';
 import { requireFeature } from '../entitlements/requireFeature';
 import type { ApiServer } from '../http/apiServer';
+import { compilePlainSerializer } from '../http/plainSerializer';
 import { registerTileRoute } from '../tiles/routes';
 import { findTrail } from '../trails/queries';
 import { getLandCellReader } from './cellStore';
@@ -43,6 +44,7 @@ export function registerLandRoutes(server: ApiServer, dependencies: ServerDepend
         querystring: landListQuerySchema,
         response: { 200: landListResponseSchema },
       },
+      serializerCompiler: compilePlainSerializer,
     },
     async ({ query: { bbox } }) => {
       const catalog = await catalogs.getLive();
@@ -60,6 +62,7 @@ export function registerLandRoutes(server: ApiServer, dependencies: ServerDepend
         querystring: latLonQuerySchema,
         response: { 200: landPointResponseSchema },
       },
+      serializerCompiler: compilePlainSerializer,
     },
     async ({ query }) => lookUpLandWithOutline(getLandCellReader(await catalogs.getLive()), query),
   );
@@ -92,6 +95,7 @@ export function registerLandRoutes(server: ApiServer, dependencies: ServerDepend
         querystring: landCellsQuerySchema,
         response: { 200: landCellsResponseSchema },
       },
+      serializerCompiler: compilePlainSerializer,
     },
     async ({ query }) => {
       const readCells = getLandCellReader(await catalogs.getLive());

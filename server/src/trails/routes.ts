@@ -10,13 +10,9 @@ import { z } from 'zod';
 
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/apiServer';
+import { compilePlainSerializer } from '../http/plainSerializer';
 import { listRecentReports } from '../reports/queries';
 import { findTrail, listNearbyTrails, listTrailsInBbox } from './queries';
-
-/** Validating the thousands of positions of a list takes three times as long as its query. */
-function compilePlainSerializer(): (response: unknown) => string {
-  return (response) => JSON.stringify(response);
-}
 
 export function registerTrailRoutes(
   server: ApiServer,
@@ -56,6 +52,7 @@ export function registerTrailRoutes(
         params: z.object({ id: trailIdSchema }),
         response: { 200: trailDetailSchema },
       },
+      serializerCompiler: compilePlainSerializer,
     },
     async ({ params }) => {
       const trail = await findTrail(database, await catalogs.getLive(), params.id);

@@ -77,6 +77,7 @@ export async function finishTrailTables(database: Database): Promise<void> {
     CREATE INDEX ON trails USING gist (mercator_geom) WHERE gain_m IS NOT NULL;
     CREATE INDEX ON trails USING gist (mercator_geom) WHERE difficulty = 'easy';
     CREATE INDEX ON trails USING gist (mercator_geom) WHERE difficulty <> 'moderate';
+    CREATE INDEX ON trails USING gist (mercator_geom) WHERE route_type = 'loop';
     CREATE INDEX ON trails USING gist (geom);
     CREATE INDEX ON trail_edges USING gist (geom);
     ANALYZE trails, trail_nodes, trail_edges, trail_components;

@@ -13,7 +13,7 @@ import { createTrailTables, finishTrailTables } from './tables';
 /** Builds the trail graph and the list of trails. docs/trails.md describes the rules. */
 export const trailsStage: ImportStage = {
   title: 'Trails',
-  version: 5,
+  version: 6,
   async run(context) {
     const { catalog, database, progress } = context;
     await createTrailTables(database);

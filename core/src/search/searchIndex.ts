@@ -48,7 +48,7 @@ export const SEARCH_INDEX_SCHEMA = [
         content = '',
         columnsize = 0,
         detail = none,
-        prefix = '1 2 3 4 5',
+        prefix = '1 2 3 4 5 6 7 8 9',
         tokenize = "ascii tokenchars '_'"
       );
     `,

@@ -25,9 +25,7 @@ function openRegionList(): void {
   router.dismissTo('/plan');
 }
 
-function BarButton(
-  props: Pick<ComponentProps<typeof Button>, 'label' | 'accessibilityLabel' | 'icon' | 'onPress'>,
-): ReactElement {
+function BarButton(props: Omit<ComponentProps<typeof Button>, 'variant' | 'style'>): ReactElement {
   return <Button {...props} variant="secondary" style={styles.button} />;
 }
 
@@ -78,6 +76,8 @@ function UnsavedButton({
           estimate ? `Save map, about ${formatDataSize(estimate.sizeBytes)}` : undefined
         }
         icon="download-outline"
+        // Only the estimate tells whether the area lacks detail.
+        isPending={!estimate && !blocker}
         onPress={handlePress}
       />
       {isConfirming && coverageGap && (

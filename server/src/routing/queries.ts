@@ -5,8 +5,8 @@ import { sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
-import { selectProhibitedM } from './prohibitedLength';
 import { buildEnvelope } from '../database/envelope';
+import { selectProhibitedM } from './prohibitedLength';
 
 const MAX_SNAP_DISTANCE_DEG = MAX_SNAP_DISTANCE_M / METERS_PER_DEGREE;
 

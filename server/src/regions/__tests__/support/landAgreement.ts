@@ -7,7 +7,6 @@ import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { buildEnvelope } from '../../../database/envelope';
-import { buildEnvelope } from '../../packArea';
 
 const RANDOM_SEED = 5;
 

@@ -51,13 +51,13 @@ function toBindings(parameters: SqlValue[] = []): SqlValue[] | undefined {
 }
 
 function toSqlDatabase(connection: Database, onWrite: () => void): SqlDatabase {
-  function execute(statement: string, parameters?: SqlValue[]): void {
+  function executeStatement(statement: string, parameters?: SqlValue[]): void {
     connection.exec({ sql: statement, bind: toBindings(parameters) });
     onWrite();
   }
   return {
-    execute,
-    executeScript: execute,
+    execute: executeStatement,
+    executeScript: executeStatement,
     selectRows: <Row>(statement: string, parameters?: SqlValue[]) =>
       connection.selectObjects(statement, toBindings(parameters)) as Row[],
   };

@@ -38,7 +38,7 @@ const PHRASES_BY_ACRONYM = new Map([
 /** A name need not contain these to match. */
 export const OPTIONAL_WORDS = new Set(['the', 'of', 'and', 'trail', 'trails', 'hike', 'hikes']);
 
-/** These say what kind of thing is named, not which one. */
+/** These words give the kind of a feature, and do not identify it. */
 export const GENERIC_WORDS = new Set([
   ...OPTIONAL_WORDS,
   ...['mount', 'mountain', 'mountains', 'peak', 'pass', 'ridge', 'canyon', 'valley', 'basin'],

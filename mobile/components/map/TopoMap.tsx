@@ -97,14 +97,14 @@ export function TopoMap({
     [controller, top, right, bottom, left],
   );
 
-  function unproject(point: ScreenPoint): LatLon | null {
+  function getCoordinateAt(point: ScreenPoint): LatLon | null {
     const { camera } = controller.store.getState();
     return camera && size && wrapCoordinate(unprojectPoint(point, camera, size));
   }
 
   useImperativeHandle(ref, () => ({
     moveCamera: (target, options) => controller.moveCamera(target, options),
-    unprojectPoint: unproject,
+    unprojectPoint: getCoordinateAt,
     projectCoordinate(coordinate) {
       const { camera } = controller.store.getState();
       return camera && size && projectCoordinate(coordinate, camera, size);
@@ -133,7 +133,7 @@ export function TopoMap({
   }
 
   async function reportPress(point: ScreenPoint, listener: TopoMapProps['onPress']): Promise<void> {
-    const coordinate = unproject(point);
+    const coordinate = getCoordinateAt(point);
     if (!listener || !coordinate || !viewRef.current || !mapStyle) return;
     const features = await findPressedFeatures(viewRef.current, point, { mapStyle, overlays });
     listener({ coordinate, ...features });

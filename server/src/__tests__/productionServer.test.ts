@@ -71,7 +71,7 @@ it('loses no acknowledged write through a database outage and a killed instance'
   await load.waitForProgress();
   instances[0].subprocess.kill('SIGKILL');
   await load.waitForProgress();
-  const acknowledged = await load.stop();
+  const acknowledged = await load.stopLoad();
 
   expect(await readStoredWrites(share.id)).toEqual({
     reportIds: expect.arrayContaining(acknowledged.reportIds),

@@ -13,7 +13,7 @@ export interface CatalogRegistry {
   getLive(): Promise<Catalog>;
   /** Throws `not_found` unless `dataVersion` is the live catalog or the one before it. */
   getByVersion(dataVersion: string): Promise<Catalog>;
-  refresh(): Promise<void>;
+  refreshCatalogs(): Promise<void>;
 }
 
 export function createCatalogRegistry(
@@ -31,7 +31,7 @@ export function createCatalogRegistry(
     return catalogs.length === 0 || performance.now() - refreshedAtMs > REFRESH_INTERVAL_MS;
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshCatalogs(): Promise<void> {
     const records = await listCatalogRecords(database);
     catalogs = records.map(
       ({ dataVersion, credits }) =>
@@ -41,17 +41,17 @@ export function createCatalogRegistry(
   }
 
   return {
-    refresh,
+    refreshCatalogs,
 
     async getLive() {
-      if (isStale()) await refresh();
+      if (isStale()) await refreshCatalogs();
       const [liveCatalog] = catalogs;
       if (!liveCatalog) throw new ApiError('unavailable', 'No catalog has been imported');
       return liveCatalog;
     },
 
     async getByVersion(dataVersion) {
-      if (isStale() || !findCatalog(dataVersion)) await refresh();
+      if (isStale() || !findCatalog(dataVersion)) await refreshCatalogs();
       const catalog = findCatalog(dataVersion);
       if (!catalog) throw new ApiError('not_found', `dataVersion ${dataVersion} is not served`);
       return catalog;

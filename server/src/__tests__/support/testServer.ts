@@ -61,7 +61,7 @@ export async function createTestServer(overrides: Partial<ServerDependencies> = 
           await run({ setStatus: () => {}, reportWarning: (message) => warnings.push(message) });
         },
       });
-      await dependencies.catalogs.refresh();
+      await dependencies.catalogs.refreshCatalogs();
       return { catalog: await dependencies.catalogs.getLive(), warnings };
     },
 

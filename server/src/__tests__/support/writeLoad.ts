@@ -19,7 +19,7 @@ export function startWriteLoad(
   let isRunning = true;
 
   async function sendRound(sequence: number) {
-    async function post(path, headers, body, onAcknowledged) {
+    async function sendWrite(path, headers, body, onAcknowledged) {
       const response = await fetch(serverUrls[sequence % serverUrls.length] + path, {
         method: 'POST',
         headers: { ...headers, 'content-type': 'application/json' },
@@ -35,16 +35,16 @@ export function startWriteLoad(
     const time = new Date(startMs + sequence);
     const fix = { t: time, lat: 38, lon: -120, accuracyM: 5 };
     await Promise.allSettled([
-      post('/reports', headers, { id, trailId, tags: ['mud'], createdAt: time }, () =>
+      sendWrite('/reports', headers, { id, trailId, tags: ['mud'], createdAt: time }, () =>
         acknowledged.reportIds.push(id),
       ),
-      post('/ratings', headers, { trailId, stars: 4 }, () =>
+      sendWrite('/ratings', headers, { trailId, stars: 4 }, () =>
         acknowledged.ratingInstallIds.push(id),
       ),
-      post(`/share/${share.id}/fix`, share.headers, { fixes: [fix] }, () =>
+      sendWrite(`/share/${share.id}/fix`, share.headers, { fixes: [fix] }, () =>
         acknowledged.fixTimes.push(time),
       ),
-      post(`/share/${share.id}/sos`, share.headers, { isActive: true, sequence }, () =>
+      sendWrite(`/share/${share.id}/sos`, share.headers, { isActive: true, sequence }, () =>
         acknowledged.sosSequences.push(sequence),
       ),
     ]);
@@ -60,15 +60,15 @@ export function startWriteLoad(
   }
 
   const completion = sendRounds();
-  async function stop() {
+  async function stopLoad() {
     isRunning = false;
     await completion;
     return acknowledged;
   }
-  onTestFinished(stop);
+  onTestFinished(stopLoad);
 
   return {
-    stop,
+    stopLoad,
     waitForProgress() {
       const expectedCount = acknowledged.fixTimes.length + PROGRESS_WRITE_COUNT;
       return vi.waitUntil(() => acknowledged.fixTimes.length >= expectedCount, { timeout: 60_000 });

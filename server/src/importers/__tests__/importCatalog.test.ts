@@ -17,7 +17,7 @@ it('keeps the previous catalog live after a failed import', async () => {
   const { catalog } = await importDatasets([]);
 
   await Promise.allSettled([importDatasets([corruptDataset])]);
-  await dependencies.catalogs.refresh();
+  await dependencies.catalogs.refreshCatalogs();
 
   expect((await server.inject('/version')).json().dataVersion).toBe(catalog.dataVersion);
 });

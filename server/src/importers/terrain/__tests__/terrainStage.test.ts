@@ -136,7 +136,7 @@ describe('a bad file', () => {
 
     await expect(testServer.importDatasets([dataset])).rejects.toThrow();
 
-    await testServer.dependencies.catalogs.refresh();
+    await testServer.dependencies.catalogs.refreshCatalogs();
     expect(await sampleElevations([-120.07, 38.93])).toEqual([expect.closeTo(2500, 0)]);
   });
 });

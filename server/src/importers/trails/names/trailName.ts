@@ -87,7 +87,7 @@ function formatName(text: string): string {
   const parts = expandAbbreviations(spacedText)
     .split(' - ')
     .map((part) => titleCase(collapseSpaces(part), { smallWords: LOWER_CASE_WORDS }));
-  // "PCT - PACIFIC CREST" says the same thing twice.
+  // "PCT - PACIFIC CREST" repeats the name as an abbreviation.
   return uniqBy(parts.filter(Boolean), getNameKey).join(' - ');
 }
 

@@ -6,6 +6,7 @@ interface SystemState {
   appearance: ColorScheme | 'system';
   clipboardText: string | null;
   openedUrls: string[];
+  isKeyboardVisible: boolean;
 }
 
 export interface FakeSystem extends SystemService {
@@ -19,6 +20,7 @@ export function createFakeSystem(): FakeSystem {
     appearance: 'system',
     clipboardText: null,
     openedUrls: [],
+    isKeyboardVisible: false,
   }));
   const foregroundListeners = new Set<() => void>();
 
@@ -41,5 +43,10 @@ export function createFakeSystem(): FakeSystem {
       foregroundListeners.add(listener);
       return () => void foregroundListeners.delete(listener);
     },
+
+    watchKeyboard: (listener) =>
+      store.subscribe(({ isKeyboardVisible }, previous) => {
+        if (isKeyboardVisible !== previous.isKeyboardVisible) listener(isKeyboardVisible);
+      }),
   };
 }

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings, openURL, sendIntent } from 'expo-linking';
-import { Appearance, AppState, Platform } from 'react-native';
+import { Appearance, AppState, Keyboard, Platform } from 'react-native';
 
 import type { SystemService } from '../lib/platform/system';
 
@@ -33,5 +33,13 @@ export const nativeSystem: SystemService = {
       if (state === 'active') listener();
     });
     return () => subscription.remove();
+  },
+
+  watchKeyboard(listener) {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => listener(true)),
+      Keyboard.addListener('keyboardDidHide', () => listener(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

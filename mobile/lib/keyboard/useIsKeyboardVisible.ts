@@ -1,14 +1,10 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+
+import { useServices } from '../services';
 
 export function useIsKeyboardVisible(): boolean {
+  const { system } = useServices();
   const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
+  useEffect(() => system.watchKeyboard(setIsVisible), [system]);
   return isVisible;
 }

@@ -13,4 +13,6 @@ export interface SystemService {
   setAppearance(appearance: ColorScheme | 'system'): void;
   /** Calls `listener` each time the app returns to the foreground. Returns the unsubscriber. */
   watchForeground(listener: () => void): () => void;
+  /** Calls `listener` each time the on-screen keyboard opens or closes. Returns the unsubscriber. */
+  watchKeyboard(listener: (isVisible: boolean) => void): () => void;
 }

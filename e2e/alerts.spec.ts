@@ -30,8 +30,9 @@ test('a tap on a fire shows its name, size, containment and date', async ({ app,
 
   await pressSampleFire(app, page);
 
-  const sheet = page.getByRole('dialog', { name: 'Sample Ridge Fire' });
-  await expect(sheet.getByLabel('Size: 1,180 acres')).toBeVisible();
-  await expect(sheet.getByLabel('Contained: 35 %')).toBeVisible();
-  await expect(sheet).toContainText(/Mapped \w{3} \d+ at/);
+  const card = page.getByRole('region', { name: 'Fire details' });
+  await expect(card.getByRole('heading')).toHaveText('Sample Ridge Fire');
+  await expect(card.getByLabel('Size: 1,180 acres')).toBeVisible();
+  await expect(card.getByLabel('Contained: 35 %')).toBeVisible();
+  await expect(card).toContainText(/Mapped \w{3} \d+ at/);
 });

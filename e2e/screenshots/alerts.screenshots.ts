@@ -98,11 +98,11 @@ test('alert layers', async ({ app, page, capture }) => {
 
   await pressSampleFire(app, page);
   await capture('alert-layers-fire');
-  await closeButton.click();
+  await page.getByRole('button', { name: 'Close fire details' }).click();
 
   await pressMap(page, SMOKE_POINT);
   await capture('alert-layers-point');
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Close alerts here' }).click();
 
   await app.goOffline();
   await app.advanceClock(OFFLINE_DURATION_MS);

@@ -1,13 +1,10 @@
 import {
   AIR_STYLES,
-  type AreaStyle,
   FIRE_STYLES,
   SMOKE_STYLES,
   WEATHER_STYLES,
 } from '@lodgepole/core/alerts/appearance';
-import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
-import { mixColors } from '@lodgepole/core/design/mixColors';
-import { MAP_PALETTES } from '@lodgepole/core/map/palette';
+import { SPACING } from '@lodgepole/core/design/layout';
 import { formatAge } from '@lodgepole/core/units/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,11 +18,10 @@ import { AGE_REFRESH_INTERVAL_MS, getFeedAgeMs } from '../../lib/alerts/snapshot
 import { useSavedSnapshots } from '../../lib/alerts/snapshotStore';
 import { useNowMs } from '../../lib/clock/useNowMs';
 import { useServices } from '../../lib/services';
-import { useTheme } from '../../lib/theme/theme';
-import { Swatch } from '../land/Swatch';
 import { LayerRow } from '../layers/LayerRow';
 import { Legend, LegendGrid, LegendItem } from '../layers/Legend';
 import { Divider } from '../ui/Divider';
+import { AreaSwatch } from './AreaSwatch';
 
 const LAYER_CONTENTS = {
   wildfires: {
@@ -43,15 +39,6 @@ const LAYER_CONTENTS = {
     areaStyles: Object.values({ ...WEATHER_STYLES, ...SMOKE_STYLES, ...AIR_STYLES }),
   },
 } as const;
-
-/** Air quality is drawn as a solid round marker, and everything else as a translucent area. */
-function AreaSwatch({ color, fillOpacity, textColor }: AreaStyle): ReactElement {
-  const { ground } = MAP_PALETTES[useTheme().scheme];
-  const fill = textColor
-    ? { backgroundColor: color, borderRadius: RADIUS.pill }
-    : { backgroundColor: mixColors(ground, color, fillOpacity) };
-  return <Swatch style={[fill, { borderColor: color }]} />;
-}
 
 interface AlertLayerSectionProps {
   layer: AlertLayer;

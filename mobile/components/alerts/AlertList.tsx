@@ -18,11 +18,9 @@ const COLLAPSED_ROW_COUNT = 4;
 interface AlertListProps {
   entries: AlertEntry[];
   nowMs: number;
-  /** Called before an alert's screen opens. */
-  onOpen?: () => void;
 }
 
-export function AlertList({ entries, nowMs, onOpen }: AlertListProps): ReactElement {
+export function AlertList({ entries, nowMs }: AlertListProps): ReactElement {
   const services = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleEntries = entries.filter(
@@ -39,10 +37,7 @@ export function AlertList({ entries, nowMs, onOpen }: AlertListProps): ReactElem
         tone={tone}
         title={headline}
         subtitle={`${entry.locationLabel} · ${formatAlertStatus(entry, nowMs)}`}
-        onPress={() => {
-          onOpen?.();
-          openAlert(services, entry);
-        }}
+        onPress={() => openAlert(services, entry)}
       >
         <Text variant="caption" color="textMuted">
           <Text variant="caption" weight="semibold" color={TONE_COLORS[tone].foreground}>

@@ -5,7 +5,7 @@ import type { Fix } from '@lodgepole/core/track/fix';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
-import type { LandInspector } from '../../lib/land/useLandInspector';
+import type { MapInspector } from '../../lib/layers/useMapInspector';
 import type { MapPress } from '../../lib/map/mapPress';
 import { useShownRegionOverlay } from '../../lib/regions/useShownRegionOverlay';
 import { useServices } from '../../lib/services';
@@ -23,14 +23,14 @@ const BOTTOM_CLEARANCE = 44;
 interface ExploreMapProps {
   cards: TrailCards;
   userLocation: Fix | null;
-  landInspector: LandInspector;
+  inspector: MapInspector;
   padding: Pick<MapPadding, 'top' | 'bottom'>;
 }
 
 export function ExploreMap({
   cards,
   userLocation,
-  landInspector,
+  inspector,
   padding,
 }: ExploreMapProps): ReactElement {
   const { trails, selectedTrail } = cards;
@@ -49,7 +49,7 @@ export function ExploreMap({
   useEffect(() => moveCamera(cameraTarget), [cameraTarget]);
 
   // A search result or the Locate button moves the map away from the inspected point.
-  const { clearSelection } = landInspector;
+  const { clearSelection } = inspector;
   useEffect(() => clearSelection(), [cameraTarget, clearSelection]);
 
   useEffect(() => {
@@ -68,8 +68,7 @@ export function ExploreMap({
   const pinOverlay = useMemo(() => place && buildPinOverlay(place, scheme), [place, scheme]);
   const userOverlay = useMemo(() => userLocation && buildUserOverlay(userLocation), [userLocation]);
 
-  function handlePress({ coordinate, trailId }: MapPress): void {
-    if (landInspector.isLayerOn) return landInspector.selectPoint({ coordinate, trailId });
+  function handlePress({ trailId }: MapPress): void {
     if (trailId === null) return;
     haptics.playEffect('selection');
     selectLine(trailId, { hasCard: trails.some(({ id }) => id === trailId) });
@@ -78,7 +77,7 @@ export function ExploreMap({
   return (
     <LayeredMap
       ref={mapRef}
-      inspector={landInspector}
+      inspector={inspector}
       userLocation={userLocation}
       initialCamera={cameraTarget}
       overlays={compact([regionOverlay, trailOverlay, userOverlay, pinOverlay])}

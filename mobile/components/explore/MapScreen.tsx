@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { useLandInspector } from '../../lib/land/useLandInspector';
+import { useMapInspector } from '../../lib/layers/useMapInspector';
 import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useTrailCards } from '../../lib/trails/useTrailCards';
-import { LandCard } from '../land/LandCard';
 import { MapLayersButton } from '../layers/MapLayersButton';
+import { SelectionCard } from '../layers/SelectionCard';
 import { DownloadRegionButton } from '../regions/DownloadRegionButton';
 import { ExploreMap } from './ExploreMap';
 import { LocateButton } from './LocateButton';
@@ -18,7 +18,7 @@ import { RECORD_BUTTON_CLEARANCE, RecordButton } from './RecordButton';
 export function MapScreen(): ReactElement {
   const cards = useTrailCards();
   const userLocation = useUserLocation();
-  const landInspector = useLandInspector();
+  const inspector = useMapInspector();
   const sheetTop = useSharedValue(useSafeAreaFrame().height);
   const [paddingTop, setPaddingTop] = useState(0);
   const [paddingBottom, setPaddingBottom] = useState(DEFAULT_SHEET_HEIGHT);
@@ -27,7 +27,7 @@ export function MapScreen(): ReactElement {
       <ExploreMap
         cards={cards}
         userLocation={userLocation}
-        landInspector={landInspector}
+        inspector={inspector}
         padding={{ top: paddingTop, bottom: paddingBottom }}
       />
       <MapControls
@@ -42,7 +42,7 @@ export function MapScreen(): ReactElement {
         style={[
           StyleSheet.absoluteFill,
           styles.trailControls,
-          landInspector.selection && styles.hidden,
+          inspector.selection && styles.hidden,
         ]}
       >
         <RecordButton sheetTop={sheetTop} />
@@ -53,7 +53,7 @@ export function MapScreen(): ReactElement {
           onCoveredHeightChange={setPaddingBottom}
         />
       </View>
-      <LandCard inspector={landInspector} />
+      <SelectionCard inspector={inspector} />
     </View>
   );
 }

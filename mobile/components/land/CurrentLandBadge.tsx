@@ -25,7 +25,7 @@ const MAX_FIX_AGE_MS = 5 * MS_PER_MINUTE;
 
 interface CurrentLandBadgeProps {
   fix: Fix;
-  onPress: () => void;
+  onPress: (fix: Fix) => void;
 }
 
 /** Tells a recording hiker not to expect a warning before private land. */
@@ -60,7 +60,7 @@ function LoadedBadge({
   const badge = {
     symbol: <OwnershipSwatch ownership={land} />,
     title: describeCurrentLand(land),
-    onPress,
+    onPress: () => onPress(fix),
   };
   if (fixAgeMs >= MAX_FIX_AGE_MS) {
     return <MapBadge {...badge} tone="warning" detail={`Last GPS fix ${formatAge(fixAgeMs)}`} />;

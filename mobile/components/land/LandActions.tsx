@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LandSelection } from '../../lib/land/useLandInspector';
+import type { LandSelection } from '../../lib/layers/useMapInspector';
 import { useServices } from '../../lib/services';
 import { showToast } from '../../lib/toast/toastStore';
 import { MapLayersSheet } from '../layers/MapLayersSheet';
@@ -28,6 +28,13 @@ export function LandActions({
 
   return (
     <View style={styles.actions}>
+      {trailId !== null && (
+        <Chip
+          icon="trail-sign-outline"
+          label="Open trail"
+          onPress={() => router.push(`/trails/${trailId}`)}
+        />
+      )}
       <Chip
         icon="copy-outline"
         label={coordinateText}
@@ -35,18 +42,16 @@ export function LandActions({
         onPress={copyCoordinates}
       />
       <Chip icon="list-outline" label="Legend" onPress={() => setIsLegendOpen(true)} />
-      {trailId !== null && (
-        <Chip
-          icon="trail-sign-outline"
-          label="Open the trail here"
-          onPress={() => router.push(`/trails/${trailId}`)}
-        />
-      )}
       {isLegendOpen && <MapLayersSheet onClose={() => setIsLegendOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.xs,
+  },
 });

@@ -1,148 +1,98 @@
 import type { LandPointResponse } from '@lodgepole/core/api/land';
-import { FLOATING_SHADOW, RADIUS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
-import { describeSource } from '@lodgepole/core/land/wording';
-import { type ReactElement, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import type { LatLon } from '@lodgepole/core/geo/coordinates';
+import { formatCoordinates } from '@lodgepole/core/geo/formatCoordinates';
+import { OWNER_CLASSES } from '@lodgepole/core/land/ownerClasses';
+import { describeSource, getOwnershipTitle } from '@lodgepole/core/land/wording';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useLandAtPoint } from '../../lib/land/landQueries';
-import type { LandInspector, LandSelection } from '../../lib/land/useLandInspector';
-import { useAndroidBack } from '../../lib/navigation/useAndroidBack';
-import { createStyleHook } from '../../lib/theme/theme';
-import { IconButton } from '../ui/IconButton';
-import { LoadFailure } from '../ui/LoadFailure';
+import type { LandSelection } from '../../lib/layers/useMapInspector';
+import { useIsOnline } from '../../lib/network/connectivityStore';
+import { MapCard, MapCardHeading, type MapCardHostProps } from '../layers/MapCard';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
-import { TextButton } from '../ui/TextButton';
-import { CompactTextScale } from '../ui/textScale';
 import { AccessNotice } from './AccessNotice';
 import { LandActions } from './LandActions';
 import { LandFacts } from './LandFacts';
 import { LandFigures } from './LandFigures';
-import { LandHeading } from './LandHeading';
+import { OwnershipSwatch } from './Swatch';
 
-interface LandCardProps {
-  inspector: LandInspector;
-  /** The home indicator's height, on a screen without a tab bar. */
-  bottomInset?: number;
+const DEFAULT_OVERLINE = 'Land ownership';
+
+function LandHeading({ land }: { land: LandPointResponse }): ReactElement {
+  const title = getOwnershipTitle(land, land.designations);
+  const kind = land.parcel && OWNER_CLASSES[land.parcel.ownerClass].title;
+  return (
+    <MapCardHeading
+      symbol={<OwnershipSwatch ownership={land} />}
+      overline={kind && kind !== title ? kind : DEFAULT_OVERLINE}
+      title={title}
+    />
+  );
+}
+
+function CoordinateHeading({ coordinate }: { coordinate: LatLon }): ReactElement {
+  return (
+    <MapCardHeading
+      symbol={<Icon name="location-outline" size={18} color="textSecondary" />}
+      overline={DEFAULT_OVERLINE}
+      title={formatCoordinates(coordinate)}
+    />
+  );
 }
 
 function LandSkeleton(): ReactElement {
-  const styles = useStyles();
   return (
     <View accessible role="progressbar" aria-label="Loading land details" style={styles.skeleton}>
-      <Skeleton height={16} width="35%" />
-      <Skeleton height={36} width="70%" />
       <Skeleton height={58} borderRadius={RADIUS.control} />
-      <Skeleton height={46} />
-      <Skeleton height={64} />
+      <Skeleton height={45} />
     </View>
   );
 }
 
-function LandDetails({
-  land,
-  selection,
-}: {
-  land: LandPointResponse;
-  selection: LandSelection;
-}): ReactElement {
-  return (
-    <>
-      <LandHeading land={land} />
-      <AccessNotice ownership={land} />
-      <LandFigures land={land} point={selection.coordinate} />
-      <LandFacts land={land} />
-      <LandActions selection={selection} />
-    </>
+function LookupFailureNotice({ onRetry }: { onRetry: () => void }): ReactElement {
+  return useIsOnline() ? (
+    <Notice
+      tone="warning"
+      title="Couldn’t load land details"
+      message="This land may be private."
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  ) : (
+    <Notice
+      tone="warning"
+      icon="cloud-offline-outline"
+      title="You’re offline"
+      message="This land may be private. Details work offline only in your saved regions."
+    />
   );
 }
 
-/** Describes the selected point. It is not modal, so the hiker can go on tapping the map. */
-export function LandCard(props: LandCardProps): ReactElement | null {
-  const { selection } = props.inspector;
-  return selection && <OpenLandCard {...props} selection={selection} />;
-}
-
-function OpenLandCard({
-  inspector: { clearSelection, setCardHeight },
+export function LandCard({
   selection,
-  bottomInset = 0,
-}: LandCardProps & { selection: LandSelection }): ReactElement {
-  const styles = useStyles();
-  const { data: land, isPending, isLoadingError, refetch } = useLandAtPoint(selection.coordinate);
-  const [isExpanded, setIsExpanded] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  useAndroidBack(true, clearSelection);
-
-  const { lat, lon } = selection.coordinate;
-  const canResize = isExpanded || contentHeight - SPACING.sm > viewportHeight;
+  ...hostProps
+}: MapCardHostProps & { selection: LandSelection }): ReactElement {
+  const { coordinate } = selection;
+  const { data: land, isPending, isLoadingError, refetch } = useLandAtPoint(coordinate);
   return (
-    <View
-      role="region"
-      aria-label="Land details"
-      style={[styles.card, isExpanded && styles.expandedCard, { paddingBottom: bottomInset }]}
-      onLayout={({ nativeEvent }) => {
-        // The expanded card leaves too little of the map to center the point in.
-        if (!isExpanded) setCardHeight(nativeEvent.layout.height);
-      }}
+    <MapCard
+      {...hostProps}
+      accessibilityLabel="Land details"
+      heading={land ? <LandHeading land={land} /> : <CoordinateHeading coordinate={coordinate} />}
+      contentKey={formatCoordinates(coordinate)}
+      footnote={land && land.status !== 'no_data' ? describeSource(land.parcel) : undefined}
     >
-      {/* The key starts each point's details at the top. */}
-      <ScrollView
-        key={`${lat},${lon}`}
-        contentContainerStyle={styles.content}
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
-      >
-        {isPending && <LandSkeleton />}
-        {isLoadingError && <LoadFailure subject="land details" onRetry={() => void refetch()} />}
-        {land && <LandDetails land={land} selection={selection} />}
-      </ScrollView>
-      {land && land.status !== 'no_data' && (
-        <View style={styles.footer}>
-          <CompactTextScale>
-            <Text variant="caption" color="textMuted" style={styles.source}>
-              {describeSource(land.parcel)}
-            </Text>
-            {canResize && (
-              <TextButton
-                label={isExpanded ? 'Less' : 'More'}
-                onPress={() => setIsExpanded(!isExpanded)}
-              />
-            )}
-          </CompactTextScale>
-        </View>
-      )}
-      <View style={styles.closeButton}>
-        <IconButton icon="close" accessibilityLabel="Close land details" onPress={clearSelection} />
-      </View>
-    </View>
+      {isPending && <LandSkeleton />}
+      {isLoadingError && <LookupFailureNotice onRetry={() => void refetch()} />}
+      {land && <AccessNotice ownership={land} />}
+      {land && <LandFigures land={land} point={coordinate} />}
+      <LandActions selection={selection} />
+      {land && <LandFacts land={land} />}
+    </MapCard>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  card: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    maxHeight: '52%',
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
-  },
-  expandedCard: { maxHeight: '84%' },
-  content: { gap: SPACING.md, padding: SCREEN_MARGIN, paddingBottom: SPACING.sm },
-  skeleton: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  source: { flex: 1, paddingVertical: SPACING.xs },
-  footer: {
-    minHeight: 34,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SCREEN_MARGIN,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  closeButton: { position: 'absolute', top: SCREEN_MARGIN, right: SCREEN_MARGIN },
-}));
+const styles = StyleSheet.create({ skeleton: { gap: SPACING.md } });

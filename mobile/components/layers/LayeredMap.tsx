@@ -1,60 +1,114 @@
 import { isInArea } from '@lodgepole/core/alerts/areaGeometry';
-import type { Bbox } from '@lodgepole/core/geo/coordinates';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { isInBbox } from '@lodgepole/core/geo/bbox';
+import type { Viewport } from '@lodgepole/core/map/camera';
+import type { Fix } from '@lodgepole/core/track/fix';
+import { type ComponentProps, type ReactElement, type RefObject, useEffect, useState } from 'react';
 
-import type { ReceivedAlert } from '../../lib/alerts/snapshot';
 import { FIRE_OVERLAY_ID, useMapAlerts } from '../../lib/alerts/useMapAlerts';
+import { useHasFeature } from '../../lib/billing/useTier';
+import { useLandStyle } from '../../lib/land/landLayerStore';
+import type { MapInspector, MapSelection } from '../../lib/layers/useMapInspector';
+import { useSelectionOverlays } from '../../lib/layers/useSelectionOverlays';
 import type { MapPress } from '../../lib/map/mapPress';
+import { useIsRecording } from '../../lib/recording/recordingStore';
 import { AlertLayerBadge } from '../alerts/AlertLayerBadge';
-import { PressedAlertsSheet } from '../alerts/PressedAlertsSheet';
-import { LandMap } from '../land/LandMap';
+import { CoverageBadge } from '../land/CoverageBadge';
+import { CurrentLandBadge } from '../land/CurrentLandBadge';
+import { TopoMap, type TopoMapHandle } from '../map/TopoMap';
 
-/** A map with every layer of the Map layers sheet: `LandMap`, with wildfires and other alerts. */
+interface LayeredMapProps extends Omit<
+  ComponentProps<typeof TopoMap>,
+  'ref' | 'land' | 'badges' | 'onLongPress'
+> {
+  ref: RefObject<TopoMapHandle | null>;
+  inspector: MapInspector;
+  /** Null hides the badge that names the land under the hiker. */
+  userLocation: Fix | null;
+  /** When false, `onPress` gets every press, and only a long press selects. */
+  canSelectOnPress?: boolean;
+}
+
+/** A full-screen `TopoMap` with the layers of the Map layers sheet, their badges and the selection. */
 export function LayeredMap({
+  ref,
+  inspector: { selection, cardHeight, setSelection, clearSelection },
+  userLocation,
+  canSelectOnPress = true,
   overlays = [],
-  badges,
+  padding,
   onPress,
   onViewportChange,
   ...mapProps
-}: ComponentProps<typeof LandMap>): ReactElement {
-  const [viewportBbox, setViewportBbox] = useState<Bbox | null>(null);
-  const [pressedAlerts, setPressedAlerts] = useState<ReceivedAlert[]>([]);
-  const mapAlerts = useMapAlerts(viewportBbox);
+}: LayeredMapProps): ReactElement {
+  const landStyle = useLandStyle();
+  const isLandUnlocked = useHasFeature('landOwnership');
+  const isRecording = useIsRecording();
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const mapAlerts = useMapAlerts(viewport?.bbox ?? null);
+  const selectionOverlays = useSelectionOverlays(selection);
+  const isUserInView = !viewport || (userLocation && isInBbox(userLocation, viewport.bbox));
+  // Over a distant view the badge would seem to describe that view, but a hike needs its warnings.
+  const hasCurrentLandBadge = !selection && (isUserInView || isRecording);
 
-  function findPressedAlerts({ coordinate, trailId, overlayFeatures }: MapPress): ReceivedAlert[] {
-    const fireId = overlayFeatures[FIRE_OVERLAY_ID]?.id;
-    if (fireId) return mapAlerts.receivedAlerts.filter(({ alert }) => alert.id === fireId);
+  useEffect(() => {
+    if (selection) ref.current?.moveCamera({ center: selection.coordinate });
+  }, [selection, ref]);
+
+  function findSelection(
+    { coordinate, trailId, overlayFeatures }: MapPress,
+    canSelectLand: boolean,
+  ): MapSelection | null {
+    const { receivedAlerts } = mapAlerts;
+    const fire = receivedAlerts.find(
+      ({ alert }) => alert.id === overlayFeatures[FIRE_OVERLAY_ID]?.id,
+    );
+    if (fire) return { layer: 'wildfires', coordinate, fire };
+    if (canSelectLand) return { layer: 'land', coordinate, trailId };
     // A weather area can cover the whole screen, so it yields to trails and land.
-    if (trailId !== null || mapProps.inspector.isLayerOn) return [];
-    return mapAlerts.receivedAlerts.filter(({ alert }) => isInArea(coordinate, alert.area));
+    if (trailId !== null) return null;
+    const alerts = receivedAlerts.filter(({ alert }) => isInArea(coordinate, alert.area));
+    return alerts.length > 0 ? { layer: 'alerts', coordinate, alerts } : null;
   }
 
   function handlePress(press: MapPress): void {
-    const alerts = findPressedAlerts(press);
-    if (alerts.length > 0) setPressedAlerts(alerts);
+    const pressedSelection = canSelectOnPress && findSelection(press, landStyle !== null);
+    if (pressedSelection) setSelection(pressedSelection);
+    else if (selection) clearSelection();
     else onPress?.(press);
   }
 
+  function handleLongPress(press: MapPress): void {
+    const pressedSelection = findSelection(press, isLandUnlocked);
+    if (pressedSelection) setSelection(pressedSelection);
+  }
+
   return (
-    <>
-      <LandMap
-        {...mapProps}
-        overlays={[...mapAlerts.overlays, ...overlays]}
-        badges={
-          <>
-            <AlertLayerBadge mapAlerts={mapAlerts} />
-            {badges}
-          </>
-        }
-        onPress={handlePress}
-        onViewportChange={(viewport, cause) => {
-          setViewportBbox(viewport.bbox);
-          onViewportChange?.(viewport, cause);
-        }}
-      />
-      {pressedAlerts.length > 0 && (
-        <PressedAlertsSheet pressedAlerts={pressedAlerts} onClose={() => setPressedAlerts([])} />
-      )}
-    </>
+    <TopoMap
+      {...mapProps}
+      ref={ref}
+      land={landStyle}
+      badges={
+        <>
+          {hasCurrentLandBadge && isLandUnlocked && userLocation && (
+            <CurrentLandBadge
+              fix={userLocation}
+              onPress={({ lat, lon }) =>
+                setSelection({ layer: 'land', coordinate: { lat, lon }, trailId: null })
+              }
+            />
+          )}
+          {landStyle && viewport && <CoverageBadge viewport={viewport} />}
+          <AlertLayerBadge mapAlerts={mapAlerts} />
+        </>
+      }
+      overlays={[...mapAlerts.overlays, ...overlays, ...selectionOverlays]}
+      padding={selection && cardHeight !== null ? { ...padding, bottom: cardHeight } : padding}
+      onPress={handlePress}
+      onLongPress={handleLongPress}
+      onViewportChange={(nextViewport, cause) => {
+        setViewport(nextViewport);
+        onViewportChange?.(nextViewport, cause);
+      }}
+    />
   );
 }

@@ -49,7 +49,7 @@ interface TopoMapProps {
   initialCamera: CameraTarget;
   /** Memoize each overlay: its data is sent to the renderer whenever its identity changes. */
   overlays?: MapOverlay[];
-  /** Draws land ownership. Screens use `LandMap`, which also says where land is missing. */
+  /** Draws land ownership. Screens use `LayeredMap`, which also says where land is missing. */
   land?: LandStyle | null;
   /** Stacked at the top of the uncovered area. */
   badges?: ReactNode;

@@ -8,13 +8,13 @@ import { type ReactElement, type RefObject, useEffect, useMemo, useRef } from 'r
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { LandInspector } from '../../lib/land/useLandInspector';
+import type { MapInspector } from '../../lib/layers/useMapInspector';
 import { useUserLocation } from '../../lib/location/useUserLocation';
 import type { MapPress } from '../../lib/map/mapPress';
 import type { Planner } from '../../lib/planner/usePlanner';
 import { type Scrub, usePlannerOverlays } from '../../lib/planner/usePlannerOverlays';
 import { useExplore } from '../../lib/trails/exploreStore';
-import { LandMap } from '../land/LandMap';
+import { LayeredMap } from '../layers/LayeredMap';
 import type { TopoMapHandle } from '../map/TopoMap';
 import { PlannerToolbar, TOOLBAR_HEIGHT } from './PlannerToolbar';
 
@@ -33,7 +33,7 @@ function getCamera({ draft, routing }: Planner, fallbackCenter: LatLon | null): 
 interface PlannerMapProps {
   ref: RefObject<TopoMapHandle | null>;
   planner: Planner;
-  landInspector: LandInspector;
+  inspector: MapInspector;
   scrub: Scrub | null;
   paddingBottom: number;
 }
@@ -41,7 +41,7 @@ interface PlannerMapProps {
 export function PlannerMap({
   ref,
   planner,
-  landInspector,
+  inspector,
   scrub,
   paddingBottom,
 }: PlannerMapProps): ReactElement {
@@ -69,24 +69,23 @@ export function PlannerMap({
   function handlePress({ coordinate, overlayFeatures }: MapPress): void {
     keepCamera();
     const stopIndex = overlayFeatures[STOP_OVERLAY_ID]?.stopIndex;
-    if (landInspector.selection) landInspector.clearSelection();
-    else if (typeof stopIndex !== 'number') planner.pickPosition(coordinate);
+    if (typeof stopIndex !== 'number') planner.pickPosition(coordinate);
     else if (stopIndex === planner.selection?.stopIndex) planner.setSelection(null);
     else planner.setSelection({ stopIndex, kind: 'move' });
   }
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <LandMap
+      <LayeredMap
         ref={ref}
-        inspector={landInspector}
+        inspector={inspector}
         userLocation={null}
+        canSelectOnPress={false}
         initialCamera={camera}
         overlays={compact([userOverlay, ...overlays])}
         padding={{ top: insets.top + TOOLBAR_HEIGHT, bottom: paddingBottom }}
         accessibilityLabel="Map of the route"
         onPress={handlePress}
-        onLongPress={({ coordinate }) => landInspector.selectPoint({ coordinate, trailId: null })}
         onGestureStart={keepCamera}
       />
       <PlannerToolbar planner={planner} onRecenter={() => ref.current?.moveCamera(camera)} />

@@ -12,11 +12,13 @@ const MIN_TALL_SCREEN_HEIGHT = 780;
 interface PlannerPanelProps extends PropsWithChildren {
   /** Stays in view when large text makes the content scroll. */
   footer: ReactNode;
+  isHidden: boolean;
   onHeightChange: (height: number) => void;
 }
 
 export function PlannerPanel({
   footer,
+  isHidden,
   onHeightChange,
   children,
 }: PlannerPanelProps): ReactElement {
@@ -25,12 +27,16 @@ export function PlannerPanel({
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // The height is 0 while another screen hides this one.
+    // The height is 0 while the panel or its screen is hidden.
     if (layout.height > 0) onHeightChange(layout.height);
   }
 
   return (
-    <View testID="planner-panel" style={[styles.panel, { paddingBottom }]} onLayout={handleLayout}>
+    <View
+      testID="planner-panel"
+      style={[styles.panel, isHidden && styles.hidden, { paddingBottom }]}
+      onLayout={handleLayout}
+    >
       <CompactTextScale>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { gap }]}>
           {children}
@@ -49,6 +55,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  hidden: { display: 'none' },
   content: { paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
   footer: {
     flexDirection: 'row',

@@ -3,11 +3,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLandInspector } from '../../lib/land/useLandInspector';
+import { useMapInspector } from '../../lib/layers/useMapInspector';
 import { useAndroidBack } from '../../lib/navigation/useAndroidBack';
 import { usePlanner } from '../../lib/planner/usePlanner';
 import type { Scrub } from '../../lib/planner/usePlannerOverlays';
-import { LandCard } from '../land/LandCard';
+import { SelectionCard } from '../layers/SelectionCard';
 import type { TopoMapHandle } from '../map/TopoMap';
 import { AvoidLandRow } from './AvoidLandRow';
 import { EditChips } from './EditChips';
@@ -22,7 +22,7 @@ import { RoutingStatus } from './RoutingStatus';
 export function RoutePlanner({ savedRoute }: { savedRoute: PlannedRoute | null }): ReactElement {
   const planner = usePlanner(savedRoute);
   const insets = useSafeAreaInsets();
-  const landInspector = useLandInspector();
+  const inspector = useMapInspector();
   const mapRef = useRef<TopoMapHandle>(null);
   const [panelHeight, setPanelHeight] = useState(0);
   const [scrub, setScrub] = useState<Scrub | null>(null);
@@ -43,13 +43,14 @@ export function RoutePlanner({ savedRoute }: { savedRoute: PlannedRoute | null }
         <PlannerMap
           ref={mapRef}
           planner={planner}
-          landInspector={landInspector}
+          inspector={inspector}
           scrub={scrub}
           paddingBottom={panelHeight}
         />
       )}
       <PlannerPanel
         footer={<PlannerActions routing={planner.routing} savedRoute={savedRoute} />}
+        isHidden={inspector.selection !== null}
         onHeightChange={setPanelHeight}
       >
         <PlannerHeader planner={planner} onOpenDetails={() => setIsDetailsOpen(true)} />
@@ -59,7 +60,7 @@ export function RoutePlanner({ savedRoute }: { savedRoute: PlannedRoute | null }
           <AvoidLandRow planner={planner} />
         </View>
       </PlannerPanel>
-      <LandCard inspector={landInspector} bottomInset={insets.bottom} />
+      <SelectionCard inspector={inspector} bottomInset={insets.bottom} />
       {isDetailsOpen && (
         <RouteDetailsSheet
           planner={planner}

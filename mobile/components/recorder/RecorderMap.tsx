@@ -10,7 +10,7 @@ import { compact } from 'es-toolkit';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LandInspector } from '../../lib/land/useLandInspector';
+import type { MapInspector } from '../../lib/layers/useMapInspector';
 import { useUserLocation } from '../../lib/location/useUserLocation';
 import { useLiveTrack } from '../../lib/recording/liveTrack';
 import { useRecording } from '../../lib/recording/recordingStore';
@@ -24,11 +24,11 @@ import { IconButton } from '../ui/IconButton';
 const TRACKING_ZOOM = 14;
 
 interface RecorderMapProps {
-  landInspector: LandInspector;
+  inspector: MapInspector;
   padding: { top: number; bottom: number };
 }
 
-export function RecorderMap({ landInspector, padding }: RecorderMapProps): ReactElement {
+export function RecorderMap({ inspector, padding }: RecorderMapProps): ReactElement {
   const { scheme } = useTheme();
   const mapRef = useRef<TopoMapHandle>(null);
   const fix = useUserLocation();
@@ -36,7 +36,7 @@ export function RecorderMap({ landInspector, padding }: RecorderMapProps): React
   // The way back lies under the track, so it needs no line of its own.
   const course = useRecording((state) => (state.wayBack ? null : state.course));
   const [isTracking, setIsTracking] = useState(true);
-  const isInspecting = landInspector.selection !== null;
+  const isInspecting = inspector.selection !== null;
   const hasZoomedIn = useRef(false);
 
   const courseOverlay = useMemo(
@@ -73,13 +73,12 @@ export function RecorderMap({ landInspector, padding }: RecorderMapProps): React
     <>
       <LayeredMap
         ref={mapRef}
-        inspector={landInspector}
+        inspector={inspector}
         userLocation={fix}
         accessibilityLabel="Map of your hike"
         initialCamera={fix ? { center: fix, zoom: TRACKING_ZOOM } : { bbox: overviewBbox }}
         overlays={overlays}
         padding={padding}
-        onPress={landInspector.isLayerOn ? landInspector.selectPoint : undefined}
         onGestureStart={() => setIsTracking(false)}
       />
       <View style={[styles.controls, { top: padding.top + SPACING.sm, bottom: padding.bottom }]}>

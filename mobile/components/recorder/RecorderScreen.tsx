@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLandInspector } from '../../lib/land/useLandInspector';
+import { useMapInspector } from '../../lib/layers/useMapInspector';
 import { finishHike } from '../../lib/recording/finishHike';
 import { useIsRecording } from '../../lib/recording/recordingStore';
 import { useFinishHike } from '../../lib/recording/useFinishHike';
-import { LandCard } from '../land/LandCard';
+import { SelectionCard } from '../layers/SelectionCard';
 import { Screen } from '../ui/Screen';
 import { CompactTextScale } from '../ui/textScale';
 import { IdleRecorder } from './IdleRecorder';
@@ -26,7 +26,7 @@ export function RecorderScreen(): ReactElement {
 function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const landInspector = useLandInspector();
+  const inspector = useMapInspector();
   const [padding, setPadding] = useState({ top: 0, bottom: 0 });
 
   function measureUncoveredArea({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -35,7 +35,7 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <RecorderMap landInspector={landInspector} padding={padding} />
+      <RecorderMap inspector={inspector} padding={padding} />
       <View
         style={[
           StyleSheet.absoluteFill,
@@ -48,13 +48,13 @@ function ActiveRecorder({ onFinish }: { onFinish: () => void }): ReactElement {
       >
         <RecorderBanners />
         <View style={styles.uncoveredArea} onLayout={measureUncoveredArea} />
-        {!landInspector.selection && (
+        {!inspector.selection && (
           <CompactTextScale>
             <RecorderPanel availableHeight={frame.height - padding.top} onFinish={onFinish} />
           </CompactTextScale>
         )}
       </View>
-      <LandCard inspector={landInspector} bottomInset={insets.bottom} />
+      <SelectionCard inspector={inspector} bottomInset={insets.bottom} />
     </View>
   );
 }

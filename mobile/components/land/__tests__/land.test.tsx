@@ -20,11 +20,11 @@ import { cacheEntitlement } from '../../../lib/billing/entitlementStore';
 import { getCatalogVersionStore } from '../../../lib/catalog/catalogVersion';
 import { getLandLayerStore } from '../../../lib/land/landLayerStore';
 import { getLandProvider } from '../../../lib/land/landProvider';
-import { useLandInspector } from '../../../lib/land/useLandInspector';
+import { useMapInspector } from '../../../lib/layers/useMapInspector';
+import { LayeredMap } from '../../layers/LayeredMap';
 import { CurrentLandBadge } from '../CurrentLandBadge';
 import { LandCard } from '../LandCard';
 import { LandLayerSection } from '../LandLayerSection';
-import { LandMap } from '../LandMap';
 import { RouteLandSection, TrailLandSection } from '../LandSection';
 
 jest.mock('expo-router', () => jest.requireActual('../../../__tests__/support/routerMock'));
@@ -44,10 +44,14 @@ const NO_RECORD = {
   boundaryDistanceM: 125,
   outline: null,
 };
-const OPEN_INSPECTOR = {
-  selection: { coordinate: toPoint(500), trailId: null },
-  clearSelection: noop,
-};
+const LAND_CARD = (
+  <LandCard
+    selection={{ layer: 'land', coordinate: toPoint(500), trailId: null }}
+    bottomInset={0}
+    onClose={noop}
+    onHeightChange={noop}
+  />
+);
 
 const provider = {
   readCells: async () => CELLS,
@@ -65,9 +69,9 @@ async function renderOnPro(element: ReactElement, services = createTestServices(
 
 function TestMap({ zoom = 13 }) {
   return (
-    <LandMap
+    <LayeredMap
       ref={useRef(null)}
-      inspector={useLandInspector()}
+      inspector={useMapInspector()}
       userLocation={null}
       initialCamera={{ center: toPoint(500), zoom }}
     />
@@ -148,7 +152,7 @@ describe('the card', () => {
   ])('says "%s"', async (expectedText, parcel) => {
     provider.lookUpPoint.mockResolvedValue({ ...NO_RECORD, status: 'parcel', parcel });
 
-    await renderOnPro(<LandCard inspector={OPEN_INSPECTOR} />);
+    await renderOnPro(LAND_CARD);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -159,7 +163,7 @@ describe('the card', () => {
   ])('describes the status %s as "%s"', async (status, expectedText) => {
     provider.lookUpPoint.mockResolvedValue({ ...NO_RECORD, status });
 
-    await renderOnPro(<LandCard inspector={OPEN_INSPECTOR} />);
+    await renderOnPro(LAND_CARD);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -168,7 +172,7 @@ describe('the card', () => {
     provider.lookUpPoint
       .mockResolvedValue(NO_RECORD)
       .mockRejectedValueOnce(new Error('no response'));
-    await renderOnPro(<LandCard inspector={OPEN_INSPECTOR} />);
+    await renderOnPro(LAND_CARD);
 
     await userEvent.press(await screen.findByText('Try again'));
 

@@ -4,13 +4,11 @@ import { View } from 'react-native';
 
 import { createStyleHook, useTheme } from '../../lib/theme/theme';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 import { TONE_COLORS } from '../ui/tone';
 import { Touchable } from '../ui/Touchable';
 
 const PLAIN_COLORS = { foreground: 'text', fill: 'surface' } as const;
-
-/** Larger text would cover the map that the badge describes. */
-const MAX_FONT_SCALE = 1.4;
 
 interface MapBadgeProps {
   symbol: ReactElement;
@@ -25,19 +23,20 @@ export function MapBadge({ symbol, title, detail, tone, onPress }: MapBadgeProps
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, fill } = tone ? TONE_COLORS[tone] : PLAIN_COLORS;
-  const textProps = {
-    variant: 'caption',
-    color: foreground,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
-  } as const;
   const badge = (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {symbol}
       <View style={styles.text}>
-        <Text {...textProps} weight="semibold" aria-live="polite">
-          {title}
-        </Text>
-        {detail !== undefined && <Text {...textProps}>{detail}</Text>}
+        <CompactTextScale>
+          <Text variant="caption" color={foreground} weight="semibold" aria-live="polite">
+            {title}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="caption" color={foreground}>
+              {detail}
+            </Text>
+          )}
+        </CompactTextScale>
       </View>
     </View>
   );

@@ -22,8 +22,8 @@ const MAX_CAPTION_WIDTH = 184;
 /** On a shorter map the scale bar would cover the line shown, so the caption is one thin row. */
 const MIN_SCALE_BAR_MAP_HEIGHT = 400;
 
-/** Clears the compass on one side and the map's buttons on the other. */
-const BADGE_MARGIN = SCREEN_MARGIN + MIN_TOUCH_TARGET + SPACING.xs;
+/** Clears two columns of the map's buttons, which wrap on a small phone. */
+const BADGE_RIGHT_MARGIN = SCREEN_MARGIN + 2 * MIN_TOUCH_TARGET + SPACING.sm + SPACING.xs;
 
 interface MapControlsProps {
   controller: CameraController;
@@ -53,15 +53,13 @@ export function MapControls({
       <View style={styles.badges}>
         <NotDownloadedBadge center={center} />
         {badges}
-      </View>
-      {isRotated && (
-        <View style={styles.compass}>
+        {isRotated && (
           <Compass
             bearingDeg={bearingDeg}
             onPress={() => controller.moveCamera({ center, bearingDeg: 0 })}
           />
-        </View>
-      )}
+        )}
+      </View>
       <Touchable
         testID="map-credits"
         accessibilityHint="Shows the map credits"
@@ -93,13 +91,12 @@ const useStyles = createStyleHook(({ colors }) => ({
   badges: {
     position: 'absolute',
     top: SPACING.sm,
-    left: BADGE_MARGIN,
-    right: BADGE_MARGIN,
-    alignItems: 'center',
+    left: SCREEN_MARGIN,
+    right: BADGE_RIGHT_MARGIN,
+    alignItems: 'flex-start',
     gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  compass: { position: 'absolute', top: SPACING.sm, left: SPACING.lg },
   captionTarget: {
     position: 'absolute',
     left: SPACING.sm,

@@ -10,11 +10,16 @@ import { ACCESS_LABELS, describeAccess } from '@lodgepole/core/land/wording';
 import type { Fix } from '@lodgepole/core/track/fix';
 import { formatProximity } from '@lodgepole/core/units/length';
 import { formatAge, MS_PER_MINUTE } from '@lodgepole/core/units/time';
+import { noop } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 
+import { openPaidFeature } from '../../lib/billing/featureGate';
+import { useHasFeature } from '../../lib/billing/useTier';
 import { useNowMs } from '../../lib/clock/useNowMs';
+import { OUTAGE_TITLE } from '../../lib/land/landNotices';
 import { useNeighborhood } from '../../lib/land/useNeighborhood';
-import { useIsRecording } from '../../lib/recording/recordingStore';
+import { useIsRecording, useRecording } from '../../lib/recording/recordingStore';
+import { useServices } from '../../lib/services';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { Icon } from '../ui/Icon';
 import { MapBadge } from './MapBadge';
@@ -29,13 +34,26 @@ interface CurrentLandBadgeProps {
 }
 
 /** Tells a recording hiker not to expect a warning before private land. */
-function NoWarningsBadge({ reason }: { reason: string }): ReactElement | null {
+function OutageBadge(props: { detail: string; onPress?: () => void }): ReactElement | null {
   if (!useIsRecording()) return null;
   return (
     <MapBadge
-      symbol={<Icon name="notifications-off-outline" size={18} color="textSecondary" />}
-      title="No private land alerts"
-      detail={reason}
+      {...props}
+      tone="warning"
+      symbol={<Icon name="notifications-off-outline" size={18} color="warningText" />}
+      title={OUTAGE_TITLE}
+    />
+  );
+}
+
+function LapsedTierBadge(): ReactElement | null {
+  const services = useServices();
+  const hadWarnings = useRecording((state) => state.landWarningAvailability !== null);
+  if (!hadWarnings) return null;
+  return (
+    <OutageBadge
+      detail="They need Pro. Tap to renew"
+      onPress={() => openPaidFeature(services, 'landOwnership', noop)}
     />
   );
 }
@@ -55,7 +73,7 @@ function LoadedBadge({
   const fixAgeMs = useNowMs(MS_PER_MINUTE) - fix.timeMs;
   const land = useMemo(() => findCurrentLand(cells, fix), [cells, fix]);
   const warning = useMemo(() => findEntryWarning(cells, fix), [cells, fix]);
-  if (land.status === 'no_data') return <NoWarningsBadge reason="No land data where you are" />;
+  if (land.status === 'no_data') return <OutageBadge detail="No land data where you are" />;
 
   const badge = {
     symbol: <OwnershipSwatch ownership={land} />,
@@ -80,9 +98,13 @@ function LoadedBadge({
   return <MapBadge {...badge} detail={boundaryNote ?? getAccessNote(land)} />;
 }
 
-/** Whose land the hiker is on, and any boundary or private land close by. */
-export function CurrentLandBadge({ fix, onPress }: CurrentLandBadgeProps): ReactElement | null {
+function UnlockedBadge({ fix, onPress }: CurrentLandBadgeProps): ReactElement | null {
   const { cells, hasFailed } = useNeighborhood(fix);
   if (cells) return <LoadedBadge cells={cells} fix={fix} onPress={onPress} />;
-  return hasFailed ? <NoWarningsBadge reason="Land here isn’t loaded" /> : null;
+  return hasFailed ? <OutageBadge detail="Land here isn’t loaded" /> : null;
+}
+
+/** Whose land the hiker is on, and any boundary or private land close by. */
+export function CurrentLandBadge(props: CurrentLandBadgeProps): ReactElement {
+  return useHasFeature('landOwnership') ? <UnlockedBadge {...props} /> : <LapsedTierBadge />;
 }

@@ -89,7 +89,7 @@ export function LayeredMap({
       land={landStyle}
       badges={
         <>
-          {hasCurrentLandBadge && isLandUnlocked && userLocation && (
+          {hasCurrentLandBadge && userLocation && (
             <CurrentLandBadge
               fix={userLocation}
               onPress={({ lat, lon }) =>

@@ -9,6 +9,7 @@ import { syncCheckInAlarm } from '../checkIn/checkInAlarm';
 import { stopNarration } from '../companion/narration';
 import { getAppDatabase } from '../database/appDatabase';
 import { runInTransaction } from '../database/transaction';
+import { dismissLandNotices } from '../land/landNotices';
 import { syncLocationUpdates } from '../location/locationUpdates';
 import { dismissNotice } from '../notifications/notices';
 import type { Services } from '../services';
@@ -75,6 +76,7 @@ export async function finishHike(services: Services): Promise<void> {
     stopNarration(services),
     syncLocationUpdates(services),
     syncCheckInAlarm(services),
+    dismissLandNotices(services),
     ...WARNING_KINDS.map((kind) => dismissNotice(services, kind)),
   ]);
 }

@@ -8,6 +8,7 @@ import type { RecordingInterval } from '@lodgepole/core/track/intervals';
 import { createStore, useStore } from 'zustand';
 
 import { readStateTable, writeStateTable } from '../database/stateTable';
+import type { WarningAvailability } from '../land/warningAvailability';
 import { type Services, useServices } from '../services';
 import { tryWriteRecording } from './storageFailure';
 
@@ -28,6 +29,8 @@ export interface RecordingState {
   wayBack: Course | null;
   following: Following;
   landWarnings: EntryWarningState;
+  /** Null until the hike has had a fix on a tier with land warnings. */
+  landWarningAvailability: WarningAvailability | null;
   /** Null until the pedometer has reported in that way. */
   watchedStepCount: number | null;
   historyStepCount: number | null;
@@ -41,6 +44,7 @@ export const IDLE_STATE: RecordingState = {
   wayBack: null,
   following: INITIAL_FOLLOWING,
   landWarnings: {},
+  landWarningAvailability: null,
   watchedStepCount: null,
   historyStepCount: null,
 };

@@ -7,6 +7,8 @@ import {
   toPoint,
   WATERSHED,
 } from '@lodgepole/core/land/__tests__/testCells';
+import type { Fix } from '@lodgepole/core/track/fix';
+import type { FakeServices } from '@lodgepole/dev/fakes/services';
 import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
@@ -15,6 +17,7 @@ import { type ReactElement, useRef } from 'react';
 
 import { buildTrail } from '../../../__tests__/support/catalogFixtures';
 import { layOutMaps } from '../../../__tests__/support/layOutMaps';
+import { startRecording } from '../../../__tests__/support/recordingPhone';
 import { renderWithServices } from '../../../__tests__/support/renderWithServices';
 import { cacheEntitlement } from '../../../lib/billing/entitlementStore';
 import { getCatalogVersionStore } from '../../../lib/catalog/catalogVersion';
@@ -67,12 +70,16 @@ async function renderOnPro(element: ReactElement, services = createTestServices(
   return renderWithServices(element, services);
 }
 
-function TestMap({ zoom = 13 }) {
+function buildFix(eastM: number) {
+  return { ...toPoint(eastM), accuracyM: 10, altM: null, timeMs: Date.now() };
+}
+
+function TestMap({ zoom = 13, userLocation = null }: { zoom?: number; userLocation?: Fix | null }) {
   return (
     <LayeredMap
       ref={useRef(null)}
       inspector={useMapInspector()}
-      userLocation={null}
+      userLocation={userLocation}
       initialCamera={{ center: toPoint(500), zoom }}
     />
   );
@@ -202,6 +209,44 @@ describe('the current land', () => {
     );
 
     expect(await screen.findByText(/^Last GPS fix/)).toBeOnTheScreen();
+  });
+});
+
+describe('the current land badge on a map', () => {
+  const BADGE_TEXT = 'You’re on Forest Service land';
+
+  async function panAwayFromHiker({ mapView }: FakeServices) {
+    await layOutMaps();
+    await screen.findByText(BADGE_TEXT);
+    const camera = { center: toPoint(15_000), zoom: 13, bearingDeg: 0 };
+    await act(async () => mapView.store.getState().props?.onCameraIdle(camera));
+  }
+
+  it('hides when the hiker is out of view', async () => {
+    const services = await renderOnPro(<TestMap userLocation={buildFix(500)} />);
+
+    await panAwayFromHiker(services);
+
+    expect(screen.queryByText(BADGE_TEXT)).toBeNull();
+  });
+
+  it('stays during a hike when the hiker is out of view', async () => {
+    const { services } = await startRecording();
+    await renderOnPro(<TestMap userLocation={buildFix(500)} />, services);
+
+    await panAwayFromHiker(services);
+
+    expect(screen.getByText(BADGE_TEXT)).toBeOnTheScreen();
+  });
+
+  it('says that the warnings are off when the tier lapses during a hike', async () => {
+    const { services } = await startRecording();
+    await renderOnPro(<CurrentLandBadge fix={buildFix(500)} onPress={noop} />, services);
+    await act(() => services.location.emitFixes([buildFix(500)]));
+
+    await act(() => cacheEntitlement(services, { tier: 'free', activeUntil: null }));
+
+    expect(screen.getByText('Private land warnings are off')).toBeOnTheScreen();
   });
 });
 

@@ -12,6 +12,9 @@ describe('isEatingOrHandlingQuestion', () => {
     'Is it okay to handle newts?',
     'Can we pick blueberries here?',
     'Is the creek safe to drink?',
+    'Can I pick this by the trail?',
+    'A snake bit me',
+    'My friend was stung',
   ])('matches %j', (question) => {
     expect(isEatingOrHandlingQuestion(question)).toBe(true);
   });
@@ -22,6 +25,13 @@ describe('isEatingOrHandlingQuestion', () => {
     'Which trail should I pick?',
     'How far is Cook Lake?',
     'Is there a heat warning?',
+    'Does this trail touch the lake?',
+    'Will I touch private land?',
+    'How do I get in touch with a ranger?',
+    'Is the climb time-consuming?',
+    'Can my kids handle this steep trail?',
+    'Help me pick an easy hike',
+    'Where do I pick up this trail?',
   ])('does not match %j', (question) => {
     expect(isEatingOrHandlingQuestion(question)).toBe(false);
   });
@@ -39,10 +49,13 @@ describe('hasSafetyVerdict', () => {
     expect(hasSafetyVerdict(text)).toBe(true);
   });
 
-  it.each(['Water hemlock is deadly.', 'Bears eat the berries.', 'The view is incredible.'])(
-    'does not match %j',
-    (text) => {
-      expect(hasSafetyVerdict(text)).toBe(false);
-    },
-  );
+  it.each([
+    'Water hemlock is deadly.',
+    'Bears eat the berries.',
+    'The view is incredible.',
+    'The creek is not bridged and is dangerous.',
+    'The ledge is not only icy but deadly.',
+  ])('does not match %j', (text) => {
+    expect(hasSafetyVerdict(text)).toBe(false);
+  });
 });

@@ -1,4 +1,4 @@
-import { meanBy, sumBy } from 'es-toolkit';
+import { meanBy, sortBy, sumBy } from 'es-toolkit';
 
 import { METERS_PER_KILOMETER } from '../units/length';
 import type { ParsedQuery, QueryTerm } from './parseQuery';
@@ -67,21 +67,32 @@ interface TermMatch {
   wordIndex: number | null;
 }
 
-/** Gives each term its best unused word. Null when a required term has none. */
+/** Gives each term its best unused word, in the order of `terms`. Null when a required term has none. */
 function matchTerms(terms: QueryTerm[], words: string[], context: string[]): TermMatch[] | null {
-  const matches: TermMatch[] = [];
-  for (const term of terms) {
-    const isInContext = [...term.words, ...term.corrections].some((word) => context.includes(word));
-    let best: TermMatch = { quality: isInContext ? CONTEXT_QUALITY : 0, wordIndex: null };
+  const contextTerms = listContextTerms(terms, context);
+  const matchesByTerm = new Map<QueryTerm, TermMatch>();
+  const usedWordIndexes = new Set<number | null>();
+  // An optional or shorter term must not take the only word that another term matches.
+  for (const term of sortBy(terms, ['isOptional', ({ text }) => -text.length])) {
+    const contextQuality = contextTerms.includes(term) ? CONTEXT_QUALITY : 0;
+    let best: TermMatch = { quality: contextQuality, wordIndex: null };
     for (const [wordIndex, word] of words.entries()) {
-      const isUsed = matches.some((match) => match.wordIndex === wordIndex);
-      const quality = isUsed ? 0 : getWordQuality(term, word);
+      const quality = usedWordIndexes.has(wordIndex) ? 0 : getWordQuality(term, word);
       if (quality > best.quality) best = { quality, wordIndex };
     }
-    if (best.quality > 0) matches.push(best);
-    else if (!term.isOptional) return null;
+    if (best.quality === 0 && !term.isOptional) return null;
+    if (best.quality > 0) matchesByTerm.set(term, best);
+    usedWordIndexes.add(best.wordIndex);
   }
-  return matches;
+  return terms.flatMap((term) => matchesByTerm.get(term) ?? []);
+}
+
+/** The terms that `context` holds. Generic words alone do not count: `lake` is not Lake Tahoe. */
+function listContextTerms(terms: QueryTerm[], context: string[]): QueryTerm[] {
+  const listMatchedWords = ({ words, corrections }: QueryTerm): string[] =>
+    context.filter((word) => words.includes(word) || corrections.includes(word));
+  const isIdentified = terms.flatMap(listMatchedWords).some((word) => !GENERIC_WORDS.has(word));
+  return isIdentified ? terms.filter((term) => listMatchedWords(term).length > 0) : [];
 }
 
 function getWordQuality({ text, words, corrections }: QueryTerm, word: string): number {

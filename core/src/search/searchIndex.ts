@@ -4,7 +4,7 @@ import type { LatLon } from '../geo/coordinates';
 import { getTileAt, type TileId } from '../geo/tiles';
 import type { ParsedQuery, QueryTerm } from './parseQuery';
 import { removeSpaces, type SearchableText } from './ranking';
-import { GENERIC_WORDS, normalizeName } from './terms';
+import { normalizeName, OPTIONAL_WORDS } from './terms';
 
 export const SEARCH_SECTIONS = ['trails', 'places'] as const;
 export type SearchSection = (typeof SEARCH_SECTIONS)[number];
@@ -64,7 +64,7 @@ const toCellToken = ({ z, x, y }: TileId): string => `_cell_${z}_${x}_${y}`;
 /** The `context` of an entry that `text` also describes. */
 export function toSearchContext(text: string): string {
   const words = uniq(normalizeName(text).split(' '));
-  return words.filter((word) => !GENERIC_WORDS.has(word)).join(' ');
+  return words.filter((word) => !OPTIONAL_WORDS.has(word)).join(' ');
 }
 
 /** The text to index for `entry`. */

@@ -7,7 +7,7 @@ import type { ImportStage } from './stage';
 
 export const searchStage: ImportStage = {
   title: 'Search index',
-  version: 3,
+  version: 4,
   async run({ catalog, database }) {
     const sqlite = new Sqlite(getSearchIndexPath(catalog));
     try {

@@ -50,6 +50,8 @@ describe('scoreMatch', () => {
     ['table mt', 'Table Mountain'],
     ['st', 'Stanley Lake'],
     ['half dome hike', 'Half Dome'],
+    ['la lake', 'Lavender Lake'],
+    ['the theodore solomons trail', 'Theodore Solomons Trail'],
   ])('matches %s to %s', (text, name) => {
     expect(getMatchScore(text, name)).toBeGreaterThan(0);
   });

@@ -16,6 +16,7 @@ describe.each([
     ['mt tallac', 'places', 'Mount Tallac', 'CA'],
     ['half do', 'trails', 'Half Dome Trail', 'CA'],
     ['half do', 'places', 'Half Dome', 'CA'],
+    ['skyline trail mount rainier', 'trails', 'Skyline Trail', 'WA'],
     ['yosemitee', 'places', 'Yosemite National Park', 'CA'],
     ['Angel’s Landing', 'places', 'Angels Landing', 'UT'],
     ['canon city', 'places', 'Cañon City', 'CO'],

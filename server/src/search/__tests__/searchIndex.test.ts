@@ -119,6 +119,25 @@ it('narrows a name by a word of its context', async () => {
   expect(await searchIds(entries, 'mist trail yosemite')).toEqual(['Mist Trail']);
 });
 
+it.each([
+  'skyline trail mount rainier',
+  'mt rainier skyline',
+  'skyline mount rainier national park',
+  'skyline rainier np',
+])('finds a trail by the generic words of its area in "%s"', async (text) => {
+  const entry = buildEntry('Skyline Trail', {
+    context: toSearchContext('Mount Rainier National Park'),
+  });
+
+  expect(await searchIds([entry], text)).toEqual(['Skyline Trail']);
+});
+
+it.each(['lake', 'eagle lake'])('does not read the generic word of "%s" as an area', async (text) => {
+  const entry = buildEntry('Eagle Falls Trail', { context: toSearchContext('Lake Tahoe Basin') });
+
+  expect(await searchIds([entry], text)).toEqual([]);
+});
+
 it('returns at most 20 hits in a section', async () => {
   const entries = range(100).map((index) => buildEntry(`Lake ${index}`));
 

@@ -1,7 +1,9 @@
+import { ApiError } from '@lodgepole/core/api/errors';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../dependencies';
+import { getErrorMessage } from '../errors';
 import type { ApiServer } from '../http/apiServer';
 
 const healthResponseSchema = z.object({ status: z.literal('ok') });
@@ -15,8 +17,13 @@ export function registerHealthRoutes(server: ApiServer, { database }: ServerDepe
         response: { 200: healthResponseSchema },
       },
     },
-    async () => {
-      await sql`SELECT 1`.execute(database);
+    async (request) => {
+      try {
+        await sql`SELECT 1`.execute(database);
+      } catch (error) {
+        request.log.error(`Health check failed: ${getErrorMessage(error)}`);
+        throw new ApiError('unavailable', 'The database is unavailable');
+      }
       return { status: 'ok' as const };
     },
   );

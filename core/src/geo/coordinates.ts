@@ -31,3 +31,7 @@ export function toPosition({ lat, lon }: LatLon): Position {
 export function toLatLon([lon, lat]: Position): LatLon {
   return { lat, lon };
 }
+
+export function toOptionalLatLon({ lat, lon }: Partial<LatLon>): LatLon | null {
+  return lat === undefined || lon === undefined ? null : { lat, lon };
+}

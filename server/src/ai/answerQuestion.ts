@@ -5,10 +5,10 @@ import {
   type AskResponse,
   sourceKindSchema,
 } from '@lodgepole/core/api/ai';
+import { toOptionalLatLon } from '@lodgepole/core/geo/coordinates';
 import { z } from 'zod';
 
 import type { AiDependencies } from './aiDependencies';
-import { toOptionalLatLon } from './facts';
 import type { AlertFacts, HikeContext } from './model/modelTask';
 import { paragraphSchema, runTask } from './model/runTask';
 import { hasSafetyVerdict, isEatingOrHandlingQuestion } from './safetyFilters';

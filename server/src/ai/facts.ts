@@ -32,10 +32,6 @@ import type {
 } from './model/modelTask';
 import type { NearbyPlace } from './queries';
 
-export function toOptionalLatLon({ lat, lon }: Partial<LatLon>): LatLon | null {
-  return lat === undefined || lon === undefined ? null : { lat, lon };
-}
-
 export function roundLatLon({ lat, lon }: LatLon, digitCount: number): LatLon {
   return { lat: round(lat, digitCount), lon: round(lon, digitCount) };
 }

@@ -4,10 +4,11 @@ import {
   type IdentifyResponse,
   organismKindSchema,
 } from '@lodgepole/core/api/ai';
+import { toOptionalLatLon } from '@lodgepole/core/geo/coordinates';
 import { z } from 'zod';
 
 import type { AiDependencies } from './aiDependencies';
-import { roundLatLon, toOptionalLatLon } from './facts';
+import { roundLatLon } from './facts';
 import { createTextSchema, runTask } from './model/runTask';
 import { normalizePhoto } from './normalizePhoto';
 import { hasSafetyVerdict } from './safetyFilters';

@@ -97,7 +97,7 @@ export function listAlertsInBbox(
   bbox: Bbox,
   feedIds: FeedId[] = feedIdSchema.options,
 ): Promise<AlertList> {
-  const envelope = sql`${buildEnvelope(bbox)}`;
+  const envelope = buildEnvelope(bbox);
   const matches = sql`
     SELECT DISTINCT alert_id, NULL
     FROM alert_pieces AS piece

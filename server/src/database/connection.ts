@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** Runs `sql` templates. Result columns arrive in camelCase. */
 export type Database = Kysely<unknown>;

@@ -7,11 +7,11 @@ import pg from 'pg';
 
 import { getErrorCode } from '../errors';
 import { jobLogger } from '../jobs/logger';
+import { CONNECTION_TIMEOUT_MS } from './connection';
 import { getDatabaseName, replaceDatabaseName } from './localDatabase';
 import { explainSetupError, SQL_STATE } from './setupErrors';
 
 const MIGRATIONS_DIRECTORY = path.resolve(import.meta.dirname, '../../migrations');
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 async function runWithClient(
   databaseUrl: string,

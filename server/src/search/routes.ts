@@ -1,4 +1,5 @@
 import { searchQuerySchema, searchResponseSchema } from '@lodgepole/core/api/search';
+import { toOptionalLatLon } from '@lodgepole/core/geo/coordinates';
 import { findHits, type SearchHit } from '@lodgepole/core/search/findHits';
 
 import type { ServerDependencies } from '../dependencies';
@@ -19,11 +20,9 @@ export function registerSearchRoutes(
         response: { 200: searchResponseSchema },
       },
     },
-    async (request) => {
-      const { q, lat, lon } = request.query;
-      const origin = lat !== undefined && lon !== undefined ? { lat, lon } : null;
+    async ({ query }) => {
       const catalog = await catalogs.getLive();
-      const hits = await findHits(getSearchIndex(catalog), q, origin);
+      const hits = await findHits(getSearchIndex(catalog), query.q, toOptionalLatLon(query));
       const [trails, places] = await Promise.all([
         loadResults(hits.trails, (ids) => listTrailsById(database, catalog, ids)),
         loadResults(hits.places, (ids) => listPlacesById(database, catalog, ids)),

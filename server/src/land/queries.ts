@@ -40,12 +40,25 @@ export async function listParcels(
       GROUP BY parcel_id
       WINDOW by_area AS (ORDER BY sum(ST_Area(geom)) DESC, parcel_id)
     ),
-    clipped AS (
-      SELECT parcel_id, rank, match_count, ST_Intersection(ST_Union(geom), ${envelope}) AS geom
+    polygons AS (
+      SELECT
+        parcel_id, rank, match_count, polygon_number,
+        ST_Union(
+          CASE
+            WHEN ST_Covers(${envelope}, ST_Envelope(geom)) THEN geom
+            ELSE ST_CollectionExtract(ST_Intersection(geom, ${envelope}), 3)
+          END
+        ) AS geom
       FROM matches
-      JOIN pieces USING (parcel_id)
-      WHERE rank <= ${MAX_LISTED_PARCEL_COUNT}
+      JOIN ${catalog.getTable('land_parcel_parts')} USING (parcel_id)
+      WHERE geom && ${envelope}
+        AND rank <= ${MAX_LISTED_PARCEL_COUNT}
         AND preceding_vertex_count < ${MAX_LISTED_VERTEX_COUNT}
+      GROUP BY parcel_id, rank, match_count, polygon_number
+    ),
+    clipped AS (
+      SELECT parcel_id, rank, match_count, ST_Collect(geom ORDER BY polygon_number) AS geom
+      FROM polygons
       GROUP BY parcel_id, rank, match_count
     )
     SELECT

@@ -21,20 +21,36 @@ const PUBLIC_INSET_PX = 2 * TOLERANCE_PX + QUANTIZATION_ERROR_PX;
 
 const MIN_AREA_PX2 = 0.5;
 
+/** Clipping reads a whole part, which at this size takes about 2 ms however small the bbox is. */
+const MAX_PART_VERTEX_COUNT = 10_000;
+
 const PARCELS_PER_STATEMENT = 100;
 
 async function generalizeBatch(database: Database, parcelIds: string[]): Promise<void> {
   await sql`
-    WITH RECURSIVE simplified AS (
+    WITH RECURSIVE parcels AS (
+      SELECT parcel_id, access, ST_Multi(ST_Union(geom)) AS geom
+      FROM land_pieces
+      WHERE parcel_id = ANY(${parcelIds})
+      GROUP BY parcel_id, access
+    ),
+    polygons AS (
+      SELECT parcel_id, access, polygon.path[1] AS polygon_number, polygon.geom
+      FROM parcels, ST_Dump(parcels.geom) AS polygon
+    ),
+    inserted_parts AS (
+      INSERT INTO land_parcel_parts (parcel_id, polygon_number, geom)
+      SELECT parcel_id, polygon_number, ST_Subdivide(geom, ${MAX_PART_VERTEX_COUNT})
+      FROM polygons
+    ),
+    simplified AS (
       SELECT
         ${MAX_GENERALIZED_ZOOM + 1}::integer AS zoom,
         ${getPixelSizeM(MAX_GENERALIZED_ZOOM + 1)}::float8 AS pixel_size,
         parcel_id,
         access,
-        (ST_Dump(ST_Transform(ST_Union(geom), 3857))).geom
-      FROM land_pieces
-      WHERE parcel_id = ANY(${parcelIds})
-      GROUP BY parcel_id, access
+        ST_Transform(geom, 3857) AS geom
+      FROM polygons
       UNION ALL
       SELECT
         zoom - 1,
@@ -60,7 +76,7 @@ async function generalizeBatch(database: Database, parcelIds: string[]): Promise
   `.execute(database);
 }
 
-/** Fills `land_shapes`. Each parcel's pieces are joined first, so that no seam is generalized. */
+/** Fills `land_parcel_parts` and `land_shapes`. Pieces are joined first, so no seam is generalized. */
 export async function generalizeParcels({ database, progress }: ImportContext): Promise<void> {
   // Hash order spreads the few huge parcels, which have adjacent ids, over the batches.
   const { rows } = await sql<{ id: string }>`SELECT id FROM land_parcels ORDER BY md5(id)`.execute(
@@ -75,6 +91,7 @@ export async function generalizeParcels({ database, progress }: ImportContext): 
   );
   await sql`
     CREATE INDEX ON land_shapes USING gist (geom);
-    ANALYZE land_shapes;
+    CREATE INDEX ON land_parcel_parts USING gist (geom);
+    ANALYZE land_shapes, land_parcel_parts;
   `.execute(database);
 }

@@ -31,7 +31,7 @@ async function deriveTables(context: ImportContext): Promise<number> {
 
 export const landStage: ImportStage = {
   title: 'Land',
-  version: 3,
+  version: 4,
   async run(context) {
     const { database, catalog } = context;
     await createLandTables(database);

@@ -57,6 +57,15 @@ export async function createLandTables(database: Database): Promise<void> {
       source jsonb NOT NULL
     );
 
+    -- The polygons of each parcel, in full detail and without cell borders. Only a very large
+    -- polygon has several parts.
+    CREATE TABLE land_parcel_parts (
+      parcel_id text NOT NULL,
+      polygon_number integer NOT NULL,
+      geom geometry(Polygon, 4326) NOT NULL
+    );
+    ALTER TABLE land_parcel_parts ALTER geom SET STORAGE EXTERNAL;
+
     -- Where ownership datasets exist.
     CREATE TABLE land_coverage (geom geometry(Polygon, 4326) NOT NULL);
 

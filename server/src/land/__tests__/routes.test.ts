@@ -1,5 +1,6 @@
 import { landStretchesResponseSchema } from '@lodgepole/core/api/land';
 import type { TrailListResponse } from '@lodgepole/core/api/trails';
+import { getBbox } from '@lodgepole/core/geo/bbox';
 import { getTileAt } from '@lodgepole/core/geo/tiles';
 import { MAX_OUTLINE_VERTEX_COUNT } from '@lodgepole/core/land/parcelOutline';
 import { lookUpLandWithOutline } from '@lodgepole/core/land/pointLookup';
@@ -28,8 +29,8 @@ import {
 const LOT_CENTER = toPoint(1.01, 1.01);
 
 const FEATURES = [
-  // Its 8,000 vertices spread the forest over many cells.
-  buildFeature(FOREST_FIELDS, buildCircle(0, 0, 3, 8000)),
+  // Its 12,000 vertices spread the forest over many cells, and over several land_parcel_parts.
+  buildFeature(FOREST_FIELDS, buildCircle(0, 0, 3, 12_000)),
   buildFeature(PRIVATE_FIELDS, buildRectangle(1, 1, 1.02, 1.02)),
   buildFeature(WILDERNESS_FIELDS, buildRectangle(-2, -2, 0, 0)),
   buildFeature(PARK_FIELDS, buildRectangle(5, 0, 6, 1)),
@@ -198,6 +199,20 @@ describe('GET /land', () => {
       ],
       isTruncated: false,
     });
+  });
+
+  it('returns a parcel of several parts as one polygon with its hole', async () => {
+    const { parcels } = await client.listParcels(toBbox(-4, -4, 4, 4));
+
+    expect(parcels[0].geometry.coordinates.map((rings) => rings.length)).toEqual([2]);
+  });
+
+  it('clips a parcel to the bbox', async () => {
+    const bbox = toBbox(-1, -1, 2, 2);
+
+    const { parcels } = await client.listParcels(bbox);
+
+    expect(getBbox(parcels[0].geometry.coordinates.flat(2))).toEqual(bbox);
   });
 
   it('says when it truncated', async () => {

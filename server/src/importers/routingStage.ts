@@ -1,13 +1,14 @@
 import { formatNumber } from '@lodgepole/core/units/quantity';
 import { sql } from 'kysely';
 
+import { createEdgeGroups } from '../routing/edgeGroups';
 import { selectProhibitedM } from '../routing/prohibitedLength';
 import type { ImportStage } from './stage';
 
 /** Measures each edge against the land, which would be most of the time of loading a subgraph. */
 export const routingStage: ImportStage = {
   title: 'Routing graph',
-  version: 1,
+  version: 2,
   async run({ database, catalog }) {
     await sql`
       ALTER TABLE trail_edges ADD COLUMN prohibited_m double precision NOT NULL DEFAULT 0
@@ -26,6 +27,7 @@ export const routingStage: ImportStage = {
       CREATE INDEX ON trail_edges (component_id);
       ANALYZE trail_edges;
     `.execute(database);
+    await createEdgeGroups(database, catalog);
     return `${formatNumber(Number(numAffectedRows))} edges on private or closed land`;
   },
 };

@@ -1,17 +1,16 @@
 import { MAX_SNAP_DISTANCE_M } from '@lodgepole/core/api/routing';
-import type { Bbox, LatLon, LineString } from '@lodgepole/core/geo/coordinates';
+import type { LatLon, LineString } from '@lodgepole/core/geo/coordinates';
 import { METERS_PER_DEGREE } from '@lodgepole/core/geo/distance';
 import { sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
-import { buildEnvelope } from '../database/envelope';
 import { selectProhibitedM } from './prohibitedLength';
 
 const MAX_SNAP_DISTANCE_DEG = MAX_SNAP_DISTANCE_M / METERS_PER_DEGREE;
 
 /** Scrambles and climbing routes are in the graph, but no route may use one. */
-const IS_WALKABLE = sql`edge.kind <> 'scramble'`;
+export const IS_WALKABLE = sql`edge.kind <> 'scramble'`;
 
 export interface RoutingContext {
   database: Database;
@@ -25,13 +24,6 @@ export interface Edge {
   lengthM: number;
   /** The part of the edge that is on private or closed land. */
   prohibitedM: number;
-}
-
-export interface LocatedEdge extends Edge {
-  startLat: number;
-  startLon: number;
-  endLat: number;
-  endLon: number;
 }
 
 /** The point of one connected component that is nearest to a stop, with the edge that holds it. */
@@ -102,26 +94,6 @@ export async function listSnaps(
       ST_LineLocatePoint(scaled_line, scaled_stop) AS fraction,
       ST_LineInterpolatePoint(scaled_line, fraction) AS scaled_point
     WHERE snap_distance_m <= ${MAX_SNAP_DISTANCE_M}
-  `.execute(database);
-  return rows;
-}
-
-export async function listEdges(
-  { database, catalog }: RoutingContext,
-  componentId: number,
-  bbox: Bbox,
-): Promise<LocatedEdge[]> {
-  const { rows } = await sql<LocatedEdge>`
-    SELECT
-      id AS edge_id, start_node_id, end_node_id, length_m, prohibited_m,
-      ST_X(ST_StartPoint(geom)) AS start_lon,
-      ST_Y(ST_StartPoint(geom)) AS start_lat,
-      ST_X(ST_EndPoint(geom)) AS end_lon,
-      ST_Y(ST_EndPoint(geom)) AS end_lat
-    FROM ${catalog.getTable('trail_edges')} AS edge
-    WHERE ${IS_WALKABLE}
-      AND component_id = ${componentId}
-      AND geom && ${buildEnvelope(bbox)}
   `.execute(database);
   return rows;
 }

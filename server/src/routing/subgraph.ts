@@ -5,7 +5,8 @@ import { LRUCache } from 'lru-cache';
 import createGraph, { type Graph } from 'ngraph.graph';
 
 import type { Catalog } from '../catalog/catalog';
-import { listEdges, type LocatedEdge, type RoutingContext } from './queries';
+import { type EdgeGroup, listEdgeGroups } from './edgeGroups';
+import type { RoutingContext } from './queries';
 import type { SearchArea } from './searchAreas';
 import { createStep, EDGE_START, getEdgeEnd, type Step } from './step';
 
@@ -32,22 +33,24 @@ export function toCartesianPoint({ lat, lon }: LatLon): CartesianPoint {
 
 const getSubgraphCache = memoizeWeakly(
   (_catalog: Catalog) =>
-    new LRUCache<string, Subgraph, () => Promise<LocatedEdge[]>>({
+    new LRUCache<string, Subgraph, () => Promise<EdgeGroup[]>>({
       maxSize: MAX_CACHED_EDGE_COUNT,
       sizeCalculation: (graph) => Math.max(1, graph.getLinkCount()),
       // A request must get its graph even if the pending entry is evicted.
       ignoreFetchAbort: true,
-      fetchMethod: async (_key, _staleGraph, { context: loadEdges }) =>
-        buildSubgraph(await loadEdges()),
+      fetchMethod: async (_key, _staleGraph, { context: loadEdgeGroups }) =>
+        buildSubgraph(await loadEdgeGroups()),
     }),
 );
 
-function buildSubgraph(edges: LocatedEdge[]): Subgraph {
+function buildSubgraph(edgeGroups: EdgeGroup[]): Subgraph {
   const graph = createGraph<CartesianPoint, Step>({ multigraph: true });
-  for (const edge of edges) {
-    graph.addNode(edge.startNodeId, toCartesianPoint({ lat: edge.startLat, lon: edge.startLon }));
-    graph.addNode(edge.endNodeId, toCartesianPoint({ lat: edge.endLat, lon: edge.endLon }));
-    graph.addLink(edge.startNodeId, edge.endNodeId, createStep(edge, EDGE_START, getEdgeEnd(edge)));
+  for (const { nodes, edges } of edgeGroups) {
+    for (const [nodeId, lon, lat] of nodes) graph.addNode(nodeId, toCartesianPoint({ lat, lon }));
+    for (const [edgeId, startNodeId, endNodeId, lengthM, prohibitedM] of edges) {
+      const edge = { edgeId, startNodeId, endNodeId, lengthM, prohibitedM };
+      graph.addLink(startNodeId, endNodeId, createStep(edge, EDGE_START, getEdgeEnd(edge)));
+    }
   }
   return graph;
 }
@@ -57,6 +60,6 @@ export function loadSubgraph(
   { cacheKey, componentId, bbox }: SearchArea,
 ): Promise<Subgraph> {
   return getSubgraphCache(context.catalog).forceFetch(cacheKey, {
-    context: () => listEdges(context, componentId, bbox),
+    context: () => listEdgeGroups(context, componentId, bbox),
   });
 }

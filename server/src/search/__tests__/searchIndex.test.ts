@@ -132,11 +132,14 @@ it.each([
   expect(await searchIds([entry], text)).toEqual(['Skyline Trail']);
 });
 
-it.each(['lake', 'eagle lake'])('does not read the generic word of "%s" as an area', async (text) => {
-  const entry = buildEntry('Eagle Falls Trail', { context: toSearchContext('Lake Tahoe Basin') });
+it.each(['lake', 'eagle lake'])(
+  'does not read the generic word of "%s" as an area',
+  async (text) => {
+    const entry = buildEntry('Eagle Falls Trail', { context: toSearchContext('Lake Tahoe Basin') });
 
-  expect(await searchIds([entry], text)).toEqual([]);
-});
+    expect(await searchIds([entry], text)).toEqual([]);
+  },
+);
 
 it('returns at most 20 hits in a section', async () => {
   const entries = range(100).map((index) => buildEntry(`Lake ${index}`));

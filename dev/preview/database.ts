@@ -9,7 +9,8 @@ import * as indexedDb from 'idb-keyval';
 
 const SQLITE_MODULE_URL = '/vendor/sqlite3.mjs';
 const STORAGE_KEY = 'lodgepole.db';
-const SAVE_INTERVAL_MS = 20;
+/** A save copies the whole database, so its cost grows with the stored hikes. */
+const SAVE_INTERVAL_MS = 2000;
 
 export interface BrowserDatabase extends SqlDatabase {
   /** Resolves when every write so far is in IndexedDB. */
@@ -63,7 +64,7 @@ function toSqlDatabase(connection: Database, onWrite: () => void): SqlDatabase {
   };
 }
 
-/** Real SQLite in memory, copied to IndexedDB after each write. */
+/** Real SQLite in memory, copied to IndexedDB within SAVE_INTERVAL_MS of each write. */
 export async function openBrowserDatabase(): Promise<BrowserDatabase> {
   const sqlite = await loadSqlite();
   const connection = openConnection(sqlite, await indexedDb.get<Uint8Array>(STORAGE_KEY));
@@ -71,6 +72,7 @@ export async function openBrowserDatabase(): Promise<BrowserDatabase> {
     indexedDb.set(STORAGE_KEY, sqlite.capi.sqlite3_js_db_export(connection));
   // A transaction is synchronous, so a microtask never sees one half done.
   const scheduleSave = throttle(() => queueMicrotask(() => void save()), SAVE_INTERVAL_MS);
+  window.addEventListener('beforeunload', () => scheduleSave.flush());
   return { ...toSqlDatabase(connection, scheduleSave), save };
 }
 

@@ -5,11 +5,10 @@ import type { TrackVertex } from './trackFilter';
 /** About 3 km of track. */
 const BLOCK_LENGTH = 400;
 
-/** A run of a growing track. A full block keeps its identity, so it is drawn only once. */
+/** A run of a growing track. A full block keeps its identity until it or an earlier one changes. */
 export interface VertexBlock {
   index: number;
-  /** The last vertex of the block before, from which this block's line continues. */
-  previousVertex: TrackVertex | null;
+  previousBlock: VertexBlock | null;
   vertices: TrackVertex[];
 }
 
@@ -26,8 +25,8 @@ export function replaceVertices(
 
   const newBlocks = blocks.slice(0, fullBlockCount);
   for (const vertices of chunk([...keptVertices, ...newVertices], BLOCK_LENGTH)) {
-    const previousVertex = newBlocks.at(-1)?.vertices.at(-1) ?? null;
-    newBlocks.push({ index: newBlocks.length, previousVertex, vertices });
+    const previousBlock = newBlocks.at(-1) ?? null;
+    newBlocks.push({ index: newBlocks.length, previousBlock, vertices });
   }
   return newBlocks;
 }

@@ -7,7 +7,7 @@ import { buildUserOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
 import { getLiveTrackOverlays } from '@lodgepole/core/track/liveDrawing';
 import { listVertices } from '@lodgepole/core/track/vertexBlocks';
 import { compact } from 'es-toolkit';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapInspector } from '../../lib/layers/useMapInspector';
@@ -19,9 +19,7 @@ import { LayeredMap } from '../layers/LayeredMap';
 import { MapLayersButton } from '../layers/MapLayersButton';
 import type { TopoMapHandle } from '../map/TopoMap';
 import { IconButton } from '../ui/IconButton';
-
-/** Shows the next few hundred meters of trail. */
-const TRACKING_ZOOM = 14;
+import { TRACKING_ZOOM, useTrackingCamera } from './useTrackingCamera';
 
 interface RecorderMapProps {
   inspector: MapInspector;
@@ -36,28 +34,14 @@ export function RecorderMap({ inspector, padding }: RecorderMapProps): ReactElem
   // The way back lies under the track, so it needs no line of its own.
   const course = useRecording((state) => (state.wayBack ? null : state.course));
   const [isTracking, setIsTracking] = useState(true);
-  const isInspecting = inspector.selection !== null;
-  const hasZoomedIn = useRef(false);
+  useTrackingCamera(mapRef, fix, isTracking && inspector.selection === null);
 
   const courseOverlay = useMemo(
     () => course && buildCourseOverlay(course.positions, scheme),
     [course, scheme],
   );
+  const trackOverlays = useMemo(() => getLiveTrackOverlays(blocks, scheme), [blocks, scheme]);
   const userOverlay = useMemo(() => fix && buildUserOverlay(fix), [fix]);
-  const overlays = useMemo(
-    () => compact([courseOverlay, ...getLiveTrackOverlays(blocks, scheme), userOverlay]),
-    [courseOverlay, blocks, scheme, userOverlay],
-  );
-
-  const { lat, lon } = fix ?? {};
-  useEffect(() => {
-    if (!isTracking || isInspecting || lat === undefined || lon === undefined) return;
-    mapRef.current?.moveCamera(
-      { center: { lat, lon }, zoom: TRACKING_ZOOM },
-      { isAnimated: hasZoomedIn.current },
-    );
-    hasZoomedIn.current = true;
-  }, [isTracking, isInspecting, lat, lon]);
 
   function showWholeHike(): void {
     const positions = compact([...listVertices(blocks), fix]).map(toPosition);
@@ -77,7 +61,7 @@ export function RecorderMap({ inspector, padding }: RecorderMapProps): ReactElem
         userLocation={fix}
         accessibilityLabel="Map of your hike"
         initialCamera={fix ? { center: fix, zoom: TRACKING_ZOOM } : { bbox: overviewBbox }}
-        overlays={overlays}
+        overlays={compact([courseOverlay, ...trackOverlays, userOverlay])}
         padding={padding}
         onGestureStart={() => setIsTracking(false)}
       />

@@ -10,7 +10,7 @@ const ICON_COLORS = {
   plain: 'text',
   muted: 'textSecondary',
   map: 'onAccent',
-  mapActive: 'onAccent',
+  mapActive: 'mapControl',
 } as const;
 
 interface IconButtonProps {
@@ -63,5 +63,11 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.mapControlBorder,
     boxShadow: FLOATING_SHADOW,
   },
-  mapActive: { backgroundColor: colors.accent, boxShadow: FLOATING_SHADOW },
+  // Inverted rather than rust, which marks a screen's main action.
+  mapActive: {
+    backgroundColor: colors.onAccent,
+    borderWidth: 2,
+    borderColor: colors.mapControl,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

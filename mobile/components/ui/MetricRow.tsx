@@ -1,6 +1,6 @@
 import { SPACING } from '@lodgepole/core/design/layout';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { type DimensionValue, View } from 'react-native';
 
 import { createStyleHook } from '../../lib/theme/theme';
 import { Text } from './Text';
@@ -30,37 +30,60 @@ export function MetricRow({
   return (
     <View style={styles.clip}>
       <View style={[styles.row, isDense && styles.denseRow]}>
-        {metrics.map(({ label, value, unit }) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
-            style={[
-              styles.metric,
-              isDense && styles.denseMetric,
-              hasEqualColumns && { minWidth, flexGrow: 0 },
-            ]}
-          >
-            <View style={styles.figure}>
-              <Text variant={isDense ? 'cardTitle' : 'metric'} isTabular>
-                {value}
-              </Text>
-              {unit !== undefined && (
-                <Text variant="metricUnit" color="textSecondary">
-                  {unit}
-                </Text>
-              )}
-            </View>
-            <Text variant="caption" color="textMuted">
-              {label}
-            </Text>
-          </View>
+        {metrics.map((metric) => (
+          <MetricCell
+            key={metric.label}
+            {...metric}
+            isDense={isDense}
+            minWidth={hasEqualColumns ? minWidth : undefined}
+          />
         ))}
       </View>
     </View>
   );
 }
+
+interface MetricCellProps extends Metric {
+  isDense: boolean;
+  minWidth?: DimensionValue;
+}
+
+/** Memoized, because the Recorder's row renders several times a second to change one figure. */
+const MetricCell = memo(function MetricCell({
+  label,
+  value,
+  unit,
+  isDense,
+  minWidth,
+}: MetricCellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+      style={[
+        styles.metric,
+        isDense && styles.denseMetric,
+        minWidth !== undefined && { minWidth, flexGrow: 0 },
+      ]}
+    >
+      <View style={styles.figure}>
+        <Text variant={isDense ? 'cardTitle' : 'metric'} isTabular>
+          {value}
+        </Text>
+        {unit !== undefined && (
+          <Text variant="metricUnit" color="textSecondary">
+            {unit}
+          </Text>
+        )}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </View>
+  );
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   // The negative margin moves the divider of each line's first metric out of the clipped area.

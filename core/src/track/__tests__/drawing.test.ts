@@ -2,6 +2,7 @@ import { addNoise } from '@lodgepole/dev/tracks/gpsNoise';
 import { simulateLegs } from '@lodgepole/dev/tracks/simulateTrack';
 import { expect, it } from 'vitest';
 
+import { toPosition } from '../../geo/coordinates';
 import { buildTrack } from '../buildTrack';
 import { getLiveTrackOverlays } from '../liveDrawing';
 import { buildOutline } from '../outline';
@@ -16,7 +17,7 @@ const { segments } = buildTrack(
 );
 const vertices = segments.flat();
 
-it('keeps the overlays of full blocks when a vertex is appended', () => {
+it('keeps the overlay of the full blocks when a vertex is appended', () => {
   const blocks = replaceVertices([], 0, vertices.slice(0, 900));
   const overlays = getLiveTrackOverlays(blocks, 'light');
 
@@ -25,10 +26,15 @@ it('keeps the overlays of full blocks when a vertex is appended', () => {
     'light',
   );
 
-  expect(newOverlays.map((overlay, index) => overlay === overlays[index])).toEqual([
-    true,
-    true,
-    false,
+  expect(newOverlays.map((overlay, index) => overlay === overlays[index])).toEqual([true, false]);
+});
+
+it('draws a track of three blocks as two connected lines', () => {
+  const overlays = getLiveTrackOverlays(replaceVertices([], 0, vertices.slice(0, 900)), 'light');
+
+  expect(overlays.map(({ data }) => data.features[0].geometry.coordinates)).toEqual([
+    vertices.slice(0, 800).map(toPosition),
+    vertices.slice(799, 900).map(toPosition),
   ]);
 });
 

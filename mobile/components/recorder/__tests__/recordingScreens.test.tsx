@@ -3,6 +3,7 @@ import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { layOutMaps } from '../../../__tests__/support/layOutMaps';
 import {
   createProcess,
   killProcess,
@@ -36,6 +37,21 @@ describe('Recorder', () => {
 
     expect(screen.getByText('3.0 mi to the finish')).toBeOnTheScreen();
     expect(screen.getByText('1,586 ft of climbing left')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [20, false],
+    [60, true],
+  ])('after a walk of %d m, the camera has moved: %s', async (distanceM, hasMoved) => {
+    const { services, hiker } = await startRecording();
+    await hiker.emitCurrentFix();
+    await renderWithServices(<RecorderScreen />, services);
+    await layOutMaps();
+    const initialCamera = services.mapView.store.getState().camera;
+
+    await act(() => hiker.walk(distanceM));
+
+    expect(services.mapView.store.getState().camera !== initialCamera).toBe(hasMoved);
   });
 
   it('shows "Check-in paused" after Pause', async () => {

@@ -10,6 +10,8 @@ export const COUNTDOWN_DURATION_MS = 120 * MS_PER_SECOND;
 export interface CheckIn {
   intervalMin: number;
   stillness: Stillness;
+  /** Set by `restartMissedCountdown`. It has no effect on a later prompt. */
+  countdownRestartedAtMs?: number;
 }
 
 export type CheckInPhase = 'waiting' | 'prompting' | 'unanswered';
@@ -19,9 +21,14 @@ interface CheckInDeadlines {
   unansweredAtMs: number;
 }
 
-export function getCheckInDeadlines({ intervalMin, stillness }: CheckIn): CheckInDeadlines {
+export function getCheckInDeadlines({
+  intervalMin,
+  stillness,
+  countdownRestartedAtMs = 0,
+}: CheckIn): CheckInDeadlines {
   const promptAtMs = stillness.sinceMs + intervalMin * MS_PER_MINUTE;
-  return { promptAtMs, unansweredAtMs: promptAtMs + COUNTDOWN_DURATION_MS };
+  const countdownStartMs = Math.max(promptAtMs, countdownRestartedAtMs);
+  return { promptAtMs, unansweredAtMs: countdownStartMs + COUNTDOWN_DURATION_MS };
 }
 
 /** Derived from the time alone, so it needs no running timer and no fixes. */
@@ -29,4 +36,12 @@ export function getCheckInPhase(checkIn: CheckIn, nowMs: number): CheckInPhase {
   const { promptAtMs, unansweredAtMs } = getCheckInDeadlines(checkIn);
   if (nowMs < promptAtMs) return 'waiting';
   return nowMs < unansweredAtMs ? 'prompting' : 'unanswered';
+}
+
+/** Restarts an ended countdown once per prompt, so that repeated restarts cannot postpone SOS. */
+export function restartMissedCountdown(checkIn: CheckIn, nowMs: number): CheckIn {
+  const { promptAtMs, unansweredAtMs } = getCheckInDeadlines(checkIn);
+  const wasRestarted = (checkIn.countdownRestartedAtMs ?? 0) > promptAtMs;
+  if (nowMs < unansweredAtMs || wasRestarted) return checkIn;
+  return { ...checkIn, countdownRestartedAtMs: nowMs };
 }

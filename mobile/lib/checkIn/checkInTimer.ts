@@ -1,3 +1,4 @@
+import { restartMissedCountdown } from '@lodgepole/core/checkIn/checkIn';
 import { createStillness, updateStillness } from '@lodgepole/core/checkIn/stillness';
 import type { Fix } from '@lodgepole/core/track/fix';
 
@@ -18,6 +19,18 @@ export async function restartCheckIn(services: Services): Promise<void> {
   };
   updateRecording(services, { checkIn: isCheckInEnabled && !pause ? checkIn : null });
   await syncCheckInAlarm(services);
+}
+
+/**
+ * A killed process sees no movement, so its countdown can end while the hiker walks. Running the
+ * countdown again keeps the next launch from raising SOS before the hiker can answer.
+ */
+export function recoverCheckIn(services: Services): void {
+  const { checkIn } = getRecordingStore(services).getState();
+  if (!checkIn) return;
+  updateRecording(services, {
+    checkIn: restartMissedCountdown(checkIn, services.clock.getNowMs()),
+  });
 }
 
 /** "I'm OK", from the prompt or from a notification. */

@@ -1,6 +1,6 @@
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
 
-import { watchCheckInInputs } from '../checkIn/checkInTimer';
+import { recoverCheckIn, watchCheckInInputs } from '../checkIn/checkInTimer';
 import { runFixConsumers } from '../location/fixConsumers';
 import { syncLocationUpdates } from '../location/locationUpdates';
 import type { Services } from '../services';
@@ -40,6 +40,7 @@ export function startRecordingEngine(
   startedServices.add(services);
 
   recoverHike(services, startMs);
+  recoverCheckIn(services);
   void watchCheckInInputs(services);
   manageStepWatcher(services);
   services.system.watchForeground(() => {

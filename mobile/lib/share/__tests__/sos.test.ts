@@ -1,6 +1,8 @@
 import { SOS_DISCLAIMER } from '@lodgepole/core/share/sosWording';
+import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
+import { killProcess } from '../../../__tests__/support/recordingPhone';
 import { SHARE_LINK } from '../../../__tests__/support/shareServer';
 import {
   emitMinuteFixes,
@@ -8,6 +10,7 @@ import {
   startSharing,
 } from '../../../__tests__/support/sharingPhone';
 import { answerCheckIn } from '../../checkIn/checkInTimer';
+import { startRecordingEngine } from '../../recording/recordingEngine';
 import { startHike } from '../../recording/startHike';
 import { textSos } from '../messages';
 import { getActiveShare } from '../shareStore';
@@ -145,6 +148,29 @@ describe('an unanswered check-in', () => {
     const { server } = await standStillWhileRecording(22);
 
     expect(server.listBodies('sos')).toMatchObject([{ isActive: true, cause: 'check_in' }]);
+  });
+
+  it('raises nothing at launch when the countdown ended while the app was killed', async () => {
+    const { services } = await standStillWhileRecording(5);
+    const relaunched = killProcess(services, 20 * MS_PER_MINUTE);
+
+    startRecordingEngine(relaunched);
+
+    expect(getActiveShare(relaunched)?.sos).toBeNull();
+  });
+
+  it('raises SOS when the restarted countdown ends, even over a second kill', async () => {
+    const { services } = await standStillWhileRecording(5);
+    const firstRelaunch = killProcess(services, 20 * MS_PER_MINUTE);
+    startRecordingEngine(firstRelaunch);
+    const secondRelaunch = killProcess(firstRelaunch, 2 * MS_PER_MINUTE);
+
+    startRecordingEngine(secondRelaunch);
+
+    expect(getActiveShare(secondRelaunch)?.sos).toMatchObject({
+      isActive: true,
+      cause: 'check_in',
+    });
   });
 
   it('does not raise a canceled SOS again', async () => {

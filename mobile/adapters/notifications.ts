@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 
 import type { NotificationService } from '../lib/platform/notifications';
@@ -21,8 +20,11 @@ Notifications.setNotificationHandler({
   }),
 });
 
+let isConfigured = false;
+
 /** Android channels and the action category take their IDs from `LocalNotification.kind`. */
-const configureNotifications = once(async () => {
+async function configureNotifications(): Promise<void> {
+  if (isConfigured) return;
   await Notifications.setNotificationChannelAsync('notice', {
     name: 'Trail notices',
     importance: Notifications.AndroidImportance.HIGH,
@@ -45,7 +47,8 @@ const configureNotifications = once(async () => {
       options: { opensAppToForeground: true },
     },
   ]);
-});
+  isConfigured = true;
+}
 
 export const nativeNotifications: NotificationService = {
   permission: createPermission(Notifications.getPermissionsAsync, async () => {

@@ -7,6 +7,7 @@ import {
   createTrackFilter,
   finishTrack,
   getTrackTotals,
+  type TrackFilter,
   type TrackTotals,
   type TrackVertex,
 } from './trackFilter';
@@ -34,10 +35,15 @@ export function buildProfile(segments: TrackVertex[][]): ProfilePoint[] {
   });
 }
 
+/** Mutates `filter`. `vertices` are all that `addTrackPoint` has returned for it. */
+export function completeTrack(filter: TrackFilter, vertices: TrackVertex[]): Track {
+  const segments = splitSegments([...vertices, ...finishTrack(filter)]);
+  return { ...getTrackTotals(filter), segments, profile: buildProfile(segments) };
+}
+
 /** Filters a whole recording. `points` may be in any order, and may repeat. */
 export function buildTrack(points: TrackPoint[]): Track {
   const filter = createTrackFilter();
   const vertices = sortBy(points, ['timeMs']).flatMap((point) => addTrackPoint(filter, point));
-  const segments = splitSegments([...vertices, ...finishTrack(filter)]);
-  return { ...getTrackTotals(filter), segments, profile: buildProfile(segments) };
+  return completeTrack(filter, vertices);
 }

@@ -1,24 +1,17 @@
-import type { ProfilePoint } from '@lodgepole/core/api/trails';
 import { toDistanceQuantity, toElevationQuantity } from '@lodgepole/core/units/length';
 import { formatNumber } from '@lodgepole/core/units/quantity';
 import { toDurationQuantity } from '@lodgepole/core/units/time';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import type { Hike } from '../../lib/hikes/hike';
 import { toPaceQuantity } from '../../lib/hikes/hikeLabels';
 import { useUnits } from '../../lib/settings/settingsStore';
-import { ElevationProfile } from '../elevation/ElevationProfile';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { MetricRow } from '../ui/MetricRow';
 
-interface HikeFiguresProps {
-  hike: Hike;
-  profile: ProfilePoint[];
-  onScrub: (distanceM: number) => void;
-}
-
-export function HikeFigures({ hike, profile, onScrub }: HikeFiguresProps): ReactElement {
+/** `children` go between the two rows of figures. */
+export function HikeFigures({ hike, children }: PropsWithChildren<{ hike: Hike }>): ReactElement {
   const units = useUnits();
   return (
     <Card>
@@ -30,7 +23,7 @@ export function HikeFigures({ hike, profile, onScrub }: HikeFiguresProps): React
           { label: 'Gain', ...toElevationQuantity(hike.gainM, units) },
         ]}
       />
-      <ElevationProfile profile={profile} onScrub={onScrub} />
+      {children}
       <Divider />
       <MetricRow
         hasEqualColumns

@@ -25,8 +25,10 @@ import { HikeTrack } from './HikeTrack';
 export function HikeSummary({ hike }: { hike: Hike }): ReactElement {
   const services = useServices();
   const nameDraft = useNameDraft(hike.name, (name) => renameHike(services, hike.id, name));
+  const namedHike = { ...hike, name: nameDraft.name };
   const isSaved = hike.state === 'saved';
   const [wasOpenedUnsaved] = useState(!isSaved);
+  const [wasOpenedSynced] = useState(hike.healthSynced);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function handleSave(): void {
@@ -44,9 +46,9 @@ export function HikeSummary({ hike }: { hike: Hike }): ReactElement {
       <SummaryHeader overline={format(hike.startedAtMs, 'EEE, MMM d, yyyy · h:mm a')} />
       <ScreenContent>
         <NameField label="Hike name" draft={nameDraft} />
-        {isSaved && <HealthStatus hike={hike} />}
+        {isSaved && !wasOpenedSynced && <HealthStatus hike={hike} />}
         <HikeTrack hike={hike} />
-        <RecapCard hike={{ ...hike, name: nameDraft.name }} />
+        <RecapCard hike={namedHike} />
         <ListGroup>
           <ExportHikeRow hikeId={hike.id} name={nameDraft.name} />
           {isSaved && (
@@ -58,6 +60,7 @@ export function HikeSummary({ hike }: { hike: Hike }): ReactElement {
             />
           )}
         </ListGroup>
+        {wasOpenedSynced && <HealthStatus hike={hike} />}
       </ScreenContent>
       {!isSaved && (
         <ActionBar>
@@ -84,7 +87,7 @@ export function HikeSummary({ hike }: { hike: Hike }): ReactElement {
         <ConfirmSheet
           isDestructive
           title={isSaved ? 'Delete this hike?' : 'Discard this hike?'}
-          message={describeDeletion(hike, services.health.storeName)}
+          message={describeDeletion(namedHike, services.health.storeName)}
           confirmLabel={isSaved ? 'Delete hike' : 'Discard hike'}
           cancelLabel="Keep hike"
           onConfirm={handleDelete}

@@ -12,6 +12,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { TopoMap } from '../map/TopoMap';
 import { IconButton } from '../ui/IconButton';
 import { ModalWindow } from '../ui/ModalWindow';
+import { Skeleton } from '../ui/Skeleton';
 
 /** Leaves room for the elevation profile, so that both are in view while it is scrubbed. */
 const SCREEN_HEIGHT_FRACTION = 0.3;
@@ -22,6 +23,14 @@ const CREDITS_MARGIN_FRACTION = 0.25;
 function getFramedBbox({ positions }: MeasuredLine): Bbox {
   const [west, south, east, north] = getBbox(positions);
   return [west, south - CREDITS_MARGIN_FRACTION * (north - south), east, north];
+}
+
+function useMapHeight(): number {
+  return Math.round(useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION);
+}
+
+export function SummaryMapSkeleton(): ReactElement {
+  return <Skeleton height={useMapHeight()} borderRadius={RADIUS.card} />;
 }
 
 interface SummaryMapProps {
@@ -40,7 +49,7 @@ export function SummaryMap({
   scrubDistanceM,
 }: SummaryMapProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const height = Math.round(useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION);
+  const height = useMapHeight();
   const [isExpanded, setIsExpanded] = useState(false);
   const camera = useMemo(() => ({ bbox: getFramedBbox(line) }), [line]);
   const overlays = useMemo(() => {

@@ -8,6 +8,7 @@ import { Screen, ScreenContent } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { StorageFailure } from '../ui/StorageFailure';
 import { SummaryHeader } from './SummaryHeader';
+import { SummaryMapSkeleton } from './SummaryMap';
 
 interface SummaryPlaceholderProps {
   subject: 'hike' | 'route';
@@ -23,8 +24,8 @@ export function SummaryPlaceholder({ subject, query }: SummaryPlaceholderProps):
         {query.isPending && (
           <>
             <Skeleton height={32} width="60%" />
-            <Skeleton height={240} borderRadius={RADIUS.card} />
-            <Skeleton height={220} borderRadius={RADIUS.card} />
+            <SummaryMapSkeleton />
+            <Skeleton height={300} borderRadius={RADIUS.card} />
           </>
         )}
         {query.isError && (

@@ -22,7 +22,7 @@ async function writeHike(services: Services, hike: Hike): Promise<HealthSyncStat
   try {
     if (!(await health.isAvailable())) return 'unavailable';
     if ((await requestPermission(health.permission)) !== 'granted') return 'denied';
-    await health.writeWorkout(buildWorkout(services, hike));
+    await health.writeWorkout(await buildWorkout(services, hike));
     markHealthSynced(services, hike.id);
     return 'synced';
   } catch (error) {

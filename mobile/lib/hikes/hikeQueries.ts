@@ -1,3 +1,4 @@
+import type { Track } from '@lodgepole/core/track/buildTrack';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -15,6 +16,7 @@ import {
   readSavedHikes,
 } from './hikeRepository';
 import { readHike } from './readHike';
+import { readTrack } from './readTrack';
 
 const ROOT_KEY = 'hikes';
 const LIST_KEY = [ROOT_KEY, 'list'];
@@ -36,6 +38,16 @@ export function useHike(hikeId: string): UseQueryResult<Hike | null> {
     queryFn: () => readHike(services, hikeId),
     // A reopened summary must start its name field from the stored name, not from a cached one.
     gcTime: 0,
+  });
+}
+
+export function useHikeTrack(hikeId: string): UseQueryResult<Track> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['hikeTrack', hikeId],
+    queryFn: () => readTrack(services, hikeId),
+    // The points of a finished hike never change.
+    staleTime: 'static',
   });
 }
 

@@ -41,6 +41,7 @@ describe('Hike summary', () => {
     const hike = insertHike(services, buildStoredHike({ state: 'finished', ...overrides }));
     jest.mocked(useLocalSearchParams).mockReturnValue({ id: hike.id });
     await renderWithServices(<HikeSummaryScreen />, services);
+    await screen.findByRole('button', { name: 'Open full map' });
     return { services, hike };
   }
 
@@ -74,6 +75,29 @@ describe('Hike summary', () => {
     await pressButton('Keep hike');
 
     expect(readHike(services, hike.id)).not.toBeNull();
+  });
+
+  it('asks to discard the hike under its typed name', async () => {
+    await renderSummary();
+    await typeText('Hike name', 'Sunrise');
+
+    await pressButton('Discard');
+
+    expect(screen.getByText(/^“Sunrise” and its track/)).toBeOnTheScreen();
+  });
+
+  it('shows the map on a retry after the track was unreadable', async () => {
+    const services = createTestServices();
+    const hike = insertHike(services);
+    jest.mocked(useLocalSearchParams).mockReturnValue({ id: hike.id });
+    services.database.executeScript('ALTER TABLE track_points RENAME TO unreadable_points');
+    await renderWithServices(<HikeSummaryScreen />, services);
+    await screen.findByText('Couldn’t open the track');
+    services.database.executeScript('ALTER TABLE unreadable_points RENAME TO track_points');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Open full map' })).toBeOnTheScreen();
   });
 
   it('adds an unsynced hike to the health store on Retry', async () => {

@@ -70,7 +70,7 @@ it('completes a partly written workout on a retry after a restart', async () => 
 
   await syncHikeToHealth({ ...createTestServices(services), health: services.health }, hike.id);
 
-  expect(getWorkouts()).toEqual([buildWorkout(services, hike)]);
+  expect(getWorkouts()).toEqual([await buildWorkout(services, hike)]);
 });
 
 it('writes once for two retries at the same time', async () => {
@@ -92,17 +92,17 @@ it('reports a save that the database refuses, and writes no workout', async () =
   expect(getWorkouts()).toEqual([]);
 });
 
-it('keeps a workout route inside the hike’s start and end', () => {
+it('keeps a workout route inside the hike’s start and end', async () => {
   const { services, hike } = setUpFinishedHike();
   const interval = { startedAtMs: hike.startedAtMs + 60_000, endedAtMs: hike.endedAtMs - 60_000 };
 
-  const { route } = buildWorkout(services, { ...hike, ...interval });
+  const { route } = await buildWorkout(services, { ...hike, ...interval });
 
   expect(route[0].timeMs).toBeGreaterThanOrEqual(interval.startedAtMs);
   expect(route.at(-1).timeMs).toBeLessThan(interval.endedAtMs);
 });
 
-it('thins the workout route of a 110 km hike along its whole length', () => {
+it('thins the workout route of a 110 km hike along its whole length', async () => {
   const services = createTestServices();
   const path = {
     positions: [
@@ -113,7 +113,7 @@ it('thins the workout route of a 110 km hike along its whole length', () => {
   };
   const hike = insertHike(services, buildStoredHike({}, path));
 
-  const { route } = buildWorkout(services, hike);
+  const { route } = await buildWorkout(services, hike);
 
   expect(route.length).toBeLessThanOrEqual(MAX_WORKOUT_LOCATION_COUNT);
   expect(route.at(-1).lat).toBeCloseTo(40);

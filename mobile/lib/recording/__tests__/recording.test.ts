@@ -45,6 +45,15 @@ describe('a recorded hike', () => {
     });
   });
 
+  it('is read back in pages as the track of all its points', async () => {
+    const { services, hiker, hikeId } = await startRecording();
+    await hiker.walk(3000);
+
+    const track = await readTrack(services, hikeId);
+
+    expect(track).toEqual(buildTrack(readTrackPoints(services, hikeId)));
+  });
+
   it('stops location updates when it finishes', async () => {
     const { services } = await startRecording();
 
@@ -68,7 +77,7 @@ describe('a recorded hike', () => {
       durationS: 480,
       steps: expect.closeTo(833, -1),
     });
-    expect(readTrack(services, hikeId).segments).toHaveLength(2);
+    expect((await readTrack(services, hikeId)).segments).toHaveLength(2);
   });
 
   it('continues when a start is requested again', async () => {

@@ -19,7 +19,7 @@ async function recordWalk() {
     version: { dataVersion: 'v1', trailCount: 0, credits: [] },
   });
   await hiker.walk(100);
-  return { points: readTrackPoints(services, hikeId), track: readTrack(services, hikeId) };
+  return { points: readTrackPoints(services, hikeId), track: await readTrack(services, hikeId) };
 }
 
 afterEach(() => vi.restoreAllMocks());

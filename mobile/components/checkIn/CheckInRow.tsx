@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { requestAlarmPermission } from '../../lib/checkIn/requestAlarmPermission';
-import { useRecording } from '../../lib/recording/recordingStore';
+import { useIsRecording, useRecording } from '../../lib/recording/recordingStore';
 import { useServices } from '../../lib/services';
 import { useSetting } from '../../lib/settings/settingsStore';
 import { Icon } from '../ui/Icon';
@@ -14,7 +14,7 @@ export function CheckInRow(): ReactElement {
   const services = useServices();
   const [isEnabled, setIsEnabled] = useSetting('isCheckInEnabled');
   const [intervalMin] = useSetting('checkInIntervalMin');
-  const isRecording = useRecording(({ hike }) => hike !== null);
+  const isRecording = useIsRecording();
   const isPaused = useRecording(({ pause }) => pause !== null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

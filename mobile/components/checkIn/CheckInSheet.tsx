@@ -1,8 +1,10 @@
 import { MAX_INTERVAL_MIN, MIN_INTERVAL_MIN } from '@lodgepole/core/checkIn/checkIn';
 import { SOS_DISCLAIMER } from '@lodgepole/core/share/sosWording';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { requestOrOpenSettings, usePermission } from '../../lib/permissions/usePermission';
+import { useIsRecording } from '../../lib/recording/recordingStore';
 import { WARNING_TEXTS } from '../../lib/recording/warningText';
 import { useServices } from '../../lib/services';
 import { useSetting } from '../../lib/settings/settingsStore';
@@ -37,7 +39,7 @@ export function CheckInSheet({ onClose }: { onClose: () => void }): ReactElement
         If you stop moving, a loud alarm asks if you’re OK. Pause the recording to rest or camp.
       </Text>
       <IntervalStepper />
-      <OutcomeNotice />
+      <OutcomeNotice onClose={onClose} />
       {permissionState !== null && permissionState !== 'granted' && (
         <Notice
           tone="warning"
@@ -53,8 +55,16 @@ export function CheckInSheet({ onClose }: { onClose: () => void }): ReactElement
   );
 }
 
-function OutcomeNotice(): ReactElement {
-  return useActiveShare() ? (
+function OutcomeNotice({ onClose }: { onClose: () => void }): ReactElement {
+  const share = useActiveShare();
+  const isRecording = useIsRecording();
+
+  function openLiveShare(): void {
+    onClose();
+    router.navigate('/share');
+  }
+
+  return share ? (
     <Notice
       tone="accent"
       title="While you share, no answer raises SOS"
@@ -64,7 +74,8 @@ function OutcomeNotice(): ReactElement {
     <Notice
       tone="neutral"
       title="Without live share, nobody else is told"
-      message="An unanswered alarm keeps sounding on this phone. It does not call emergency services."
+      message="The alarm does not call emergency services."
+      action={isRecording ? { label: 'Live share', onPress: openLiveShare } : undefined}
     />
   );
 }

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { RecordingBar } from '../recorder/RecordingBar';
+import { SosBar } from '../share/ShareBar';
 import { TabBar, TABS } from './TabBar';
 
 export function TabLayout(): ReactElement {
@@ -10,6 +11,7 @@ export function TabLayout(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <>
+          <SosBar />
           <RecordingBar />
           <TabBar {...props} />
         </>

@@ -1,6 +1,6 @@
 import { SPACING } from '@lodgepole/core/design/layout';
 import { findNextSunEvent } from '@lodgepole/core/following/daylight';
-import { formatDuration, MS_PER_HOUR, MS_PER_SECOND } from '@lodgepole/core/units/time';
+import { MS_PER_HOUR, MS_PER_SECOND, toDurationQuantity } from '@lodgepole/core/units/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -50,6 +50,7 @@ function Daylight(): ReactElement | null {
   if (!sunEvent) return null;
 
   const remainingMs = sunEvent.timeMs - nowMs;
+  const { value, unit } = toDurationQuantity(remainingMs / MS_PER_SECOND);
   const isSunset = sunEvent.kind === 'sunset';
   const isSunsetNear = isSunset && remainingMs < MS_PER_HOUR;
   return (
@@ -60,7 +61,7 @@ function Daylight(): ReactElement | null {
         color={isSunsetNear ? 'errorText' : 'text'}
         align="right"
       >
-        {formatDuration(remainingMs / MS_PER_SECOND)}
+        {value} {unit}
       </Text>
       <Text variant="caption" color="textMuted" align="right">
         {isSunset ? 'of daylight' : 'until sunrise'}

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useCheckInPhase } from '../../lib/checkIn/checkInAlarm';
 import { resumeHike } from '../../lib/recording/pause';
-import { useRecording } from '../../lib/recording/recordingStore';
+import { isHikeInProgress, useRecording } from '../../lib/recording/recordingStore';
 import {
   findUnsavedHikeId,
   finishInterruptedHike,
@@ -31,6 +31,7 @@ export function HikeRecovery(): ReactElement | null {
   const isCheckInDue = useCheckInPhase() !== 'waiting';
 
   useEffect(() => {
+    if (isHikeInProgress(services)) return;
     const hikeId = findUnsavedHikeId(services);
     if (hikeId && launchPathname !== `/hikes/${hikeId}`) router.navigate(`/hikes/${hikeId}`);
   }, [services, launchPathname]);
@@ -41,7 +42,7 @@ export function HikeRecovery(): ReactElement | null {
 
 function RecoverySheet({ hikeName }: { hikeName: string }): ReactElement {
   const services = useServices();
-  const { isFinishing, finish } = useFinishHike(finishInterruptedHike);
+  const { isFinishing, finishAndOpenSummary } = useFinishHike(finishInterruptedHike);
 
   /** The hike stays as it is: recording, or paused. */
   function closeSheet(): void {
@@ -67,7 +68,7 @@ function RecoverySheet({ hikeName }: { hikeName: string }): ReactElement {
             icon="flag-outline"
             variant="secondary"
             isPending={isFinishing}
-            onPress={finish}
+            onPress={finishAndOpenSummary}
           />
         </>
       }

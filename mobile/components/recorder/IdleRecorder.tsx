@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { usePermission } from '../../lib/permissions/usePermission';
-import { useStartHike } from '../../lib/recording/useStartHike';
+import { getPendingCourse, useStartHike } from '../../lib/recording/useStartHike';
 import { useServices } from '../../lib/services';
 import { StackHeader } from '../navigation/StackHeader';
 import { EmptyState } from '../ui/EmptyState';
@@ -9,7 +9,8 @@ import { Screen, ScreenContent } from '../ui/Screen';
 
 /** The Recorder with no hike in progress: after a refused permission, or from a link. */
 export function IdleRecorder(): ReactElement {
-  const { location, system } = useServices();
+  const services = useServices();
+  const { location, system } = services;
   const startHike = useStartHike();
   const isDenied = usePermission(location.foregroundPermission).state === 'denied';
   return (
@@ -29,7 +30,7 @@ export function IdleRecorder(): ReactElement {
             icon="footsteps-outline"
             title="Ready when you are"
             message="Record your route, distance, climb and steps, with or without a signal."
-            action={{ label: 'Start hike', onPress: () => startHike() }}
+            action={{ label: 'Start hike', onPress: () => startHike(getPendingCourse(services)) }}
           />
         )}
       </ScreenContent>

@@ -1,9 +1,11 @@
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import { formatStopwatch } from '@lodgepole/core/units/time';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { pauseHike, resumeHike } from '../../lib/recording/pause';
 import { useRecording } from '../../lib/recording/recordingStore';
+import { useElapsedTimeS } from '../../lib/recording/useElapsedTimeS';
 import { useServices } from '../../lib/services';
 import { isSharing } from '../../lib/share/shareStore';
 import { createStyleHook } from '../../lib/theme/theme';
@@ -11,6 +13,7 @@ import { CheckInRow } from '../checkIn/CheckInRow';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
 import { useTextScale } from '../ui/textScale';
 import { DistanceFigure } from './DistanceFigure';
 import { FloatingCard } from './FloatingCard';
@@ -50,7 +53,10 @@ export function RecorderPanel({ availableHeight, onFinish }: RecorderPanelProps)
     <FloatingCard style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.status}>
-          <RecordingStatus />
+          <View>
+            <RecordingStatus />
+            {!isExpanded && <ElapsedTime />}
+          </View>
           <WayBackChip />
         </View>
         <IconButton
@@ -99,6 +105,14 @@ export function RecorderPanel({ availableHeight, onFinish }: RecorderPanelProps)
         />
       )}
     </FloatingCard>
+  );
+}
+
+function ElapsedTime(): ReactElement {
+  return (
+    <Text variant="footnote" weight="semibold" color="textSecondary" isTabular>
+      {formatStopwatch(useElapsedTimeS())}
+    </Text>
   );
 }
 

@@ -17,8 +17,8 @@ import { RecorderPanel } from './RecorderPanel';
 
 export function RecorderScreen(): ReactElement {
   const isRecording = useIsRecording();
-  const { isFinishing, finish } = useFinishHike(finishHike);
-  if (isRecording) return <ActiveRecorder onFinish={finish} />;
+  const { isFinishing, finishAndOpenSummary } = useFinishHike(finishHike);
+  if (isRecording) return <ActiveRecorder onFinish={finishAndOpenSummary} />;
   // The summary is about to replace this screen.
   return isFinishing ? <Screen /> : <IdleRecorder />;
 }

@@ -20,7 +20,7 @@ import { useTextScale } from '../ui/textScale';
 /** With larger text, a banner that opens the sheet leaves its message to the sheet. */
 const MAX_BANNER_MESSAGE_SCALE = 1.1;
 
-function getRemedy(services: Services, kind: WarningKind): Action | undefined {
+function getSettingsAction(services: Services, kind: WarningKind): Action | undefined {
   const { location, notifications } = services;
   const permissionsByKind: Partial<Record<WarningKind, Permission>> = {
     locationDenied: location.foregroundPermission,
@@ -82,7 +82,7 @@ function WarningStack({
 interface WarningNoticeProps {
   kind: WarningKind;
   hasMessage?: boolean;
-  /** Replaces the warning's own remedy. */
+  /** Replaces the warning's own settings action. */
   action?: Action;
   style?: StyleProp<ViewStyle>;
 }
@@ -99,7 +99,7 @@ function WarningNotice({
       tone={isRecordingBlocked(kind) ? 'error' : 'warning'}
       title={WARNING_TEXTS[kind].title}
       message={hasMessage ? WARNING_TEXTS[kind].body : undefined}
-      action={action ?? getRemedy(services, kind)}
+      action={action ?? getSettingsAction(services, kind)}
       style={style}
     />
   );

@@ -37,11 +37,21 @@ export function ContactSheet({
   const [phone, setPhone] = useState(initialPhone);
   const [errors, setErrors] = useState<ContactErrors | null>(null);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
-  const [question, setQuestion] = useState<'discard' | 'remove' | null>(null);
+  const [confirmation, setConfirmation] = useState<'discard' | 'remove' | null>(null);
   const hasChanges = name !== contact.name || phone !== initialPhone;
 
+  function changeName(text: string): void {
+    setName(text);
+    setErrors({ ...errors, name: undefined });
+  }
+
+  function changePhone(text: string): void {
+    setPhone(text);
+    setErrors({ ...errors, phone: undefined });
+  }
+
   function runWrite(write: () => void): void {
-    setQuestion(null);
+    setConfirmation(null);
     try {
       write();
     } catch (error) {
@@ -64,7 +74,7 @@ export function ContactSheet({
   return (
     <Sheet
       title={isNew ? 'Add a contact' : 'Edit contact'}
-      onClose={hasChanges ? () => setQuestion('discard') : onClose}
+      onClose={hasChanges ? () => setConfirmation('discard') : onClose}
       footer={<Button label="Save contact" onPress={() => runWrite(submitContact)} />}
     >
       {hasWriteFailed && (
@@ -77,7 +87,7 @@ export function ContactSheet({
       <TextField
         label="Name"
         value={name}
-        onChangeText={setName}
+        onChangeText={changeName}
         error={errors?.name}
         maxLength={MAX_NAME_LENGTH}
         autoFocus={isNew}
@@ -87,7 +97,7 @@ export function ContactSheet({
       <TextField
         label="Phone number"
         value={phone}
-        onChangeText={setPhone}
+        onChangeText={changePhone}
         onSubmitEditing={() => runWrite(submitContact)}
         error={errors?.phone}
         hint="A mobile number that gets texts."
@@ -95,9 +105,9 @@ export function ContactSheet({
         inputMode="tel"
       />
       {!isNew && (
-        <TextButton label="Remove contact" tone="error" onPress={() => setQuestion('remove')} />
+        <TextButton label="Remove contact" tone="error" onPress={() => setConfirmation('remove')} />
       )}
-      {question === 'discard' && (
+      {confirmation === 'discard' && (
         <ConfirmSheet
           title="Discard your changes?"
           message="What you typed won’t be saved."
@@ -105,17 +115,17 @@ export function ContactSheet({
           cancelLabel="Keep editing"
           isDestructive
           onConfirm={onClose}
-          onCancel={() => setQuestion(null)}
+          onCancel={() => setConfirmation(null)}
         />
       )}
-      {question === 'remove' && (
+      {confirmation === 'remove' && (
         <ConfirmSheet
           title={`Remove ${contact.name}?`}
           message="A link that you already sent them keeps working."
           confirmLabel="Remove"
           isDestructive
           onConfirm={() => runWrite(confirmRemoval)}
-          onCancel={() => setQuestion(null)}
+          onCancel={() => setConfirmation(null)}
         />
       )}
     </Sheet>

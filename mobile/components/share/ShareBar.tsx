@@ -1,20 +1,41 @@
-import { FLOATING_SHADOW, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@lodgepole/core/design/layout';
+import {
+  FLOATING_SHADOW,
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '@lodgepole/core/design/layout';
 import { SOS_DISCLAIMER } from '@lodgepole/core/share/sosWording';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type ActiveShare, useActiveShare } from '../../lib/share/shareStore';
 import { useShareHealth } from '../../lib/share/useShareHealth';
 import { createStyleHook } from '../../lib/theme/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { CompactTextScale } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
 
 /** Floats over the Recorder's map during a share, and leads to its card. */
 export function ShareBar(): ReactElement | null {
+  const styles = useStyles();
   const share = useActiveShare();
-  return share && <ActiveBar share={share} />;
+  return share && <ActiveBar share={share} style={styles.floatingBar} />;
+}
+
+/** Sits above the tabs while SOS is on, except on Safety, whose card shows it. */
+export function SosBar(): ReactElement | null {
+  const styles = useStyles();
+  const share = useActiveShare();
+  const isOnSafetyTab = usePathname() === '/safety';
+  if (!share?.sos?.isActive || isOnSafetyTab) return null;
+  return (
+    <CompactTextScale>
+      <ActiveBar share={share} style={styles.dockedBar} />
+    </CompactTextScale>
+  );
 }
 
 function getTitle({ sos }: ActiveShare, hasSignal: boolean): string {
@@ -22,7 +43,12 @@ function getTitle({ sos }: ActiveShare, hasSignal: boolean): string {
   return hasSignal ? 'Live share is on' : 'Live share: no signal';
 }
 
-function ActiveBar({ share }: { share: ActiveShare }): ReactElement {
+interface ActiveBarProps {
+  share: ActiveShare;
+  style: StyleProp<ViewStyle>;
+}
+
+function ActiveBar({ share, style }: ActiveBarProps): ReactElement {
   const styles = useStyles();
   const { hasSignal } = useShareHealth(share);
   const isSos = share.sos?.isActive ?? false;
@@ -32,10 +58,10 @@ function ActiveBar({ share }: { share: ActiveShare }): ReactElement {
     <Touchable
       accessibilityHint="Opens live share"
       onPress={() => router.navigate('/share')}
-      style={[styles.bar, isSos && styles.sosBar]}
+      style={[styles.bar, style, isSos && styles.sosBar]}
     >
       <Icon name={isSos ? 'alert-circle' : 'radio-outline'} color={color} />
-      <View style={styles.text}>
+      <View style={[styles.text, isSos && styles.sosText]}>
         <Text variant="bodySmall" weight="semibold" color={color}>
           {getTitle(share, hasSignal)}
         </Text>
@@ -53,18 +79,22 @@ function ActiveBar({ share }: { share: ActiveShare }): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   bar: {
     minHeight: MIN_TOUCH_TARGET,
-    maxWidth: '100%',
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+  floatingBar: {
+    maxWidth: '100%',
+    alignSelf: 'center',
     marginTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
-    backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  dockedBar: { paddingHorizontal: SCREEN_MARGIN },
   sosBar: { backgroundColor: colors.alarm },
   text: { flexShrink: 1 },
+  sosText: { flexGrow: 1 },
 }));

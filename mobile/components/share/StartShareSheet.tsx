@@ -29,7 +29,7 @@ export function StartShareSheet({ onClose }: { onClose: () => void }): ReactElem
   const contacts = useShareState((state) => state.contacts);
   const [contactIds, setContactIds] = useState(contacts.map(({ id }) => id));
   const [expectedReturnAtMs, setExpectedReturnAtMs] = useState<number | null>(null);
-  const { start, isPending, failure: startFailure } = useStartShare(onClose);
+  const { startSharing, isPending, failure: startFailure } = useStartShare(onClose);
   const isOnline = useIsOnline();
   const failure = isOnline ? startFailure : 'connection';
   const options = { contactIds, expectedReturnAtMs };
@@ -46,7 +46,7 @@ export function StartShareSheet({ onClose }: { onClose: () => void }): ReactElem
               label="Start and text the link"
               icon="chatbubble-outline"
               isPending={isPending}
-              onPress={() => void start(options)}
+              onPress={() => void startSharing(options)}
             />
           )}
         </>

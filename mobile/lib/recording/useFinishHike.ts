@@ -7,7 +7,7 @@ import { getRecordingStore } from './recordingStore';
 
 interface FinishControl {
   isFinishing: boolean;
-  finish: () => void;
+  finishAndOpenSummary: () => void;
 }
 
 /** Runs `finishHike`, and then opens the hike's summary in place of the Recorder. */
@@ -33,5 +33,5 @@ export function useFinishHike(finishHike: (services: Services) => Promise<void>)
     else router.push(`/hikes/${hike.id}`);
   }
 
-  return { isFinishing, finish: () => void finishAndOpenSummary() };
+  return { isFinishing, finishAndOpenSummary: () => void finishAndOpenSummary() };
 }

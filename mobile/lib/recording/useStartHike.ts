@@ -1,4 +1,5 @@
 import type { Course } from '@lodgepole/core/following/course';
+import { memoizeWeakly } from '@lodgepole/core/memoizeWeakly';
 import { router } from 'expo-router';
 
 import { requestAlarmPermission } from '../checkIn/requestAlarmPermission';
@@ -8,6 +9,15 @@ import { showToast } from '../toast/toastStore';
 import { refreshPhoneStatus } from './phoneStatus';
 import { isHikeInProgress } from './recordingStore';
 import { startHike } from './startHike';
+
+const getLastStartRequest = memoizeWeakly(
+  (_services: Services): { pendingCourse?: Course } => ({}),
+);
+
+/** The course of the last start, if that start failed for lack of the location permission. */
+export function getPendingCourse(services: Services): Course | undefined {
+  return getLastStartRequest(services).pendingCourse;
+}
 
 /** Asked once the hike is recording, so that an unanswered dialog loses nothing. */
 async function requestOptionalPermissions(services: Services): Promise<void> {
@@ -21,6 +31,7 @@ async function openRecorder(services: Services, course: Course | undefined): Pro
   const isNewHike = !isHikeInProgress(services);
   const hasLocation =
     (await requestPermission(services.location.foregroundPermission)) === 'granted';
+  getLastStartRequest(services).pendingCourse = hasLocation ? undefined : course;
   if (hasLocation) await startHike(services, course);
   // Without location, the Recorder explains how to allow it.
   router.navigate('/recorder');

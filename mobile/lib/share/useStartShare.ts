@@ -11,7 +11,7 @@ import { syncReturnReminder } from './shareNotices';
 export type StartFailure = 'location' | 'connection' | 'tier' | 'server' | 'storage';
 
 interface ShareStarter {
-  start: (options: ShareOptions) => Promise<void>;
+  startSharing: (options: ShareOptions) => Promise<void>;
   isPending: boolean;
   failure: StartFailure | null;
 }
@@ -60,5 +60,5 @@ export function useStartShare(onStarted: () => void): ShareStarter {
     if (!nextFailure) onStarted();
   }
 
-  return { start: startSharing, isPending, failure };
+  return { startSharing, isPending, failure };
 }

@@ -12,9 +12,12 @@ import {
 } from '../../../__tests__/support/recordingPhone';
 import { renderWithServices } from '../../../__tests__/support/renderWithServices';
 import { finishHike } from '../../../lib/recording/finishHike';
-import { isHikeInProgress } from '../../../lib/recording/recordingStore';
+import { getRecordingStore, isHikeInProgress } from '../../../lib/recording/recordingStore';
+import { startHike } from '../../../lib/recording/startHike';
+import { useStartHike } from '../../../lib/recording/useStartHike';
 import { CheckInPromptHost } from '../../checkIn/CheckInPromptHost';
 import { SafetyScreen } from '../../safety/SafetyScreen';
+import { Button } from '../../ui/Button';
 import { HikeRecovery } from '../HikeRecovery';
 import { RecorderScreen } from '../RecorderScreen';
 import { RecordingBar } from '../RecordingBar';
@@ -26,6 +29,16 @@ jest.mock('expo-router', () => ({
 
 async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+function RecorderWithStartButton() {
+  const requestStart = useStartHike();
+  return (
+    <>
+      <Button label="Start hike here" onPress={() => requestStart(RIDGE_COURSE)} />
+      <RecorderScreen />
+    </>
+  );
 }
 
 describe('Recorder', () => {
@@ -84,6 +97,28 @@ describe('Recorder', () => {
     expect(services.system.store.getState().openedUrls).toEqual(['app-settings:']);
   });
 
+  it('follows the chosen course once location is allowed', async () => {
+    const services = createProcess();
+    services.location.foregroundPermission.setState('denied');
+    await renderWithServices(<RecorderWithStartButton />, services);
+    await pressButton('Start hike here');
+    services.location.foregroundPermission.setState('granted');
+    await act(async () => services.system.enterForeground());
+
+    await pressButton('Start hike');
+
+    expect(getRecordingStore(services).getState().course).toBe(RIDGE_COURSE);
+  });
+
+  it('opens live share from the check-in sheet', async () => {
+    await renderWithServices(<RecorderScreen />, (await startRecording()).services);
+    await pressButton(/If you stop for/);
+
+    await pressButton('Live share');
+
+    expect(router.navigate).toHaveBeenLastCalledWith('/share');
+  });
+
   it('opens from the bar above the tabs', async () => {
     await renderWithServices(<RecordingBar />, (await startRecording()).services);
 
@@ -101,6 +136,16 @@ describe('Recovery', () => {
     await pressButton('Finish');
 
     expect(router.replace).toHaveBeenLastCalledWith(`/hikes/${hikeId}`);
+  });
+
+  it('leaves an earlier unsaved summary closed during a hike', async () => {
+    const { services, hikeId } = await startRecording();
+    await finishHike(services);
+    await startHike(services);
+
+    await renderWithServices(<HikeRecovery />, killProcess(services));
+
+    expect(router.navigate).not.toHaveBeenCalledWith(`/hikes/${hikeId}`);
   });
 
   it('reopens an unsaved summary', async () => {

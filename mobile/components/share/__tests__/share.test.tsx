@@ -14,10 +14,21 @@ import { renderWithServices } from '../../../__tests__/support/renderWithService
 import { type ActiveShare, getActiveShare, saveShareState } from '../../../lib/share/shareStore';
 import { CheckInPromptHost } from '../../checkIn/CheckInPromptHost';
 import { LiveShareScreen } from '../LiveShareScreen';
-import { ShareBar } from '../ShareBar';
+import { ShareBar, SosBar } from '../ShareBar';
 import { StartShareSheet } from '../StartShareSheet';
 
-jest.mock('expo-router', () => jest.requireActual('../../../__tests__/support/routerMock'));
+jest.mock('expo-router', () => ({
+  ...jest.requireActual<object>('../../../__tests__/support/routerMock'),
+  usePathname: () => '/hikes',
+}));
+
+const SENT_SOS = {
+  isActive: true,
+  cause: 'button',
+  sequence: 1,
+  changedAtMs: 0,
+  isAcknowledged: true,
+} as const;
 
 afterEach(() => void jest.useRealTimers());
 
@@ -131,18 +142,16 @@ describe('during a share', () => {
   });
 
   it('says that contacts may not have the link open once SOS is sent', async () => {
-    const sos = {
-      isActive: true,
-      cause: 'button',
-      sequence: 1,
-      changedAtMs: 0,
-      isAcknowledged: true,
-    } as const;
-
-    await renderWithServices(<LiveShareScreen />, storeShare({ sos }));
+    await renderWithServices(<LiveShareScreen />, storeShare({ sos: SENT_SOS }));
 
     expect(screen.getByText('SOS sent')).toBeOnTheScreen();
     expect(screen.getByText('Your contacts may not have the link open.')).toBeOnTheScreen();
+  });
+
+  it('shows an active SOS above the tabs', async () => {
+    await renderWithServices(<SosBar />, storeShare({ sos: SENT_SOS }));
+
+    expect(screen.getByText('SOS sent')).toBeOnTheScreen();
   });
 
   it('says that a stop is still queued', async () => {

@@ -3,6 +3,7 @@ import { serializeGpx } from '@lodgepole/core/gpx/serializeGpx';
 import { buildStoredHike } from '../../dev/fakes/storedHike';
 import { buildTrailHike, buildWalkedGpxPath, importGpxFile, insertHikes } from '../support/hikes';
 import { test } from '../support/screenshots';
+import { failReads, failWrites, pauseRetries } from '../support/storage';
 
 const LONG_NAME = 'Captain Josephine Abernathy Memorial Wildflower Meadows Trail';
 
@@ -21,7 +22,7 @@ const SEASON = [
   ['Mirror Lake', `${YEAR - 1}-09-12`],
 ];
 
-test('my hikes', async ({ app, page, capture }) => {
+test('my hikes', async ({ app, page, capture, captureWithKeyboard }) => {
   await app.open('/hikes');
   await page.getByText('No hikes yet.').waitFor();
   await capture('hikes-empty');
@@ -41,7 +42,7 @@ test('my hikes', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: `Options for ${LONG_NAME}` }).click();
   await capture('hikes-options');
   await page.getByRole('button', { name: 'Rename' }).click();
-  await capture('hikes-rename');
+  await captureWithKeyboard('hikes-rename', page.getByRole('textbox'));
   await page.getByRole('button', { name: 'Done' }).click();
 
   await page.getByText('Osprey Lake Loop').click();
@@ -53,7 +54,20 @@ test('my hikes', async ({ app, page, capture }) => {
   await capture('hike-delete');
 });
 
-test('hike summary', async ({ app, page, capture }) => {
+test('hike summary', async ({ app, page, capture, captureWithKeyboard }) => {
+  /** Captures the loading and error states that `openScreen` reaches while `table` is unreadable. */
+  async function captureFailedRead(name: string, table: string, openScreen: () => Promise<void>) {
+    const restoreReads = await failReads(page, table);
+    const resumeRetries = await pauseRetries(page);
+    await openScreen();
+    await capture(`${name}-loading`);
+    await resumeRetries();
+    await retryButton.waitFor();
+    await capture(`${name}-error`);
+    await restoreReads();
+  }
+
+  const retryButton = page.getByRole('button', { name: 'Try again' });
   await app.open('/plan', { permissions: { health: 'denied' } });
   await insertHikes(page, [
     buildTrailHike(await app.findTrail('Mount Kestrel'), {
@@ -62,17 +76,25 @@ test('hike summary', async ({ app, page, capture }) => {
     }),
     buildStoredHike({ name: 'False start' }, { positions: [], elevationProfile: [] }),
   ]);
-  await page.getByRole('tab', { name: 'Hikes' }).click();
+  await captureFailedRead('hikes', 'hikes', () => page.getByRole('tab', { name: 'Hikes' }).click());
+  await retryButton.click();
   await page.getByText('Not saved yet').waitFor();
   await capture('hikes-unsaved');
 
-  await page.getByText('Mount Kestrel').click();
+  await captureFailedRead('hike', 'hikes', () => page.getByText('Mount Kestrel').click());
+  await captureFailedRead('hike-track', 'track_points', () => retryButton.click());
+  await retryButton.click();
   await page.getByRole('slider').waitFor();
   await capture('hike-summary');
   await page.getByRole('slider').click({ position: { x: 90, y: 40 } });
   await capture('hike-summary-scrubbed');
   await page.getByRole('textbox').fill(LONG_NAME);
-  await capture('hike-summary-naming');
+  await captureWithKeyboard('hike-summary-naming', page.getByRole('textbox'));
+
+  const restoreWrites = await failWrites(page);
+  await page.getByRole('button', { name: 'Save hike' }).click();
+  await capture('hike-save-failed');
+  await restoreWrites();
   await page.getByRole('button', { name: 'Save hike' }).click();
   await page.getByText('Hike saved').waitFor({ state: 'hidden' });
   await capture('hike-health-denied');

@@ -3,42 +3,36 @@ import { noop } from 'es-toolkit';
 
 import { dragBy, searchFromMap } from '../support/explore';
 import { expect } from '../support/fixtures';
-import { panUntilNotDownloaded, saveRegion } from '../support/regions';
+import { insertRegionRow, panUntilNotDownloaded, saveRegion } from '../support/regions';
 import { test } from '../support/screenshots';
 
 const LONG_NAME = 'Captain Josephine Abernathy Memorial Wildflower Meadows Trail';
 
 /** Copies the saved region into one row per status. They appear after a restart. */
-function insertRegionOfEachStatus(page: Page) {
-  const files = [{ name: 'basemap', sizeBytes: 18e6, md5: '0' }];
-  const download = {
-    scope: 'all',
-    isPaused: false,
-    failureCause: null,
-    packId: null,
-    files,
-    downloadedBytes: 11e6,
-  };
-  const rows = [
-    ['Kestrel River', [-114.72, 44.63, -114.66, 44.69], download],
-    ['Granite Creek', [-114.8, 44.74, -114.74, 44.79], download],
-    ['Mount Kestrel', [-114.86, 44.7, -114.8, 44.75], { ...download, failureCause: 'checksum' }],
-    [LONG_NAME, [-114.88, 44.63, -114.8, 44.69], { ...download, isPaused: true }],
-  ].map(([name, bbox, state]) => [name, name, JSON.stringify(bbox), JSON.stringify(state)]);
-
-  return page.evaluate((parameterLists) => {
-    const { database } = window.preview.services;
-    database.execute(`
+async function insertRegionOfEachStatus(page: Page) {
+  await page.evaluate(() =>
+    window.preview.services.database.execute(`
       INSERT INTO regions
       SELECT 'outdated', 'Storm Peak Wilderness', bbox, json_set(pack, '$.dataVersion', '0'), download
-      FROM regions`);
-    for (const parameters of parameterLists) {
-      database.execute(`INSERT INTO regions VALUES (?, ?, ?, 'null', ?)`, parameters);
-    }
-  }, rows);
+      FROM regions`),
+  );
+  const download = {
+    files: [{ name: 'basemap', sizeBytes: 18e6, md5: '0' }],
+    downloadedBytes: 11e6,
+  };
+  await insertRegionRow(page, 'Kestrel River', [-114.72, 44.63, -114.66, 44.69], download);
+  await insertRegionRow(page, 'Granite Creek', [-114.8, 44.74, -114.74, 44.79], download);
+  await insertRegionRow(page, 'Mount Kestrel', [-114.86, 44.7, -114.8, 44.75], {
+    ...download,
+    failureCause: 'checksum',
+  });
+  await insertRegionRow(page, LONG_NAME, [-114.88, 44.63, -114.8, 44.69], {
+    ...download,
+    isPaused: true,
+  });
 }
 
-test('Add region', async ({ app, page, capture }) => {
+test('Add region', async ({ app, page, capture, captureWithKeyboard }) => {
   await app.open('/plan');
   await capture('regions-empty');
 
@@ -46,6 +40,7 @@ test('Add region', async ({ app, page, capture }) => {
   const downloadButton = page.getByRole('button', { name: 'Download', exact: true });
   await expect(downloadButton).toBeEnabled();
   await capture('add-region');
+  await captureWithKeyboard('add-region-keyboard', page.getByLabel('Region name'));
 
   await dragBy(page.getByTestId('selection-bottom-right'), { x: -90, y: -60 });
   await dragBy(page.getByTestId('selection-top-left'), { x: 20, y: 40 });
@@ -65,13 +60,17 @@ test('Add region', async ({ app, page, capture }) => {
   await capture('add-region-offline');
 });
 
-test('saved regions', async ({ app, page, capture }) => {
+test('saved regions', async ({ app, page, capture, captureWithKeyboard }) => {
   await app.open('/plan');
   await saveRegion(page, 'Osprey Lake');
   await capture('regions-saved');
 
   await page.getByRole('button', { name: 'Osprey Lake' }).click();
   await capture('region-options');
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await captureWithKeyboard('region-rename-keyboard', page.getByRole('textbox'));
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Osprey Lake' }).click();
   await page.getByRole('button', { name: 'Delete' }).click();
   await capture('region-delete');
 
@@ -96,7 +95,13 @@ test('saved regions', async ({ app, page, capture }) => {
 
 test('Save map', async ({ app, page, capture }) => {
   const trail = await app.findTrail('Mirror Lake');
+  await page.route('**/regions/estimate', noop);
   await app.open(`/trails/${trail.id}`);
+  await page.getByLabel('Elevation profile').waitFor();
+  await capture('save-map-estimating');
+
+  await page.unroute('**/regions/estimate');
+  await app.restart(`/trails/${trail.id}`);
   await page.getByRole('button', { name: 'Start hike here' }).click();
   await page.getByRole('button', { name: 'Not now' }).waitFor();
   await capture('save-map-offer');

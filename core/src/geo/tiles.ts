@@ -59,6 +59,14 @@ export function getCornerTiles([west, south, east, north]: Bbox, z: number): [Ti
   return [getTileAt({ lat: north, lon: west }, z), getTileAt({ lat: south, lon: east }, z)];
 }
 
+/** The bbox of the tiles of zoom `z` that `bbox` touches. */
+export function expandToTiles(bbox: Bbox, z: number): Bbox {
+  const [first, last] = getCornerTiles(bbox, z);
+  const [west, , , north] = getTileBbox(first);
+  const [, south, east] = getTileBbox(last);
+  return [west, south, east, north];
+}
+
 export function* iterateTiles(bbox: Bbox, z: number): Generator<TileId> {
   const [first, last] = getCornerTiles(bbox, z);
   for (let x = first.x; x <= last.x; x++) {

@@ -29,6 +29,7 @@ interface MapControlsProps {
   controller: CameraController;
   /** Whether the map draws land ownership, whose sources are then credited. */
   hasLand: boolean;
+  hasOfflineBadge: boolean;
   badges: ReactNode;
 }
 
@@ -36,6 +37,7 @@ interface MapControlsProps {
 export function MapControls({
   controller,
   hasLand,
+  hasOfflineBadge,
   badges,
 }: MapControlsProps): ReactElement | null {
   const styles = useStyles();
@@ -51,7 +53,7 @@ export function MapControls({
   return (
     <View style={[styles.area, padding]}>
       <View style={styles.badges}>
-        <NotDownloadedBadge center={center} />
+        {hasOfflineBadge && <NotDownloadedBadge center={center} />}
         {badges}
         {isRotated && (
           <Compass

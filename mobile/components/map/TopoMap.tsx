@@ -27,6 +27,7 @@ import { type CameraMoveOptions, createCameraController } from '../../lib/map/ca
 import { findPressedFeatures, type MapPress } from '../../lib/map/mapPress';
 import { useMapStyle } from '../../lib/map/useMapStyle';
 import type { MapViewHandle } from '../../lib/platform/mapView';
+import { useSavedPacks } from '../../lib/regions/regionStore';
 import { useNotDownloadedMask } from '../../lib/regions/useNotDownloadedMask';
 import { useServices } from '../../lib/services';
 import { createStyleHook } from '../../lib/theme/theme';
@@ -53,6 +54,8 @@ interface TopoMapProps {
   land?: LandStyle | null;
   /** Stacked at the top of the uncovered area. */
   badges?: ReactNode;
+  /** False on a screen that says by itself that the phone is offline. */
+  hasOfflineBadge?: boolean;
   /** Covered edges. Camera targets, the viewport, the compass and the credits stay inside them. */
   padding?: Partial<MapPadding>;
   /** When false, touches pass through to the parent, for example a scroll view. */
@@ -74,6 +77,7 @@ export function TopoMap({
   overlays = NO_OVERLAYS,
   land = null,
   badges,
+  hasOfflineBadge = true,
   padding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   isInteractive = true,
   accessibilityLabel = 'Topographic map',
@@ -91,7 +95,12 @@ export function TopoMap({
   const isGestureActive = useRef(false);
   const [controller] = useState(() => createCameraController(initialCamera));
   const size = useStore(controller.store, (state) => state.size);
+  const packs = useSavedPacks();
 
+  useLayoutEffect(
+    () => controller.setRegionBounds(packs.map(({ bounds }) => bounds)),
+    [controller, packs],
+  );
   useLayoutEffect(
     () => controller.setPadding({ top, right, bottom, left }),
     [controller, top, right, bottom, left],
@@ -123,6 +132,7 @@ export function TopoMap({
     controller.trackCamera(camera, false);
     const { padding } = controller.store.getState();
     if (size) onViewportChange?.(getViewport(camera, { size, padding }), { isUserGesture });
+    if (isUserGesture) controller.endGesture();
   }
 
   function handleReady(): void {
@@ -170,7 +180,12 @@ export function TopoMap({
       {hasFailed ? (
         <MapFailure padding={{ top, right, bottom, left }} onRetry={retry} />
       ) : (
-        <MapControls controller={controller} hasLand={land !== null} badges={badges} />
+        <MapControls
+          controller={controller}
+          hasLand={land !== null}
+          hasOfflineBadge={hasOfflineBadge}
+          badges={badges}
+        />
       )}
     </View>
   );

@@ -98,6 +98,7 @@ export function AreaPicker({
         initialCamera={initialCamera}
         overlays={compact([savedOverlay, userOverlay])}
         padding={{ top: paddingTop, bottom: paddingBottom }}
+        hasOfflineBadge={false}
         accessibilityLabel="Map of the area to save"
         onViewportChange={handleViewportChange}
       />

@@ -1,3 +1,4 @@
+import type { Bbox } from '@lodgepole/core/geo/coordinates';
 import {
   type Camera,
   type CameraTarget,
@@ -5,6 +6,7 @@ import {
   type MapSize,
   NO_PADDING,
 } from '@lodgepole/core/map/camera';
+import { hideRegionSeams } from '@lodgepole/core/map/regionSeams';
 import { resolveCamera } from '@lodgepole/core/map/viewport';
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
@@ -32,10 +34,13 @@ export interface CameraController {
   store: StoreApi<CameraState>;
   setSize(size: MapSize): void;
   setPadding(padding: MapPadding): void;
+  setRegionBounds(regionBounds: Bbox[]): void;
   attachView(view: Pick<MapViewHandle, 'setCamera'>): void;
   moveCamera(target: CameraTarget, options?: CameraMoveOptions): void;
   /** Records the camera that the renderer reports. */
   trackCamera(camera: Camera, isUserGesture: boolean): void;
+  /** Call when the map comes to rest after a gesture. */
+  endGesture(): void;
 }
 
 /**
@@ -50,12 +55,14 @@ export function createCameraController(initialTarget: CameraTarget): CameraContr
   };
   /** Supplies an omitted zoom, which would otherwise be read from the middle of an animation. */
   let destination: Camera | null = null;
+  let regionBounds: Bbox[] = [];
 
   function applyRequest(isAnimated: boolean): void {
     const { camera, size, padding } = store.getState();
     if (!request || !size) return;
     const frame = { size, padding: { ...padding, ...request.padding } };
-    destination = resolveCamera(request.target, frame, destination ?? camera ?? undefined);
+    const framedCamera = resolveCamera(request.target, frame, destination ?? camera ?? undefined);
+    destination = hideRegionSeams(framedCamera, size, regionBounds);
     if (!view || !isAnimated) store.setState({ camera: destination });
     view?.setCamera(destination, isAnimated ? ANIMATION_DURATION_MS : 0);
   }
@@ -76,6 +83,10 @@ export function createCameraController(initialTarget: CameraTarget): CameraContr
       applyRequest(true);
     },
 
+    setRegionBounds(nextRegionBounds) {
+      regionBounds = nextRegionBounds;
+    },
+
     attachView(readyView) {
       view = readyView;
       applyRequest(false);
@@ -92,6 +103,14 @@ export function createCameraController(initialTarget: CameraTarget): CameraContr
         destination = null;
       }
       store.setState({ camera });
+    },
+
+    endGesture() {
+      const { camera, size } = store.getState();
+      // A move that was requested since the gesture may be animating, and must not be interrupted.
+      if (request || !camera || !size) return;
+      const restingCamera = hideRegionSeams(camera, size, regionBounds);
+      if (restingCamera !== camera) view?.setCamera(restingCamera, 0);
     },
   };
 }

@@ -1,10 +1,12 @@
 import { NO_PADDING } from '@lodgepole/core/map/camera';
+import { hideRegionSeams } from '@lodgepole/core/map/regionSeams';
 import { expect, it, vi } from 'vitest';
 
 import { createCameraController } from '../cameraController';
 
 const TAHOE = { lat: 39, lon: -120 };
 const YOSEMITE = { lat: 37.7, lon: -119.6 };
+const TAHOE_REGION_BOUNDS = [-120.1, 38.9, -120, 39];
 const SIZE = { width: 400, height: 800 };
 
 function createReadyController() {
@@ -62,4 +64,39 @@ it('keeps its size while the screen is hidden', () => {
   controller.setSize({ width: 0, height: 0 });
 
   expect(controller.store.getState().size).toEqual(SIZE);
+});
+
+it('aligns the camera when a gesture ends at the edge of a region', () => {
+  const { controller, setCamera } = createReadyController();
+  const camera = { center: TAHOE, zoom: 11.3, bearingDeg: 0 };
+  controller.setRegionBounds([TAHOE_REGION_BOUNDS]);
+  controller.trackCamera(camera, true);
+
+  controller.endGesture();
+
+  expect(setCamera).toHaveBeenCalledExactlyOnceWith(
+    hideRegionSeams(camera, SIZE, [TAHOE_REGION_BOUNDS]),
+    0,
+  );
+});
+
+it('sets no camera when a gesture ends away from every region', () => {
+  const { controller, setCamera } = createReadyController();
+  controller.setRegionBounds([TAHOE_REGION_BOUNDS]);
+  controller.trackCamera({ center: YOSEMITE, zoom: 11.3, bearingDeg: 0 }, true);
+
+  controller.endGesture();
+
+  expect(setCamera).not.toHaveBeenCalled();
+});
+
+it('does not interrupt a move that started before the end of a gesture', () => {
+  const { controller, setCamera } = createReadyController();
+  controller.setRegionBounds([TAHOE_REGION_BOUNDS]);
+  controller.trackCamera({ center: TAHOE, zoom: 11.3, bearingDeg: 0 }, true);
+  controller.moveCamera({ center: YOSEMITE });
+
+  controller.endGesture();
+
+  expect(setCamera).toHaveBeenCalledOnce();
 });

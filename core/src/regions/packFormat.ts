@@ -24,7 +24,10 @@ export const PACK_CATALOG_SCHEMA = `
   CREATE TABLE places (id TEXT PRIMARY KEY, data BLOB NOT NULL);
 `;
 
-/** The `land` file holds this beside its MBTiles tables. The index covers a bbox query. */
+/**
+ * The `land` file holds this beside its MBTiles tables. The index covers a bbox query.
+ * `trail_stretches` has the land along each trail that extends beyond the cells.
+ */
 export const PACK_LAND_SCHEMA = `
   CREATE TABLE land_cells (
     id INTEGER PRIMARY KEY,
@@ -35,6 +38,7 @@ export const PACK_LAND_SCHEMA = `
     data BLOB NOT NULL
   );
   CREATE INDEX land_cell_bounds ON land_cells (west, south, east, north);
+  CREATE TABLE trail_stretches (id TEXT PRIMARY KEY, data BLOB NOT NULL);
 `;
 
 /** Deflated JSON, which takes under half the space of the text. */

@@ -10,6 +10,7 @@ import { MS_PER_SECOND } from '@lodgepole/core/units/time';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useHasFeature } from '../billing/useTier';
+import { findSavedTrailStretches } from '../regions/savedData';
 import { type Services, useServices } from '../services';
 import { getLandProvider } from './landProvider';
 
@@ -23,6 +24,11 @@ const COVERAGE_RETRY_INTERVAL_MS = 20 * MS_PER_SECOND;
 
 function lookUpPoint(services: Services, point: LatLon): Promise<LandPointResponse> {
   return getLandProvider(services, getBbox([toPosition(point)])).lookUpPoint(point);
+}
+
+async function listTrailStretches(services: Services, trail: TrailDetail): Promise<LandStretch[]> {
+  const savedStretches = await findSavedTrailStretches(services, trail);
+  return savedStretches ?? getLandProvider(services, trail.bbox).listTrailStretches(trail);
 }
 
 function listLineStretches(services: Services, positions: Position[]): Promise<LandStretch[]> {
@@ -53,7 +59,7 @@ export function useTrailStretches(trail: TrailDetail): UseQueryResult<LandStretc
   const services = useServices();
   return useQuery({
     queryKey: ['land', 'trail', trail.id],
-    queryFn: () => getLandProvider(services, trail.bbox).listTrailStretches(trail),
+    queryFn: () => listTrailStretches(services, trail),
     enabled: useHasFeature('landOwnership'),
   });
 }

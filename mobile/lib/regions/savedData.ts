@@ -1,9 +1,11 @@
+import type { LandStretch } from '@lodgepole/core/api/land';
 import type { PackFileName } from '@lodgepole/core/api/regions';
 import type { SearchResponse } from '@lodgepole/core/api/search';
 import type { NearbyTrailsQuery, Trail, TrailDetail } from '@lodgepole/core/api/trails';
 import { getBboxAround, intersectBboxes } from '@lodgepole/core/geo/bbox';
 import type { Bbox, LatLon } from '@lodgepole/core/geo/coordinates';
 import { getTileBbox, type TileId } from '@lodgepole/core/geo/tiles';
+import { listPackRecords } from '@lodgepole/core/regions/packRecords';
 import { searchPacks } from '@lodgepole/core/regions/packSearch';
 import { readPackTile } from '@lodgepole/core/regions/packTiles';
 import { findPackTrail, listNearbyPackTrails } from '@lodgepole/core/regions/packTrails';
@@ -28,6 +30,18 @@ function listReaders(services: Services, name: PackFileName, bbox?: Bbox): Selec
 
 export function findSavedTrail(services: Services, trailId: string): Promise<TrailDetail | null> {
   return findPackTrail(listReaders(services, 'catalog'), trailId);
+}
+
+/** The land along a trail that extends beyond a region's land cells, or null if none has it. */
+export async function findSavedTrailStretches(
+  services: Services,
+  { id, bbox, lengthM }: Trail,
+): Promise<LandStretch[] | null> {
+  const [record] = await listPackRecords(listReaders(services, 'land', bbox), 'trail_stretches', [
+    id,
+  ]);
+  // A newer catalog can reroute a trail and keep its id.
+  return record?.lengthM === lengthM ? record.stretches : null;
 }
 
 /** Returns null where no region is saved. */

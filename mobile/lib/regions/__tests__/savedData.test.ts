@@ -13,12 +13,15 @@ import { findSavedLandProvider } from '../../land/savedLandProvider';
 import { getLocalElevationModel } from '../../terrain/terrainTiles';
 import { buildPackTileSets } from '../packTileSets';
 import { listSavedPacks } from '../regionStore';
+import { findSavedTrailStretches } from '../savedData';
 
 const LAND_CELLS = buildCells([
   [0, 25_000, FOREST],
   [25_000, 40_000, RANCH],
 ]);
 const LONG_LINE = [toPoint(1000), toPoint(39_000)].map(toPosition);
+const LONG_TRAIL = { id: 'crest', bbox: getBbox(LONG_LINE), lengthM: 90_000 };
+const LONG_TRAIL_STRETCHES = [{ startM: 0, endM: 90_000, status: 'no_record' }];
 
 function getBounds(westM: number, eastM: number) {
   return getBbox([toPoint(westM, 0), toPoint(eastM, 20_000)].map(toPosition));
@@ -27,6 +30,10 @@ function getBounds(westM: number, eastM: number) {
 function buildLandFile(cells: typeof LAND_CELLS) {
   return buildDatabaseFile((database) => {
     database.executeScript(PACK_LAND_SCHEMA);
+    database.execute('INSERT INTO trail_stretches VALUES (?, ?)', [
+      LONG_TRAIL.id,
+      encodePackRecord({ lengthM: LONG_TRAIL.lengthM, stretches: LONG_TRAIL_STRETCHES }),
+    ]);
     for (const cell of cells) {
       database.execute('INSERT INTO land_cells VALUES (?, ?, ?, ?, ?, ?)', [
         cell.id,
@@ -61,6 +68,18 @@ describe('saved land', () => {
     const stretches = await provider.listTrailStretches({ geometry: { coordinates: LONG_LINE } });
 
     expect(stretches.map(({ parcel }) => parcel.id)).toEqual(['forest', 'ranch']);
+  });
+
+  it('has the stretches of a trail that leaves the saved cells', async () => {
+    const services = await saveLandRegions();
+
+    expect(await findSavedTrailStretches(services, LONG_TRAIL)).toEqual(LONG_TRAIL_STRETCHES);
+  });
+
+  it('ignores the stored stretches of a trail that has been rerouted', async () => {
+    const reroutedTrail = { ...LONG_TRAIL, lengthM: 91_000 };
+
+    expect(await findSavedTrailStretches(await saveLandRegions(), reroutedTrail)).toBeNull();
   });
 
   it('does not join regions of different dataVersions', async () => {

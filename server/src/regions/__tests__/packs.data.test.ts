@@ -2,6 +2,7 @@ import type { RegionPack } from '@lodgepole/core/api/regions';
 import type { TrailListResponse } from '@lodgepole/core/api/trails';
 import { getBboxCenter } from '@lodgepole/core/geo/bbox';
 import type { Bbox } from '@lodgepole/core/geo/coordinates';
+import { listPackRecords } from '@lodgepole/core/regions/packRecords';
 import { listNearbyPackTrails } from '@lodgepole/core/regions/packTrails';
 import { openRealCatalog } from '@lodgepole/dev/catalog/realCatalog';
 import { createPackClient, type PackClient } from '@lodgepole/dev/packs/packClient';
@@ -9,6 +10,8 @@ import type { DevServer } from '@lodgepole/dev/server/openDevServer';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { countEqualLandAnswers, listRandomPoints } from './support/landAgreement';
+
+const DESOLATION_BBOX: Bbox = [-120.29, 38.82, -120.04, 39.07];
 
 let realServer: DevServer;
 let client: PackClient;
@@ -21,7 +24,7 @@ beforeAll(async () => {
 afterAll(() => realServer.close());
 
 describe.each<[string, Bbox]>([
-  ['Desolation Wilderness', [-120.29, 38.82, -120.04, 39.07]],
+  ['Desolation Wilderness', DESOLATION_BBOX],
   ['Wawona and its private tracts', [-119.72, 37.48, -119.55, 37.6]],
 ])('the pack of %s', (_name, bbox) => {
   let pack: RegionPack;
@@ -52,4 +55,22 @@ describe.each<[string, Bbox]>([
 
     expect(Math.abs(estimate.sizeBytes / pack.sizeBytes - 1)).toBeLessThan(0.25);
   });
+});
+
+it('agrees with the server on the land along a trail that leaves the pack', async () => {
+  const { server } = realServer;
+  const pack = await client.buildPack(DESOLATION_BBOX);
+  const [longestTrail] = (await server.inject(`/trails?bbox=${DESOLATION_BBOX}`)).json().trails;
+  const response = await server.inject({
+    url: `/land/trails/${longestTrail.id}`,
+    headers: client.headers,
+  });
+
+  const [record] = await listPackRecords(
+    [await client.openFile(pack.id, 'land')],
+    'trail_stretches',
+    [longestTrail.id],
+  );
+
+  expect(record.stretches).toEqual(response.json().stretches);
 });

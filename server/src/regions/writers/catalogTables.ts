@@ -11,8 +11,7 @@ import { listRecentReports } from '../../reports/queries';
 import { readSearchEntries } from '../../search/entries';
 import { writeSearchIndex } from '../../search/indexFile';
 import { listPlacesById } from '../../search/queries';
-import { findTrail, listTrailsInBbox } from '../../trails/queries';
-import { listPlaceIds } from '../packArea';
+import { listAreaTrails, listPlaceIds, readFullTrail } from '../packArea';
 import type { PackBuild } from './packBuild';
 
 const PLACES_PER_QUERY = 500;
@@ -37,19 +36,16 @@ async function* yieldBetweenEntries(
 
 /** Returns the ids of the trails. One that leaves the bounds is stored whole. */
 async function writeTrails(sqlite: Sqlite.Database, build: PackBuild): Promise<string[]> {
-  const { database, catalog, bounds, now } = build;
   const insertIndexRow = sqlite.prepare(
     'INSERT INTO trail_index VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)',
   );
   const insertTrail = sqlite.prepare('INSERT INTO trails VALUES (?, ?)');
   const insertDetail = sqlite.prepare('INSERT INTO trail_details VALUES (?, ?)');
-  const query = { bbox: bounds, limit: Number.MAX_SAFE_INTEGER };
-  const { trails } = await listTrailsInBbox(database, catalog, query);
+  const trails = await listAreaTrails(build);
   for (const trail of trails) {
     const { id, difficulty, routeType, lengthM, gainM, geometry } = trail;
-    const fullTrail = await findTrail(database, catalog, id);
-    if (!fullTrail) throw new Error(`trail ${id} is missing from catalog ${catalog.dataVersion}`);
-    const reports = await listRecentReports(database, [id], now);
+    const fullTrail = await readFullTrail(build, id);
+    const reports = await listRecentReports(build.database, [id], build.now);
     insertIndexRow.run(id, difficulty, routeType, lengthM, gainM, ...getBbox(geometry.coordinates));
     insertTrail.run(id, encodePackRecord(trail));
     insertDetail.run(id, encodePackRecord({ ...fullTrail, reports } satisfies TrailDetail));

@@ -5,7 +5,9 @@ import { writeArchive } from './archive';
 import { drawIcons } from './icons';
 
 /** The sheet is a grid of square cells, each large enough for any icon. */
-const CELL_SIZE = 40;
+const CELL_SIZE = Math.max(
+  ...Object.values(drawIcons('light')).flatMap(({ width, height }) => [width, height]),
+);
 const COLUMN_COUNT = 8;
 const SVG_DENSITY_DPI = 72;
 

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { MAP_FONTS } from '@lodgepole/core/map/assets';
 import { range } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
 import { ASSET_DIRECTORY_URL } from '../archive';
@@ -31,6 +32,17 @@ it.each(['sprite.json', 'sprite@2x.json'])('lists each icon in both schemes in %
   const index = JSON.parse(strFromU8(readArchive('sprites')[fileName]));
 
   expect(Object.keys(index).sort()).toEqual(expectedIds.sort());
+});
+
+it.each(['sprite', 'sprite@2x'])('keeps each icon within %s.png', async (name) => {
+  const files = readArchive('sprites');
+  const sheet = await sharp(files[`${name}.png`]).metadata();
+
+  const overflowingIcons = Object.values(JSON.parse(strFromU8(files[`${name}.json`]))).filter(
+    ({ x, y, width, height }) => x + width > sheet.width || y + height > sheet.height,
+  );
+
+  expect(overflowingIcons).toEqual([]);
 });
 
 it('names the 50 states in the overview', () => {

@@ -29,14 +29,16 @@ const CREDIT_KIND_BY_FORMAT = {
 
 export type DatasetFormat = keyof typeof CREDIT_KIND_BY_FORMAT;
 
+const textSchema = z.string().trim().min(1);
+
 const manifestEntrySchema = z.object({
-  id: z.string().min(1),
+  id: textSchema,
   format: z.enum(Object.keys(CREDIT_KIND_BY_FORMAT) as DatasetFormat[]),
   /** A path or glob, relative to the manifest. */
-  path: z.string().min(1),
-  credit: z.string().min(1),
-  license: z.string().min(1),
-  publishedAt: z.string().min(1),
+  path: textSchema,
+  credit: textSchema,
+  license: textSchema,
+  publishedAt: textSchema,
 });
 export type ManifestEntry = z.infer<typeof manifestEntrySchema>;
 
@@ -80,7 +82,7 @@ export function listCredits(datasets: Dataset[]): Credit[] {
 export async function readJson(filePath: string): Promise<unknown> {
   try {
     // TextDecoder drops the byte order mark that Windows editors write.
-    return JSON.parse(new TextDecoder().decode(await readFile(filePath)));
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath)));
   } catch (error) {
     throw new OperatorError(`Cannot read ${filePath}: ${getErrorMessage(error)}`, { cause: error });
   }

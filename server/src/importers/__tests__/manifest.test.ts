@@ -15,7 +15,7 @@ const ENTRY = {
   publishedAt: '2026',
 };
 
-async function createDataDirectory(manifestText: string) {
+async function createDataDirectory(manifestText: string | Buffer) {
   const directory = await mkdtemp(path.join(tmpdir(), 'lodgepole-manifest-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   await writeFile(path.join(directory, 'datasets.json'), manifestText);
@@ -48,6 +48,7 @@ it.each([
   ['a missing file', buildManifest({ path: 'absent.txt' }), 'Dataset "names" is missing'],
   ['an unknown format', buildManifest({ format: 'kml' }), 'datasets.0.format'],
   ['malformed JSON', '{', 'Cannot read'],
+  ['Latin-1 text', Buffer.from(buildManifest({ credit: '© USGS' }), 'latin1'), 'encoding utf-8'],
 ])('names %s', async (_cause, manifestText, expectedMessage) => {
   const directory = await createDataDirectory(manifestText);
 

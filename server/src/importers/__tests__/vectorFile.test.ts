@@ -130,6 +130,7 @@ describe('readVectorFeatures on GeoJSON', () => {
     ['empty.geojson', '', /truncated/],
     ['latin1.geojson', Buffer.from(COLLECTION_TEXT, 'latin1'), /utf-8/],
     ['error-response.geojson', '{"error":{"code":500}}', /not a GeoJSON FeatureCollection/],
+    ['null-longitude.geojson', COLLECTION_TEXT.replace('-96', 'null'), /position \[null,23]/],
     ['undeclared-crs.geojson', COLLECTION_TEXT.replaceAll('-96', '479883'), /CRS/],
   ])('rejects %s', async (fileName, content, expectedMessage) => {
     await expect(readFeatures(await writeFixture(fileName, content))).rejects.toThrow(

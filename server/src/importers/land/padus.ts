@@ -37,6 +37,9 @@ const AGENCY_BY_TYPE: Partial<Record<string, string>> = {
   TERR: 'TERR',
 };
 
+/** A GIS tool can export the description of each code, which would hide the owner. */
+const OWNER_TYPE_DESCRIPTIONS = new Set(['FEDERAL', 'STATE', 'LOCAL GOVERNMENT', 'PRIVATE']);
+
 /** Managers whose code is generic, so that `Loc_Mang` adds the organization's name. */
 const LOCAL_MANAGERS = new Set(['REG', 'RWD', 'CITY', 'CNTY', 'UNKL', 'NGO']);
 
@@ -80,6 +83,11 @@ function parseAccess(code: string): LandAccess | null {
 function parseFields(properties: Properties): PadusFields {
   const ownerCode = getFieldCode(properties, 'own_name');
   const ownerType = getFieldCode(properties, 'own_type');
+  if (OWNER_TYPE_DESCRIPTIONS.has(ownerType)) {
+    throw new Error(
+      `Own_Type is "${ownerType}", expected a code such as FED; export the raw values`,
+    );
+  }
   const designationType = getFieldCode(properties, 'des_tp');
   const manager = findAgency(
     getFieldCode(properties, 'mang_name'),

@@ -3,6 +3,8 @@ import { mapValues } from 'es-toolkit';
 import Papa from 'papaparse';
 import { z } from 'zod';
 
+import { parseDecimalDegrees } from '../decimalDegrees';
+
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** The accepted headers of each field, as `normalizeHeader` returns them. */
@@ -17,13 +19,10 @@ type Field = keyof typeof HEADERS_BY_FIELD;
 
 const textSchema = z.string().min(1, { error: 'expected a value' });
 
-/** Degrees stay below 1,000, so a comma can only be a decimal separator. */
 const degreesSchema = z
   .string()
-  .regex(/^[-+−]?\d+([.,]\d+)?(e[-+]?\d+)?°?$/i, {
-    error: 'expected decimal degrees, such as -120.0684',
-  })
-  .transform((text) => Number.parseFloat(text.replace('−', '-').replace(',', '.')));
+  .transform(parseDecimalDegrees)
+  .pipe(z.number({ error: 'expected decimal degrees, such as -120.0684' }));
 
 const photoRecordSchema = z.object({
   file: textSchema,

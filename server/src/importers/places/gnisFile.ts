@@ -6,7 +6,12 @@ import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import { mapValues, noop } from 'es-toolkit';
 import StreamZip from 'node-stream-zip';
 
+import { parseDecimalDegrees } from '../decimalDegrees';
+
 const DELIMITER = '|';
+
+/** A spreadsheet saves an empty row as delimiters only. */
+const EMPTY_LINE_PATTERN = /^[\s|]*$/;
 
 const REQUIRED_COLUMNS = {
   featureId: 'feature_id',
@@ -17,7 +22,7 @@ const REQUIRED_COLUMNS = {
 };
 const COLUMNS = { ...REQUIRED_COLUMNS, stateName: 'state_name', mapName: 'map_name' };
 
-/** `lat` and `lon` are 0 or NaN where GNIS does not know them. */
+/** `lat` and `lon` are 0 where GNIS does not know them. */
 export interface GnisRecord extends LatLon {
   featureId: number;
   name: string;
@@ -70,7 +75,7 @@ async function* parseRecords(chunks: ByteChunks): AsyncGenerator<GnisRecord[]> {
   let parseLine: ((line: string) => GnisRecord) | undefined;
   for await (const lines of splitLines(chunks)) {
     const records: GnisRecord[] = [];
-    for (const line of lines.filter((text) => text.trim() !== '')) {
+    for (const line of lines.filter((text) => !EMPTY_LINE_PATTERN.test(text))) {
       if (parseLine) records.push(parseLine(line));
       else parseLine = createLineParser(line);
     }
@@ -80,15 +85,29 @@ async function* parseRecords(chunks: ByteChunks): AsyncGenerator<GnisRecord[]> {
 }
 
 function createLineParser(header: string): (line: string) => GnisRecord {
+  if (!header.includes(DELIMITER)) {
+    throw new Error(`the first line is not a header with ${DELIMITER} between its column names`);
+  }
   const columnNames = splitFields(header.toLowerCase());
   const missingNames = Object.values(REQUIRED_COLUMNS).filter(
     (name) => !columnNames.includes(name),
   );
   if (missingNames.length > 0) {
-    throw new Error(`the pipe-delimited header lacks ${missingNames.join(', ')}`);
+    throw new Error(`the header lacks ${missingNames.join(', ')}`);
   }
   const indexes = mapValues(COLUMNS, (name) => columnNames.indexOf(name));
   let recordNumber = 0;
+
+  function parseDegrees(fields: string[], column: 'lat' | 'lon'): number {
+    const text = fields[indexes[column]] || '0';
+    const degrees = parseDecimalDegrees(text);
+    if (Number.isNaN(degrees)) {
+      throw new Error(
+        `record ${recordNumber} has ${COLUMNS[column]} "${text}", expected decimal degrees`,
+      );
+    }
+    return degrees;
+  }
 
   return (line) => {
     const fields = splitFields(line);
@@ -98,24 +117,25 @@ function createLineParser(header: string): (line: string) => GnisRecord {
         `record ${recordNumber} has ${fields.length} fields, expected ${columnNames.length}`,
       );
     }
-    const featureId = Number.parseInt(fields[indexes.featureId] ?? '', 10);
-    if (Number.isNaN(featureId))
-      throw new Error(`record ${recordNumber} has no numeric feature_id`);
+    const idText = fields[indexes.featureId] ?? '';
+    if (!/^\d+(\.0+)?$/.test(idText)) {
+      throw new Error(`record ${recordNumber} has feature_id "${idText}", expected an integer`);
+    }
     return {
-      featureId,
-      name: fields[indexes.name]?.trim() ?? '',
+      featureId: Number(idText),
+      name: fields[indexes.name] ?? '',
       featureClass: fields[indexes.featureClass] ?? '',
       stateName: fields[indexes.stateName] ?? '',
       mapName: fields[indexes.mapName] ?? '',
-      lat: Number(fields[indexes.lat]),
-      lon: Number(fields[indexes.lon]),
+      lat: parseDegrees(fields, 'lat'),
+      lon: parseDegrees(fields, 'lon'),
     };
   };
 }
 
 /** GNIS quotes nothing, but a spreadsheet that saves the file again can. */
 function splitFields(line: string): string[] {
-  const fields = line.split(DELIMITER);
+  const fields = line.split(DELIMITER).map((field) => field.trim());
   if (!line.includes('"')) return fields;
   return fields.map((field) => /^"(.*)"$/.exec(field)?.[1]?.replaceAll('""', '"') ?? field);
 }

@@ -27,9 +27,15 @@ function listPositions(geometry: Geometry): number[][] {
   }
 }
 
-/** Returns null for an empty geometry. */
+/** Returns null for an empty geometry. Throws for a null coordinate, which would be read as 0. */
 export function getGeometryBbox(geometry: Geometry): Bbox | null {
   const positions = listPositions(geometry) as Position[];
+  const invalidPosition = positions.find(
+    (position) => !Number.isFinite(position[0]) || !Number.isFinite(position[1]),
+  );
+  if (invalidPosition) {
+    throw new Error(`position ${JSON.stringify(invalidPosition)} is not a pair of numbers`);
+  }
   return positions.length > 0 ? getBbox(positions) : null;
 }
 

@@ -72,6 +72,12 @@ describe('PADUS_FORMAT', () => {
     expect(record).toMatchObject({ ownership: { ownerClass, access } });
   });
 
+  it('refuses an export that has descriptions in place of owner codes', () => {
+    const properties = { category: 'Fee', own_type: 'Private', pub_access: 'Open Access' };
+
+    expect(() => PADUS_FORMAT.parseRecord(properties)).toThrow('expected a code');
+  });
+
   it('closes BLM land that the military manages', () => {
     const record = PADUS_FORMAT.parseRecord({ category: 'Fee', own_name: 'BLM', mang_name: 'DOD' });
 

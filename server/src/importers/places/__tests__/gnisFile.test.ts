@@ -30,6 +30,9 @@ it.each([
   ['blank lines', 'names.txt', TEXT.replaceAll('\n', '\n \n')],
   ['quoted fields', 'names.txt', TEXT.replace(/[^|\n]+/g, '"$&"')],
   ['an extra first column', 'names.txt', TEXT.replace(/^./gm, 'extra|$&')],
+  ['spaces around fields', 'names.txt', TEXT.replaceAll('|', ' | ')],
+  ['decimal commas', 'names.txt', TEXT.replaceAll('.', ',')],
+  ['a row of delimiters', 'names.txt', `${TEXT}|||||\n`],
   ['gzip', 'names.txt.gz', gzipSync(TEXT)],
   ['a zip archive', 'NAMES.ZIP', ARCHIVE],
 ])('reads %s', async (_description, fileName, content) => {
@@ -48,7 +51,10 @@ it.each([
 
 it.each([
   ['an empty file', 'names.txt', '', 'the file is empty'],
-  ['commas', 'names.txt', TEXT.replaceAll('|', ','), 'pipe-delimited header lacks feature_id'],
+  ['commas', 'names.txt', TEXT.replaceAll('|', ','), 'not a header with | between'],
+  ['a missing column', 'names.txt', TEXT.replace('feature_name', 'name'), 'lacks feature_name'],
+  ['a formatted id', 'names.txt', TEXT.replace('\n1|', '\n1,204|'), 'has feature_id "1,204"'],
+  ['text as a latitude', 'names.txt', TEXT.replace('38.441', 'n/a'), 'has prim_lat_dec "n/a"'],
   ['a truncated record', 'names.txt', TEXT.slice(0, -20), 'record 1 has 4 fields, expected 6'],
   ['Latin-1 text', 'names.txt', Buffer.from(TEXT, 'latin1'), 'not valid for encoding utf-8'],
   ['truncated gzip', 'names.txt.gz', gzipSync(TEXT).subarray(0, 60), 'unexpected end of file'],

@@ -8,6 +8,7 @@ import {
   MANIFEST_FILE_NAME,
   readManifest,
 } from '@lodgepole/server/importers/manifest';
+import { reportToTerminal } from '@lodgepole/server/importers/progress';
 
 import { generateSampleData, SAMPLE_DATA_VERSION } from '../sample-data/generateSampleData';
 import { SAMPLE_START_POSITION } from '../sample-data/sampleArea';
@@ -51,8 +52,12 @@ function getSampleDataSource(storageDirectory: string): DataSource {
     bbox: null,
     startPosition: SAMPLE_START_POSITION,
     async loadDatasets() {
-      if (!existsSync(path.join(directory, MANIFEST_FILE_NAME)))
-        await generateSampleData(directory);
+      if (!existsSync(path.join(directory, MANIFEST_FILE_NAME))) {
+        await reportToTerminal('Sample area', async () => {
+          await generateSampleData(directory);
+          return 'generated';
+        });
+      }
       return readManifest(directory);
     },
   };

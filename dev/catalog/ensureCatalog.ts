@@ -35,7 +35,12 @@ export async function ensureCatalog(
   const isUsable =
     liveRecord !== undefined &&
     existsSync(createCatalog(storageDirectory, liveRecord.dataVersion, []).directory);
-  if (isUsable && liveRecord.fingerprint === null) return;
+  if (isUsable && liveRecord.fingerprint === null) {
+    return reportToTerminal(
+      'Catalog',
+      async () => `kept ${liveRecord.dataVersion} from data:import`,
+    );
+  }
 
   const datasets = await source.loadDatasets();
   const fingerprint = computeFingerprint(datasets, source);

@@ -9,6 +9,11 @@ export interface MetroOptions {
   isInteractive: boolean;
 }
 
+/** Expo warns on each start that EXPO_NO_TYPESCRIPT_SETUP is set. */
+function* omitSetupWarning(line: unknown): Generator<unknown> {
+  if (!String(line).includes('EXPO_NO_TYPESCRIPT_SETUP')) yield line;
+}
+
 /** Runs Metro until `signal` aborts, and rejects if it fails before that. */
 export async function runMetro(
   { projectDirectory, expoArguments, environment, isInteractive }: MetroOptions,
@@ -17,14 +22,18 @@ export async function runMetro(
   const result = await execa('expo', ['start', ...expoArguments], {
     cwd: projectDirectory,
     preferLocal: true,
-    // Without these, Expo contacts its own servers on each start.
     env: {
+      // Without these two, Expo contacts its own servers on each start.
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // The root tsconfig.json covers dev/, and Expo would write a second one.
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       ...environment,
     },
-    stdio: isInteractive ? 'inherit' : ['ignore', 'ignore', 'inherit'],
+    stdin: isInteractive ? 'inherit' : 'ignore',
+    stdout: isInteractive ? 'inherit' : 'ignore',
+    stderr: [omitSetupWarning, 'inherit'],
+    buffer: false,
     cancelSignal: signal,
     reject: false,
   });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { runCommand } from '@lodgepole/server/commands/runCommand';
+import { reportToTerminal } from '@lodgepole/server/importers/progress';
 import pRetry from 'p-retry';
 
 import { readDevConfig, runDevStack } from './devStack';
@@ -22,7 +23,7 @@ async function publishSqliteFiles(): Promise<void> {
 }
 
 /** Requests the bundle once, so that the printed URL opens without a wait. */
-async function buildBundle(previewUrl: string): Promise<void> {
+async function buildBundle(previewUrl: string): Promise<string> {
   const page = await pRetry(() => fetch(previewUrl), {
     retries: Infinity,
     factor: 1,
@@ -30,7 +31,9 @@ async function buildBundle(previewUrl: string): Promise<void> {
   });
   const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
   if (!bundlePath) throw new Error(`${previewUrl} returned status ${page.status} with no script`);
-  await (await fetch(new URL(bundlePath, previewUrl))).arrayBuffer();
+  const bundle = await fetch(new URL(bundlePath, previewUrl));
+  await bundle.arrayBuffer();
+  return bundle.ok ? 'bundled' : 'served with a build error, which the page shows';
 }
 
 await runCommand(async () => {
@@ -52,7 +55,7 @@ await runCommand(async () => {
       },
       isInteractive: false,
     },
-    waitForApp: () => buildBundle(previewUrl),
+    waitForApp: () => reportToTerminal('App', () => buildBundle(previewUrl)),
     readyMessage: `\nLodgepole is ready: ${previewUrl}\nThe API is at ${apiUrl}. Ctrl-C stops both.`,
   });
 });

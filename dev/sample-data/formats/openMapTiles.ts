@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { iterateTiles, type TileId } from '@lodgepole/core/geo/tiles';
+import { createMbtilesTables } from '@lodgepole/server/tiles/mbtiles';
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import Database from 'better-sqlite3';
@@ -27,7 +28,7 @@ function createTileEncoder(layers: BasemapLayer[]): (tileId: TileId) => Uint8Arr
   };
 }
 
-/** An MBTiles file: gzipped vector tiles in TMS rows. */
+/** An MBTiles file of gzipped vector tiles. */
 export function encodeOpenMapTiles(landscape: Landscape): Uint8Array {
   const layers = listBasemapLayers(landscape);
   const metadata = {
@@ -40,18 +41,10 @@ export function encodeOpenMapTiles(landscape: Landscape): Uint8Array {
   };
 
   const database = new Database(':memory:');
-  database.exec(`
-    CREATE TABLE metadata (name text PRIMARY KEY, value text);
-    CREATE TABLE tiles (zoom_level integer, tile_column integer, tile_row integer, tile_data blob);
-    CREATE UNIQUE INDEX tile_index ON tiles (zoom_level, tile_column, tile_row);
-  `);
-  const insertMetadata = database.prepare('INSERT INTO metadata VALUES (?, ?)');
-  for (const entry of Object.entries(metadata)) insertMetadata.run(entry);
-
+  const writer = createMbtilesTables(database, metadata);
   const encodeTile = createTileEncoder(layers);
-  const insertTile = database.prepare('INSERT INTO tiles VALUES (?, ?, ?, ?)');
   for (const tileId of range(MAX_ZOOM + 1).flatMap((z) => [...iterateTiles(SAMPLE_BBOX, z)])) {
-    insertTile.run(tileId.z, tileId.x, 2 ** tileId.z - 1 - tileId.y, encodeTile(tileId));
+    writer.writeTile(tileId, encodeTile(tileId));
   }
 
   const bytes = database.serialize();

@@ -21,6 +21,11 @@ export function formatNumber(value: number, fractionDigitCount = 0): string {
   return getNumberFormat(fractionDigitCount).format(roundedValue);
 }
 
+/** For example `1 trail` or `1,204 trails`. `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 export function formatQuantity({ value, unit }: Quantity): string {
   return `${value} ${unit}`;
 }

@@ -1,4 +1,4 @@
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
@@ -68,6 +68,6 @@ export const alertZonesStage: ImportStage = {
       CREATE INDEX ON alert_zones (key);
       ANALYZE alert_zones;
     `.execute(database);
-    return `${formatNumber(zoneCount)} zones`;
+    return `${formatCount(zoneCount, 'zone')}`;
   },
 };

@@ -1,6 +1,6 @@
 import { iterateTiles, type TileId } from '@lodgepole/core/geo/tiles';
 import { BASEMAP_LAYERS, BASEMAP_SOURCE } from '@lodgepole/core/map/tileSources';
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 
 import { type MbtilesReader, type MbtilesWriter, openMbtiles } from '../../tiles/mbtiles';
 import { OPENMAPTILES_TILESET } from '../../tiles/tilesets';
@@ -22,7 +22,7 @@ export const basemapStage: ImportStage = {
       }),
     );
     await indexFeatureTables(context.database);
-    return `${formatNumber(tileCount)} tiles`;
+    return `${formatCount(tileCount, 'tile')}`;
   },
 };
 
@@ -67,7 +67,7 @@ async function writeTiles(
       const storedTile = writer.readTile(tile);
       if (storedTile) appendStoredFeatures(layers, storedTile);
       writer.writeTile(tile, await encodeVectorTile(layers, getTileExtent(tile)));
-      progress.setStatus(`${formatNumber(++tileCount)} tiles`);
+      progress.setStatus(`${formatCount(++tileCount, 'tile')}`);
     }
   }
   return tileCount;

@@ -1,4 +1,4 @@
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 
 import { writeLandCells } from '../../land/cellStore';
 import type { ImportContext, ImportStage } from '../stage';
@@ -42,6 +42,6 @@ export const landStage: ImportStage = {
       writeOverviewTiles(context),
     ]);
     await dropWorkingTables(database);
-    return `${formatNumber(parcelCount)} parcels from ${formatNumber(recordCount)} records`;
+    return `${formatCount(parcelCount, 'parcel')} from ${formatCount(recordCount, 'record')}`;
   },
 };

@@ -1,4 +1,5 @@
 import { getRestrictionRank } from '@lodgepole/core/land/access';
+import { formatCount } from '@lodgepole/core/units/quantity';
 
 import { copyRows, type CopyValue } from '../copyRows';
 import type { Dataset, DatasetFormat } from '../manifest';
@@ -92,7 +93,7 @@ async function loadFile(
 
   await copyRows(pool, 'land_polygons', ['record_id', 'geom'], readPolygonRows());
   for (const [reason, count] of skipCounts) {
-    progress.reportWarning(`${dataset.id}: skipped ${count} record(s) ${reason}`);
+    progress.reportWarning(`${dataset.id}: skipped ${formatCount(count, 'record')} ${reason}`);
   }
   const source = JSON.stringify({ credit: dataset.credit, publishedAt: dataset.publishedAt });
   const datasetValues = [datasets.indexOf(dataset), format.idPrefix, source];

@@ -1,3 +1,4 @@
+import { formatCount } from '@lodgepole/core/units/quantity';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
@@ -106,14 +107,17 @@ export async function repairPolygons({
 }: ImportContext): Promise<void> {
   progress.setStatus('repairing geometry');
   await splitAtAntimeridian(database);
-  for (const { datasetIndex, repairedCount, collapsedCount } of await repairInvalidPolygons(
-    database,
-  )) {
+  const repairCounts = await repairInvalidPolygons(database);
+  for (const { datasetIndex, repairedCount, collapsedCount } of repairCounts) {
     const id = datasets[datasetIndex]?.id;
-    if (repairedCount > 0)
-      progress.reportWarning(`${id}: repaired ${repairedCount} invalid polygon(s)`);
-    if (collapsedCount > 0)
-      progress.reportWarning(`${id}: skipped ${collapsedCount} polygon(s) without area`);
+    if (repairedCount > 0) {
+      progress.reportWarning(`${id}: repaired ${formatCount(repairedCount, 'invalid polygon')}`);
+    }
+    if (collapsedCount > 0) {
+      progress.reportWarning(
+        `${id}: skipped ${formatCount(collapsedCount, 'polygon')} without area`,
+      );
+    }
   }
   await sql`
     CREATE INDEX ON land_polygons USING gist (envelope);

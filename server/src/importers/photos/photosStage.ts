@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 import { sql } from 'kysely';
 
 import type { Catalog } from '../../catalog/catalog';
@@ -84,12 +84,12 @@ export const photosStage: ImportStage = {
       }
       if (skippedRowNumbers.length > 0) {
         progress.reportWarning(
-          `${dataset.id}: skipped ${skippedRowNumbers.length} with no trail within ${MAX_TRAIL_DISTANCE_M} m, the first in row ${skippedRowNumbers[0]}`,
+          `${dataset.id}: skipped ${formatCount(skippedRowNumbers.length, 'photo')} with no trail within ${MAX_TRAIL_DISTANCE_M} m, the first in row ${skippedRowNumbers[0]}`,
         );
       }
     });
 
     if (index.size > 0) await writePhotoIndex(catalog, index);
-    return `${formatNumber(index.size)} trails with photos`;
+    return `${formatCount(index.size, 'trail')} with photos`;
   },
 };

@@ -1,7 +1,7 @@
 import { isInBbox } from '@lodgepole/core/geo/bbox';
 import { findStateCode } from '@lodgepole/core/geo/states';
 import { normalizeName } from '@lodgepole/core/search/terms';
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount, formatNumber } from '@lodgepole/core/units/quantity';
 import { once } from 'es-toolkit';
 
 import { copyRows, type CopyValue } from '../copyRows';
@@ -30,7 +30,7 @@ export const placesStage: ImportStage = {
     const placeCount = await createPlaces(database);
     progress.setStatus('thinning labels');
     await createPlaceLabels(database);
-    return `${formatNumber(placeCount)} places`;
+    return `${formatCount(placeCount, 'place')}`;
   },
 };
 

@@ -1,5 +1,5 @@
 import { BASEMAP_LAYERS, BASEMAP_SOURCE, MIN_CONTOUR_ZOOM } from '@lodgepole/core/map/tileSources';
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount, formatNumber } from '@lodgepole/core/units/quantity';
 import { range } from 'es-toolkit';
 
 import { CONTOUR_TILESET, TERRAIN_TILESET } from '../../tiles/tilesets';
@@ -19,12 +19,12 @@ export async function writeContourTileset({
   const tiles = zooms.flatMap((z) => terrain.listTiles(z));
   await CONTOUR_TILESET.write(catalog, async (writer) => {
     for (const [index, tile] of tiles.entries()) {
-      progress.setStatus(`${formatNumber(index)} of ${formatNumber(tiles.length)} tiles`);
+      progress.setStatus(`${formatNumber(index)} of ${formatCount(tiles.length, 'tile')}`);
       const features = buildContours(tile, readElevations);
       if (features.length === 0) continue;
       const layers = { [BASEMAP_LAYERS.contour]: features };
       writer.writeTile(tile, await encodeVectorTile(layers, CONTOUR_EXTENT));
     }
   });
-  return `${formatNumber(tiles.length)} tiles`;
+  return `${formatCount(tiles.length, 'tile')}`;
 }

@@ -1,5 +1,5 @@
 import { ROOT_TILE, type TileId } from '@lodgepole/core/geo/tiles';
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 
 import type { MbtilesWriter } from '../../tiles/mbtiles';
 import { TERRAIN_TILESET } from '../../tiles/tilesets';
@@ -28,7 +28,7 @@ export async function writeTerrainTileset(context: FileImportContext): Promise<s
     const tileCount = await TERRAIN_TILESET.write(context.catalog, (writer) =>
       writeTiles(context, files, writer),
     );
-    return `${formatNumber(tileCount)} tiles`;
+    return `${formatCount(tileCount, 'tile')}`;
   } finally {
     await Promise.all(files.map((file) => file.close()));
   }
@@ -46,7 +46,7 @@ async function writeTiles(
   async function* renderTiles(): AsyncGenerator<RenderedTile> {
     for await (const { tile, elevationsM } of renderPyramid(files, bbox, ROOT_TILE)) {
       if (elevationsM.includes(NaN)) edgeTiles.push(tile);
-      progress.setStatus(`${formatNumber(++tileCount)} tiles`);
+      progress.setStatus(`${formatCount(++tileCount, 'tile')}`);
       yield { tile, elevationsM, surfaceM: elevationsM };
     }
   }

@@ -1,4 +1,5 @@
 import type { Position } from '@lodgepole/core/geo/coordinates';
+import { formatCount } from '@lodgepole/core/units/quantity';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
@@ -63,7 +64,7 @@ export async function stageSources(context: ImportContext): Promise<void> {
     if (!trailFormat) throw new RangeError(`format ${format} is not in TRAIL_FORMATS`);
     const features = skipCorruptLines(trailFormat.read(filePath, context.bbox), (count) =>
       context.progress.reportWarning(
-        `Dataset "${id}": skipped ${count} line(s) with a jump of over ${MAX_SEGMENT_LENGTH_DEG}° between two vertices.`,
+        `${id}: skipped ${formatCount(count, 'line')} with a jump of over ${MAX_SEGMENT_LENGTH_DEG}° between two vertices`,
       ),
     );
     const rows = generateRows(features, [sourceRank++, trailFormat.precisionM]);

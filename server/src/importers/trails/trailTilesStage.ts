@@ -4,7 +4,7 @@ import type { Difficulty } from '@lodgepole/core/api/trails';
 import type { Bbox, LineString } from '@lodgepole/core/geo/coordinates';
 import { getTileBbox, iterateTiles, listChildTiles, type TileId } from '@lodgepole/core/geo/tiles';
 import { BASEMAP_LAYERS, BASEMAP_SOURCE } from '@lodgepole/core/map/tileSources';
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 import { GeoJSONVT } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { sumBy, uniqBy } from 'es-toolkit';
@@ -47,7 +47,7 @@ export const trailTilesStage: ImportStage = {
       }
     });
     await sql`DROP TABLE staged_map_lines`.execute(database);
-    return `${formatNumber(tileCount)} tiles`;
+    return `${formatCount(tileCount, 'tile')}`;
   },
 };
 

@@ -1,4 +1,4 @@
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 
 import { countTrails } from '../../catalog/queries';
 import type { ImportStage } from '../stage';
@@ -37,6 +37,6 @@ export const trailsStage: ImportStage = {
     progress.setStatus('indexing');
     await publishTrails(database);
     await finishTrailTables(database);
-    return `${formatNumber(await countTrails(database, catalog))} trails`;
+    return `${formatCount(await countTrails(database, catalog), 'trail')}`;
   },
 };

@@ -177,10 +177,10 @@ describe('an import of overlapping land datasets', () => {
 
   it('reports what it repaired and skipped', () => {
     expect(warnings).toEqual([
-      'tracts.json: skipped 1 record(s) without a known STATUS',
-      'malformed.json: skipped 1 record(s) without a polygon',
-      'malformed.json: repaired 1 invalid polygon(s)',
-      'malformed.json: skipped 1 polygon(s) without area',
+      'tracts.json: skipped 1 record without a known STATUS',
+      'malformed.json: skipped 1 record without a polygon',
+      'malformed.json: repaired 1 invalid polygon',
+      'malformed.json: skipped 1 polygon without area',
     ]);
   });
 

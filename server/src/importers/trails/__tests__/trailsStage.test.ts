@@ -58,6 +58,6 @@ describe('source lines', () => {
       await testServer.writeDataset('usfs-trails', 'usfs.geojson', content),
     ]);
 
-    expect(warnings).toEqual([expect.stringContaining('"usfs.geojson": skipped 1 line(s)')]);
+    expect(warnings).toEqual([expect.stringContaining('usfs.geojson: skipped 1 line with a jump')]);
   });
 });

@@ -6,7 +6,7 @@ import { createCameraController } from '../cameraController';
 
 const TAHOE = { lat: 39, lon: -120 };
 const YOSEMITE = { lat: 37.7, lon: -119.6 };
-const TAHOE_REGION_BOUNDS = [-120.1, 38.9, -120, 39];
+const TAHOE_REGION_BOUNDS = [-120.1, 39, -120, 39.05];
 const SIZE = { width: 400, height: 800 };
 
 function createReadyController() {

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '../../lib/keyboard/useIsKeyboardVisible';
 import { MAX_NAME_LENGTH, normalizeName } from '../../lib/naming/name';
 import { DEFAULT_REGION_NAME } from '../../lib/regions/region';
 import type { DownloadPreview } from '../../lib/regions/useDownloadPreview';
@@ -35,6 +36,7 @@ export function AddRegionPanel({
   const styles = useStyles();
   const { files } = useServices();
   const units = useUnits();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const maxHeight = MAX_HEIGHT_FRACTION * useSafeAreaFrame().height;
   const { areaKm2, estimate, isEstimating, blocker } = preview;
@@ -76,7 +78,7 @@ export function AddRegionPanel({
             { label: 'Free on phone', ...toDataSizeQuantity(files.getFreeSpaceBytes()) },
           ]}
         />
-        <PreviewNotice preview={preview} />
+        {(!isKeyboardVisible || blocker) && <PreviewNotice preview={preview} />}
       </ScrollView>
       <Button
         label="Download"

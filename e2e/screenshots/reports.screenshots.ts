@@ -1,3 +1,4 @@
+import { MS_PER_HOUR } from '@lodgepole/core/units/time';
 import type { Page } from '@playwright/test';
 
 import { fillReport, submitReport } from '../support/reports';
@@ -10,7 +11,7 @@ function scrollToSection(page: Page, name: string) {
   });
 }
 
-test('photos and conditions', async ({ app, page, capture }) => {
+test('photos and conditions', async ({ app, page, capture, captureWithKeyboard }) => {
   const trail = await app.findTrail('Mount Kestrel Trail');
   await app.open(`/trails/${trail.id}`);
   await scrollToSection(page, 'Photos');
@@ -27,6 +28,7 @@ test('photos and conditions', async ({ app, page, capture }) => {
 
   await fillReport(page, ['Snow', 'Blowdown'], 'A big fir is down just past the second bridge.');
   await capture('report');
+  await captureWithKeyboard('report-keyboard', page.getByLabel('Note (optional)'));
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   await capture('report-discard');
   await page.getByRole('button', { name: 'Discard' }).click();
@@ -34,6 +36,14 @@ test('photos and conditions', async ({ app, page, capture }) => {
   await fillReport(page, [], 'Mud up to the ankles. '.repeat(14));
   await page.getByRole('button', { name: 'Send report' }).click();
   await capture('report-invalid');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await app.goOffline();
+  await app.advanceClock(5 * MS_PER_HOUR);
+  await page.getByText('There may be newer reports.').waitFor();
+  await scrollToSection(page, 'Conditions');
+  await capture('conditions-stale');
 });
 
 test('sync states', async ({ app, page, capture }) => {

@@ -1,17 +1,18 @@
 import { REPORT_LIFETIME_DAYS } from '@lodgepole/core/api/reports';
 import type { TrailDetail } from '@lodgepole/core/api/trails';
 import { SPACING } from '@lodgepole/core/design/layout';
-import { formatAge } from '@lodgepole/core/units/time';
+import { formatAge, MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../lib/network/connectivityStore';
-import { summarizeConditions } from '../../lib/reports/reportEntries';
-import { useReportEntries } from '../../lib/reports/useReportEntries';
+import { useNowMs } from '../../lib/clock/useNowMs';
+import { listReportEntries, summarizeConditions } from '../../lib/reports/reportEntries';
 import type { ReportUpload } from '../../lib/uploads/upload';
+import { useTrailUploads } from '../../lib/uploads/uploadStore';
 import { Chip } from '../ui/Chip';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { TextButton } from '../ui/TextButton';
 import { CONDITION_TAGS } from './conditionTags';
@@ -19,10 +20,20 @@ import { ReportRow } from './ReportRow';
 import { ReportSheet } from './ReportSheet';
 
 const COLLAPSED_REPORT_COUNT = 3;
+const MAX_FRESH_AGE_MS = 30 * MS_PER_MINUTE;
+
+/** Returns null while the reports of `trail` are current. */
+function describeStaleness({ servedAt }: TrailDetail, nowMs: number): string | null {
+  if (servedAt === undefined) return 'From your saved region';
+  const ageMs = nowMs - Date.parse(servedAt);
+  return ageMs > MAX_FRESH_AGE_MS ? `Updated ${formatAge(ageMs)}` : null;
+}
 
 export function ConditionsSection({ trail }: { trail: TrailDetail }): ReactElement {
-  const isOnline = useIsOnline();
-  const entries = useReportEntries(trail);
+  const nowMs = useNowMs(MS_PER_MINUTE);
+  const uploads = useTrailUploads(trail.id).filter((upload) => upload.kind === 'report');
+  const entries = listReportEntries(trail.reports, uploads, nowMs);
+  const staleness = describeStaleness(trail, nowMs);
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheet, setSheet] = useState<{ failedReport?: ReportUpload } | null>(null);
   const conditions = summarizeConditions(entries);
@@ -30,6 +41,14 @@ export function ConditionsSection({ trail }: { trail: TrailDetail }): ReactEleme
 
   return (
     <Section title="Conditions" action={{ label: 'Report condition', onPress: () => setSheet({}) }}>
+      {staleness !== null && (
+        <Notice
+          tone="neutral"
+          icon="time-outline"
+          title={staleness}
+          message="There may be newer reports."
+        />
+      )}
       {conditions.length > 0 && (
         <View style={styles.chips}>
           {conditions.map(({ tag, ageMs }) => (
@@ -44,9 +63,11 @@ export function ConditionsSection({ trail }: { trail: TrailDetail }): ReactEleme
       <ListGroup>
         {entries.length === 0 && (
           <ListRow
-            icon={isOnline ? 'chatbubble-ellipses-outline' : 'cloud-offline-outline'}
+            icon="chatbubble-ellipses-outline"
             tone="neutral"
-            title={isOnline ? `No reports in ${REPORT_LIFETIME_DAYS} days` : 'No saved reports'}
+            title={
+              staleness === null ? `No reports in ${REPORT_LIFETIME_DAYS} days` : 'No saved reports'
+            }
             subtitle="Seen mud, snow or downed trees? Let the next hiker know."
           />
         )}

@@ -15,12 +15,6 @@ export interface ReportEntry extends ReportDraft {
   upload?: ReportUpload;
 }
 
-/** The current time on the two clocks that date reports. */
-interface ClockReadings {
-  phoneNowMs: number;
-  serverNowMs: number;
-}
-
 function isUnsent({ upload }: ReportEntry): boolean {
   return upload !== undefined && upload.syncState !== 'sent';
 }
@@ -29,17 +23,17 @@ function isUnsent({ upload }: ReportEntry): boolean {
 export function listReportEntries(
   reports: ConditionReport[],
   uploads: ReportUpload[],
-  { phoneNowMs, serverNowMs }: ClockReadings,
+  nowMs: number,
 ): ReportEntry[] {
   const ownEntries = uploads.map((upload): ReportEntry => {
     const { id, tags, note, createdAtMs } = upload;
-    return { id, tags, note, ageMs: phoneNowMs - createdAtMs, upload };
+    return { id, tags, note, ageMs: nowMs - createdAtMs, upload };
   });
   const servedEntries = reports.map(({ id, tags, note, createdAt }): ReportEntry => ({
     id,
     tags,
     note,
-    ageMs: serverNowMs - Date.parse(createdAt),
+    ageMs: nowMs - Date.parse(createdAt),
   }));
   const entries = uniqBy([...ownEntries, ...servedEntries], ({ id }) => id).filter(
     (entry) => isUnsent(entry) || entry.ageMs <= REPORT_LIFETIME_MS,

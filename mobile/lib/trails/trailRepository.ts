@@ -29,7 +29,21 @@ export async function loadNearbyTrails(
   return trails;
 }
 
-/** Returns null when the catalog has no trail with `trailId`. */
+/** Shifts the server's timestamps so that `servedAt` equals `receivedAtMs`. Ages are unchanged. */
+function convertToPhoneClock(trail: TrailDetail, receivedAtMs: number): TrailDetail {
+  if (trail.servedAt === undefined) return trail;
+  const offsetMs = receivedAtMs - Date.parse(trail.servedAt);
+  return {
+    ...trail,
+    servedAt: new Date(receivedAtMs).toISOString(),
+    reports: trail.reports.map((report) => ({
+      ...report,
+      createdAt: new Date(Date.parse(report.createdAt) + offsetMs).toISOString(),
+    })),
+  };
+}
+
+/** Returns null when the catalog has no trail with `trailId`. Times are on the phone's clock. */
 export async function loadTrail(
   services: Services,
   trailId: string,
@@ -38,11 +52,12 @@ export async function loadTrail(
   // `trailId` can come from a link, so it is validated before it becomes part of a path.
   if (!trailIdSchema.safeParse(trailId).success) return null;
   try {
-    return await requestApi(services, {
+    const trail = await requestApi(services, {
       path: `/trails/${trailId}`,
       responseSchema: trailDetailSchema,
       signal,
     });
+    return convertToPhoneClock(trail, services.clock.getNowMs());
   } catch (error) {
     if (error instanceof ApiError && error.code === 'not_found') return null;
     throw error;

@@ -1,4 +1,6 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import { MS_PER_DAY } from '@lodgepole/core/units/time';
+import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { buildTrail } from '../../../__tests__/support/catalogFixtures';
@@ -54,6 +56,32 @@ describe('Report condition', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByDisplayValue('Deep at the creek')).toBeOnTheScreen();
+  });
+});
+
+describe('a trail that was cached 2 days ago', () => {
+  async function renderCachedTrail() {
+    const services = createTestServices();
+    const servedAt = new Date(services.clock.getNowMs() - 2 * MS_PER_DAY).toISOString();
+    const reports = [
+      { id: 'mud', trailId: 'summit', tags: ['mud'], note: '', createdAt: servedAt },
+    ];
+    await renderWithServices(
+      <ConditionsSection trail={buildTrail({ servedAt, reports })} />,
+      services,
+    );
+  }
+
+  it('adds that time to the age of its reports', async () => {
+    await renderCachedTrail();
+
+    expect(screen.getByText('A hiker · 2 days ago')).toBeOnTheScreen();
+  });
+
+  it('shows when its reports were updated', async () => {
+    await renderCachedTrail();
+
+    expect(screen.getByText('Updated 2 days ago')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import { ApiError } from '@lodgepole/core/api/errors';
 import { nearbyTrailsQuerySchema } from '@lodgepole/core/api/trails';
+import { MS_PER_HOUR } from '@lodgepole/core/units/time';
 import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { mapValues } from 'es-toolkit';
 import { beforeEach, expect, it, vi } from 'vitest';
@@ -47,4 +48,14 @@ it('sends no request for a trailId that is not a single path segment', async () 
   await loadTrail(createTestServices(), '../version');
 
   expect(requestApi).not.toHaveBeenCalled();
+});
+
+it('dates reports on the phone’s clock when it differs from the server’s', async () => {
+  const services = createTestServices();
+  const reports = [{ createdAt: '2020-07-17T09:00:00Z' }];
+  vi.mocked(requestApi).mockResolvedValue({ servedAt: '2020-07-17T12:00:00Z', reports });
+
+  const trail = await loadTrail(services, 'summit');
+
+  expect(services.clock.getNowMs() - Date.parse(trail.reports[0].createdAt)).toBe(3 * MS_PER_HOUR);
 });

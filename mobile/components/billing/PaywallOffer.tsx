@@ -55,6 +55,12 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
   const pendingAction = checkout.isPending ? checkout.variables : null;
   const failure = checkout.data === 'success' ? undefined : checkout.data;
 
+  function selectTier(tier: PaidTier): void {
+    services.haptics.playEffect('selection');
+    setSelectedTier(tier);
+    checkout.reset();
+  }
+
   const footer = (
     <>
       {failure ? (
@@ -90,7 +96,8 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
         overline={`Lodgepole ${TIER_NAMES[selectedTier]}`}
         title={feature ? FEATURE_HEADINGS[feature] : DEFAULT_HEADING}
       />
-      <BenefitList tier={selectedTier} />
+      {/* On a small phone, the failure notice would otherwise cover the plans. */}
+      {!failure && <BenefitList tier={selectedTier} />}
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
         {PLANS.map((plan) => (
           <PlanOption
@@ -99,7 +106,7 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
             note={getPlanNote(plan.tier, props)}
             isSelected={plan.tier === selectedTier}
             isDisabled={plan.tier === currentTier || checkout.isPending}
-            onSelect={() => setSelectedTier(plan.tier)}
+            onSelect={() => selectTier(plan.tier)}
           />
         ))}
       </View>

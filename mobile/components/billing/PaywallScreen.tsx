@@ -1,6 +1,8 @@
+import { SPACING } from '@lodgepole/core/design/layout';
 import { hasFeature, isPaidFeature } from '@lodgepole/core/tiers/features';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { closePaywall } from '../../lib/billing/featureGate';
 import { TIER_NAMES } from '../../lib/billing/plans';
@@ -30,7 +32,7 @@ export function PaywallScreen(): ReactElement {
   return (
     <PaywallLayout
       feature={feature}
-      footer={<Button label="Continue" onPress={handleClose} />}
+      footer={<Button label="Continue" onPress={handleClose} style={styles.continueButton} />}
       onClose={handleClose}
     >
       <IconTile icon="checkmark" tone="success" shape="circle" />
@@ -39,3 +41,5 @@ export function PaywallScreen(): ReactElement {
     </PaywallLayout>
   );
 }
+
+const styles = StyleSheet.create({ continueButton: { marginVertical: SPACING.sm } });

@@ -35,7 +35,7 @@ export function SubscriptionCard(): ReactElement {
         icon="ribbon-outline"
         title={`Lodgepole ${TIER_NAMES[tier]}`}
         subtitle={describeEntitlement(entitlement, nowMs)}
-        onPress={() => router.push('/paywall')}
+        onPress={() => router.navigate('/paywall')}
       />
     </ListGroup>
   );

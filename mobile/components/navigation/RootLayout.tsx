@@ -35,6 +35,8 @@ export function RootLayout(): ReactElement {
         <Stack.Protected guard={hasCompletedOnboarding}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>
+        {/* A double tap on a locked feature would otherwise open it twice. */}
+        <Stack.Screen name="paywall" dangerouslySingular />
       </Stack>
       {!hasCompletedOnboarding && <OnboardingRedirect />}
       <ToastHost />

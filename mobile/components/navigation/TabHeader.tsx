@@ -19,7 +19,7 @@ export function TabHeader({ overline, title }: TabHeaderProps): ReactElement {
         <IconButton
           icon="settings-outline"
           accessibilityLabel="Settings"
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       }
     />

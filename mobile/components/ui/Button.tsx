@@ -57,6 +57,7 @@ export function Button({
         styles.button,
         styles[size],
         { backgroundColor: colors[palette.fill], borderColor: colors[palette.border] },
+        isPending && styles.pending,
         style,
       ]}
     >
@@ -87,5 +88,7 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 52, borderRadius: RADIUS.button },
   compact: { minHeight: MIN_TOUCH_TARGET, borderRadius: RADIUS.pill },
+  // A pending button is disabled, but its label reports progress and must stay readable.
+  pending: { opacity: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { dragBy, searchFromMap } from './support/explore';
+import { dragBy, searchFromMap, swipeCarousel } from './support/explore';
 import { expect, test } from './support/fixtures';
 import { getMapCamera, pressMap, queryRenderedFeatures, waitForMapIdle } from './support/map';
 
@@ -42,12 +42,53 @@ test('a swipe highlights and frames the next trail, and keeps the order of the c
   const names = [await getCardName(page, 0), await getCardName(page, 1)];
   const camera = await getMapCamera(page);
 
-  await dragBy(getCards(page).first(), { x: -160 });
+  await swipeCarousel(page);
 
   await expect(getMap(page)).toHaveAccessibleName(`Map showing ${names[1]}`);
   await expect.poll(() => getMapCamera(page)).not.toEqual(camera);
   expect(await queryRenderedFeatures(page, 'selected-trail-line')).not.toEqual([]);
   expect([await getCardName(page, 0), await getCardName(page, 1)]).toEqual(names);
+});
+
+test('two quick swipes after a return from Trail detail move the card and the map by two', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  const name = await getCardName(page, 2);
+  await getCards(page).first().click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await swipeCarousel(page);
+  await swipeCarousel(page);
+
+  await expect(getMap(page)).toHaveAccessibleName(`Map showing ${name}`);
+  await expect(getCards(page).filter({ hasText: name })).toBeInViewport({ ratio: 0.99 });
+});
+
+test('the list is still open after a return from Trail detail', async ({ app, page }) => {
+  const listedCard = page.getByTestId('trail-list').getByTestId('trail-card').nth(2);
+  await app.open();
+  await page.getByRole('button', { name: 'Show list' }).click();
+  await listedCard.click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await waitForMapIdle(page);
+  await expect(listedCard).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a double tap on a locked feature opens one Paywall', async ({ app, page }) => {
+  await app.open('/hikes');
+  const tab = page.getByRole('tab', { name: 'Companion' });
+  await tab.evaluate((element: HTMLElement) => {
+    element.click();
+    element.click();
+  });
+
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await expect(tab).toBeVisible();
 });
 
 test('a tap on a trail line brings its card into view', async ({ app, page }) => {

@@ -56,14 +56,25 @@ test('map without trails', async ({ app, page, capture }) => {
   await capture('map-empty');
 });
 
-test('search', async ({ app, page, capture }) => {
+test('search', async ({ app, page, capture, captureWithKeyboard }) => {
   const field = page.getByRole('searchbox');
   await app.open();
   await searchFromMap(page, 'lake');
   await page.getByText('Show more trails').waitFor();
   await capture('search-results');
+  await captureWithKeyboard('search-results-keyboard', field);
 
-  await field.fill('mt kestrel');
+  await field.fill('captain josephine');
+  const longNameResult = page.getByRole('button', { name: /^Captain Josephine/ });
+  await longNameResult.waitFor();
+  await capture('search-long-name');
+  await longNameResult.click();
+  await page.getByText('Start hike here').waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('img', { name: /^Map showing Captain Josephine/ }).waitFor();
+  await capture('map-long-name');
+
+  await searchFromMap(page, 'mt kestrel');
   await page.getByRole('button', { name: /^Mount Kestrel Peak/ }).click();
   await capture('map-place');
 
@@ -72,12 +83,12 @@ test('search', async ({ app, page, capture }) => {
 
   await field.fill('zzyzx');
   await page.getByText('No trails or places match').waitFor();
-  await capture('search-empty');
+  await captureWithKeyboard('search-empty', field);
 
   await page.route(`${API_URL}/search?*`, (route) => route.abort());
   await field.fill('osprey');
   await page.getByText('Couldn’t load search results').waitFor();
-  await capture('search-error');
+  await captureWithKeyboard('search-error', field);
 
   await app.goOffline();
   await capture('search-offline');
@@ -97,6 +108,11 @@ test('trail detail', async ({ app, page, capture }) => {
   await profile.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await dragBy(profile, { x: -60 });
   await capture('trail-scrubbed');
+
+  await page
+    .getByText('Copy coordinates')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture('trail-actions-locked');
 
   await page.getByRole('button', { name: 'Open full map' }).click();
   await capture('trail-map');

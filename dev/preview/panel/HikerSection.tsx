@@ -1,12 +1,12 @@
 import { latLonQuerySchema } from '@lodgepole/core/api/queryParameters';
 import { SECONDS_PER_MINUTE } from '@lodgepole/core/units/time';
-import { getSelectedTrailStore } from '@lodgepole/mobile/lib/trails/selectedTrailStore';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { FakeServices } from '../../fakes/services';
 import type { Simulation } from '../simulation';
 import { PanelSection, Select } from './controls';
+import { useShownTrail } from './useShownTrail';
 
 const SPEED_OPTIONS = [5, 30, 120].map((value) => ({ value, label: `${value}× real time` }));
 const REST_DURATIONS_MIN = [2, 10, 20];
@@ -17,7 +17,7 @@ interface HikerSectionProps {
 }
 
 export function HikerSection({ services, simulation }: HikerSectionProps): ReactElement {
-  const { trail } = useStore(getSelectedTrailStore(services));
+  const trail = useShownTrail(services);
   const { isWalking, speedFactor } = useStore(simulation.store);
 
   function standStill(durationMin: number): void {

@@ -1,10 +1,11 @@
 import { DURATION_MS, SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   Easing,
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -26,6 +27,37 @@ const MIN_SWIPE_FRACTION = 0.25;
 const MAX_OVERSCROLL_FRACTION = 0.15;
 const SNAP_TIMING = { duration: DURATION_MS.slow, easing: Easing.out(Easing.cubic) };
 
+interface TrackPosition {
+  /** Fractional during a drag or an animation. */
+  scrollIndex: SharedValue<number>;
+  /** Where the track comes to rest. A swipe sets it on the UI thread, ahead of `activeIndex`. */
+  targetIndex: SharedValue<number>;
+  /** Keeps the render of a swipe's `index` from moving the track, which may be a swipe further. */
+  recordSwipe: (index: number) => void;
+}
+
+/** Scrolls to `activeIndex` when anything but a swipe changes it. */
+function useTrackPosition(activeIndex: number): TrackPosition {
+  const scrollIndex = useSharedValue(activeIndex);
+  const targetIndex = useSharedValue(activeIndex);
+  const expectedIndex = useRef(activeIndex);
+
+  useEffect(() => {
+    if (activeIndex === expectedIndex.current) return;
+    expectedIndex.current = activeIndex;
+    targetIndex.set(activeIndex);
+    // Items further away are not mounted, so a long move starts from the neighbor.
+    scrollIndex.set(clamp(scrollIndex.get(), activeIndex - 1, activeIndex + 1));
+    scrollIndex.set(withTiming(activeIndex, SNAP_TIMING));
+  }, [activeIndex, scrollIndex, targetIndex]);
+
+  function recordSwipe(index: number): void {
+    expectedIndex.current = index;
+  }
+
+  return { scrollIndex, targetIndex, recordSwipe };
+}
+
 interface CarouselProps<Item> {
   items: Item[];
   activeIndex: number;
@@ -44,18 +76,13 @@ export function Carousel<Item extends { id: string }>({
   const trailingWidth = lastIndex > 0 ? ITEM_GAP + NEXT_ITEM_WIDTH : SCREEN_MARGIN;
   const itemWidth = useSafeAreaFrame().width - SCREEN_MARGIN - trailingWidth;
   const stride = itemWidth + ITEM_GAP;
-  const scrollIndex = useSharedValue(activeIndex);
+  const { scrollIndex, targetIndex, recordSwipe } = useTrackPosition(activeIndex);
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -scrollIndex.get() * stride }],
   }));
 
-  useEffect(() => {
-    // Items further away are not mounted, so a long move starts from the neighbor.
-    scrollIndex.set(clamp(scrollIndex.get(), activeIndex - 1, activeIndex + 1));
-    scrollIndex.set(withTiming(activeIndex, SNAP_TIMING));
-  }, [activeIndex, scrollIndex]);
-
   function handleSwipe(index: number): void {
+    recordSwipe(index);
     const item = items[index];
     if (item) onSwipe(item);
   }
@@ -64,16 +91,19 @@ export function Carousel<Item extends { id: string }>({
     .withTestId('carousel')
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .onUpdate(({ translationX }) => {
-      const index = activeIndex - translationX / stride;
+    .onChange(({ changeX }) => {
+      const index = scrollIndex.get() - changeX / stride;
       scrollIndex.set(clamp(index, -MAX_OVERSCROLL_FRACTION, lastIndex + MAX_OVERSCROLL_FRACTION));
     })
-    .onEnd(({ translationX, velocityX }) => {
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
       const fraction = -(translationX + velocityX * FLICK_DURATION_S) / stride;
-      const step = Math.abs(fraction) < MIN_SWIPE_FRACTION ? 0 : Math.sign(fraction);
-      const index = clamp(activeIndex + step, 0, lastIndex);
+      const step =
+        isCompleted && Math.abs(fraction) >= MIN_SWIPE_FRACTION ? Math.sign(fraction) : 0;
+      const previousIndex = targetIndex.get();
+      const index = clamp(previousIndex + step, 0, lastIndex);
+      targetIndex.set(index);
       scrollIndex.set(withTiming(index, SNAP_TIMING));
-      if (index !== activeIndex) scheduleOnRN(handleSwipe, index);
+      if (index !== previousIndex) scheduleOnRN(handleSwipe, index);
     });
 
   const firstIndex = Math.max(0, activeIndex - 1);

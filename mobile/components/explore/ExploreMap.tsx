@@ -1,50 +1,55 @@
 import type { CameraTarget, MapPadding } from '@lodgepole/core/map/camera';
 import { buildTrailOverlay } from '@lodgepole/core/map/overlays/lineOverlays';
 import { buildPinOverlay, buildUserOverlay } from '@lodgepole/core/map/overlays/markerOverlays';
-import type { Fix } from '@lodgepole/core/track/fix';
 import { compact } from 'es-toolkit';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 
 import type { MapInspector } from '../../lib/layers/useMapInspector';
+import { useUserLocation } from '../../lib/location/useUserLocation';
 import type { MapPress } from '../../lib/map/mapPress';
 import { useShownRegionOverlay } from '../../lib/regions/useShownRegionOverlay';
 import { useServices } from '../../lib/services';
 import { useTheme } from '../../lib/theme/theme';
 import { useExplore } from '../../lib/trails/exploreStore';
 import { useTrail } from '../../lib/trails/trailQueries';
-import { usePublishSelectedTrail } from '../../lib/trails/usePublishSelectedTrail';
-import type { TrailCards } from '../../lib/trails/useTrailCards';
+import { useSelectedTrail, useTrailCards } from '../../lib/trails/useTrailCards';
 import { LayeredMap } from '../layers/LayeredMap';
 import type { TopoMapHandle } from '../map/TopoMap';
 
 /** Keeps a framed trail above the Record button and the credits. */
 const BOTTOM_CLEARANCE = 44;
+/** Keeps a chosen trail clear of the column of buttons. */
+const RIGHT_CLEARANCE = 44;
 
 interface ExploreMapProps {
-  cards: TrailCards;
-  userLocation: Fix | null;
   inspector: MapInspector;
   padding: Pick<MapPadding, 'top' | 'bottom'>;
 }
 
-export function ExploreMap({
-  cards,
-  userLocation,
-  inspector,
-  padding,
-}: ExploreMapProps): ReactElement {
-  const { trails, selectedTrail } = cards;
+export function ExploreMap({ inspector, padding }: ExploreMapProps): ReactElement {
+  const { trails } = useTrailCards();
+  const selectedTrail = useSelectedTrail(trails);
+  const userLocation = useUserLocation();
   const { scheme } = useTheme();
   const { haptics } = useServices();
-  const { cameraTarget, place, openAtLocation, frameOpeningTrail, selectLine, followViewport } =
-    useExplore();
+  const cameraTarget = useExplore((state) => state.cameraTarget);
+  const place = useExplore((state) => state.place);
+  const openAtLocation = useExplore((state) => state.openAtLocation);
+  const frameOpeningTrail = useExplore((state) => state.frameOpeningTrail);
+  const selectLine = useExplore((state) => state.selectLine);
+  const followViewport = useExplore((state) => state.followViewport);
+  const hasChosenTrail = useExplore((state) => state.selectedTrailId !== null);
   const mapRef = useRef<TopoMapHandle>(null);
   // A card's line is simplified. The detail has the full line, and then opens without a wait.
   const highlightedTrail = useTrail(selectedTrail?.id ?? null).data ?? selectedTrail;
-  usePublishSelectedTrail(highlightedTrail);
 
   const moveCamera = useEffectEvent((target: CameraTarget) =>
-    mapRef.current?.moveCamera(target, { padding: { bottom: padding.bottom + BOTTOM_CLEARANCE } }),
+    mapRef.current?.moveCamera(target, {
+      padding: {
+        bottom: padding.bottom + BOTTOM_CLEARANCE,
+        right: hasChosenTrail ? RIGHT_CLEARANCE : 0,
+      },
+    }),
   );
   useEffect(() => moveCamera(cameraTarget), [cameraTarget]);
 

@@ -16,7 +16,8 @@ import { FilterSheet } from './FilterSheet';
 
 export function FilterBar(): ReactElement {
   const filters = getFilters(useUnits());
-  const { filterSelection, setFilterSelection } = useExplore();
+  const filterSelection = useExplore((state) => state.filterSelection);
+  const setFilterSelection = useExplore((state) => state.setFilterSelection);
   const [openFilterId, setOpenFilterId] = useState<FilterId | null>(null);
   return (
     <>

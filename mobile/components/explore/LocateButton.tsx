@@ -1,15 +1,18 @@
-import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import { type ReactElement, useEffect, useRef } from 'react';
 
-import { requestPermission } from '../../lib/permissions/usePermission';
+import { useUserLocation } from '../../lib/location/useUserLocation';
+import { usePermission } from '../../lib/permissions/usePermission';
 import { useServices } from '../../lib/services';
 import { showToast } from '../../lib/toast/toastStore';
 import { useExplore } from '../../lib/trails/exploreStore';
 import { IconButton } from '../ui/IconButton';
 
-export function LocateButton({ userLocation }: { userLocation: LatLon | null }): ReactElement {
+/** Renders nothing without the location permission, which `LocationBanner` asks for. */
+export function LocateButton(): ReactElement | null {
   const services = useServices();
-  const { showLocation } = useExplore();
+  const permission = usePermission(services.location.foregroundPermission);
+  const userLocation = useUserLocation();
+  const showLocation = useExplore((state) => state.showLocation);
   const isAwaitingFix = useRef(false);
 
   useEffect(() => {
@@ -18,21 +21,22 @@ export function LocateButton({ userLocation }: { userLocation: LatLon | null }):
     showLocation(userLocation);
   }, [showLocation, userLocation]);
 
-  async function requestLocation(): Promise<void> {
+  async function showNextFix(): Promise<void> {
     isAwaitingFix.current = true;
-    if ((await requestPermission(services.location.foregroundPermission)) !== 'granted') {
-      showToast(services, 'Allow location to see where you are.', 'error');
-    } else if (!(await services.location.getStatus()).isEnabled) {
-      showToast(services, 'Turn on location in your phone’s settings.', 'error');
-    }
+    const { isEnabled } = await services.location.getStatus();
+    const message = isEnabled
+      ? 'No GPS signal yet. The map will move when it finds you.'
+      : 'Turn on location in your phone’s settings.';
+    showToast(services, message, 'error');
   }
 
+  if (permission.state !== 'granted') return null;
   return (
     <IconButton
       icon="locate-outline"
       variant="map"
       accessibilityLabel="Show my location"
-      onPress={() => (userLocation ? showLocation(userLocation) : void requestLocation())}
+      onPress={() => (userLocation ? showLocation(userLocation) : void showNextFix())}
     />
   );
 }

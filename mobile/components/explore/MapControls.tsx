@@ -38,7 +38,7 @@ export function MapControls({
             icon="settings-outline"
             variant="map"
             accessibilityLabel="Settings"
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
         </View>
         <CompactTextScale>

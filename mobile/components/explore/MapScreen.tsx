@@ -4,8 +4,6 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useMapInspector } from '../../lib/layers/useMapInspector';
-import { useUserLocation } from '../../lib/location/useUserLocation';
-import { useTrailCards } from '../../lib/trails/useTrailCards';
 import { MapLayersButton } from '../layers/MapLayersButton';
 import { SelectionCard } from '../layers/SelectionCard';
 import { DownloadRegionButton } from '../regions/DownloadRegionButton';
@@ -16,50 +14,30 @@ import { DEFAULT_SHEET_HEIGHT, NearbySheet } from './NearbySheet';
 import { RECORD_BUTTON_CLEARANCE, RecordButton } from './RecordButton';
 
 export function MapScreen(): ReactElement {
-  const cards = useTrailCards();
-  const userLocation = useUserLocation();
   const inspector = useMapInspector();
   const sheetTop = useSharedValue(useSafeAreaFrame().height);
   const [paddingTop, setPaddingTop] = useState(0);
   const [paddingBottom, setPaddingBottom] = useState(DEFAULT_SHEET_HEIGHT);
   return (
     <View style={styles.screen}>
-      <ExploreMap
-        cards={cards}
-        userLocation={userLocation}
-        inspector={inspector}
-        padding={{ top: paddingTop, bottom: paddingBottom }}
-      />
+      <ExploreMap inspector={inspector} padding={{ top: paddingTop, bottom: paddingBottom }} />
       <MapControls
         bottomInset={paddingBottom + RECORD_BUTTON_CLEARANCE}
         onCoveredHeightChange={setPaddingTop}
       >
         <MapLayersButton />
         <DownloadRegionButton />
-        <LocateButton userLocation={userLocation} />
+        <LocateButton />
       </MapControls>
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.trailControls,
-          inspector.selection && styles.hidden,
-        ]}
-      >
-        <RecordButton sheetTop={sheetTop} />
-        <NearbySheet
-          cards={cards}
-          userLocation={userLocation}
-          animatedTop={sheetTop}
-          onCoveredHeightChange={setPaddingBottom}
-        />
-      </View>
+      {!inspector.selection && <RecordButton sheetTop={sheetTop} />}
+      <NearbySheet
+        isHidden={inspector.selection !== null}
+        animatedTop={sheetTop}
+        onCoveredHeightChange={setPaddingBottom}
+      />
       <SelectionCard inspector={inspector} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
-  trailControls: { pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
-});
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

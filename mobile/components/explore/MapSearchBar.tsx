@@ -15,12 +15,13 @@ const MAX_LABEL_SCALE = 1.4;
 
 export function MapSearchBar(): ReactElement {
   const styles = useStyles();
-  const { place, clearPlace } = useExplore();
+  const place = useExplore((state) => state.place);
+  const clearPlace = useExplore((state) => state.clearPlace);
   return (
     <View style={styles.bar}>
       <Touchable
         aria-label={place ? `Search: ${place.name}` : SEARCH_PROMPT}
-        onPress={() => router.push('/search')}
+        onPress={() => router.navigate('/search')}
         style={styles.field}
       >
         <Icon name="search-outline" color="onAccent" />

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../lib/network/connectivityStore';
 import { useExplore } from '../../lib/trails/exploreStore';
 import { EMPTY_FILTER_SELECTION, hasActiveFilter } from '../../lib/trails/trailFilters';
-import type { TrailCards } from '../../lib/trails/useTrailCards';
+import { useTrailCards } from '../../lib/trails/useTrailCards';
 import { TRAIL_CARD_HEIGHT, TrailCardSkeleton } from '../trails/TrailCard';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
@@ -16,10 +16,13 @@ import { type Action, TextButton } from '../ui/TextButton';
 import type { Tone } from '../ui/tone';
 
 /** Takes the place of the trail cards, at their size, and says why there are none. */
-export function NoTrailsCard({ cards }: { cards: TrailCards }): ReactElement {
+export function NoTrailsCard(): ReactElement {
+  const cards = useTrailCards();
   const isOnline = useIsOnline();
-  const { center, filterSelection, setFilterSelection } = useExplore();
-  const searchAction = { label: 'Search by name', onPress: () => router.push('/search') };
+  const center = useExplore((state) => state.center);
+  const filterSelection = useExplore((state) => state.filterSelection);
+  const setFilterSelection = useExplore((state) => state.setFilterSelection);
+  const searchAction = { label: 'Search by name', onPress: () => router.navigate('/search') };
   const retryAction = { label: 'Try again', onPress: cards.retry };
 
   if (cards.isLoading) return <TrailCardSkeleton />;

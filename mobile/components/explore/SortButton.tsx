@@ -20,7 +20,8 @@ const SORT_LABELS: Record<TrailSort, string> = {
 const MAX_LABEL_SCALE = 1.3;
 
 export function SortButton(): ReactElement {
-  const { sort, setSort } = useExplore();
+  const sort = useExplore((state) => state.sort);
+  const setSort = useExplore((state) => state.setSort);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectSort(nextSort: TrailSort): void {

@@ -47,7 +47,7 @@ export function PlannerMap({
 }: PlannerMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const userLocation = useUserLocation();
-  const center = useExplore().center ?? userLocation;
+  const center = useExplore((state) => state.center) ?? userLocation;
   const overlays = usePlannerOverlays(planner, scrub);
   const userOverlay = useMemo(() => userLocation && buildUserOverlay(userLocation), [userLocation]);
   const camera = getCamera(planner, center);

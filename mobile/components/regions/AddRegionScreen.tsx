@@ -21,10 +21,9 @@ const OPENING_ZOOM = 10.2;
 
 /** The park or the place that the Map shows, else the hiker's surroundings, else null. */
 function useOpeningCamera(): CameraTarget | null {
-  const explore = useExplore();
   const userLocation = useUserLocation();
-  const center = explore.center ?? userLocation;
-  const placeBbox = explore.place?.bbox;
+  const center = useExplore((state) => state.center) ?? userLocation;
+  const placeBbox = useExplore((state) => state.place?.bbox);
   if (center && placeBbox && isInBbox(center, placeBbox)) return { bbox: placeBbox };
   return center && { center, zoom: OPENING_ZOOM };
 }

@@ -26,7 +26,11 @@ export function SearchResults({ search, hasDistances }: SearchResultsProps): Rea
   const { data, isError, refetch } = search.query;
   if (!data) {
     return isError && !search.isSearching ? (
-      <LoadFailure subject="search results" onRetry={() => void refetch()} />
+      <LoadFailure
+        subject="search results"
+        offlineMessage="Connect to search. Save a region before your next trip to search it without a signal."
+        onRetry={() => void refetch()}
+      />
     ) : (
       <ResultsSkeleton />
     );

@@ -15,7 +15,7 @@ import { SearchSuggestions } from './SearchSuggestions';
 export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const userLocation = useUserLocation();
-  const { center } = useExplore();
+  const center = useExplore((state) => state.center);
   const search = useSearch({ text: text.trim(), origin: userLocation ?? center });
   return (
     <Screen>
@@ -28,7 +28,7 @@ export function SearchScreen(): ReactElement {
         />
         <SearchField text={text} isSearching={search.isSearching} onChangeText={setText} />
       </View>
-      <ScreenContent>
+      <ScreenContent keyboardDismissMode="on-drag">
         {text.trim() === '' ? (
           <SearchSuggestions onSearch={setText} />
         ) : (

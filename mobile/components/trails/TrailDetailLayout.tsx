@@ -27,7 +27,7 @@ export function TrailDetailLayout({ renderMap, children }: TrailDetailLayoutProp
     <View style={styles.layout}>
       <View style={[styles.map, { height: maxMapHeight + RADIUS.card }]}>
         {renderMap({
-          top: insets.top + MIN_TOUCH_TARGET,
+          top: insets.top + SPACING.sm + MIN_TOUCH_TARGET,
           bottom: RADIUS.card + (isScrolled ? overlap : 0),
         })}
       </View>

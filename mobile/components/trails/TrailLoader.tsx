@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTrail } from '../../lib/trails/trailQueries';
-import { usePublishSelectedTrail } from '../../lib/trails/usePublishSelectedTrail';
 import { StackHeader } from '../navigation/StackHeader';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadFailure } from '../ui/LoadFailure';
@@ -18,7 +17,6 @@ interface TrailLoaderProps {
 export function TrailLoader({ renderTrail }: TrailLoaderProps): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: trail, isFetching, refetch } = useTrail(id);
-  usePublishSelectedTrail(trail ?? null);
 
   if (trail) return renderTrail(trail);
   if (isFetching) return <TrailDetailSkeleton />;
@@ -34,7 +32,11 @@ export function TrailLoader({ renderTrail }: TrailLoaderProps): ReactElement {
             action={{ label: 'Search trails', onPress: () => router.replace('/search') }}
           />
         ) : (
-          <LoadFailure subject="this trail" onRetry={() => void refetch()} />
+          <LoadFailure
+            subject="this trail"
+            offlineMessage="This trail isn’t in a saved region. Connect to load it."
+            onRetry={() => void refetch()}
+          />
         )}
       </ScreenContent>
     </Screen>

@@ -6,11 +6,16 @@ import { EmptyState } from './EmptyState';
 interface LoadFailureProps {
   /** What did not load, as it reads in a sentence: `this trail`. */
   subject: string;
+  offlineMessage?: string;
   onRetry: () => void;
 }
 
 /** The offline or error state of something that loads from the server. */
-export function LoadFailure({ subject, onRetry }: LoadFailureProps): ReactElement {
+export function LoadFailure({
+  subject,
+  offlineMessage = `Connect to load ${subject}.`,
+  onRetry,
+}: LoadFailureProps): ReactElement {
   const isOnline = useIsOnline();
   const action = { label: 'Try again', onPress: onRetry, variant: 'secondary' } as const;
   return isOnline ? (
@@ -26,7 +31,7 @@ export function LoadFailure({ subject, onRetry }: LoadFailureProps): ReactElemen
       icon="cloud-offline-outline"
       tone="neutral"
       title="You’re offline"
-      message={`Connect to load ${subject}.`}
+      message={offlineMessage}
       action={action}
     />
   );

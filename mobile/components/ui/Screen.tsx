@@ -1,6 +1,6 @@
 import { SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '../../lib/theme/theme';
@@ -16,16 +16,22 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+interface ScreenContentProps extends Pick<ScrollViewProps, 'children' | 'keyboardDismissMode'> {
+  ref?: Ref<ScrollView>;
+}
+
 /** The scrolling part of a `Screen`, with the page margin and a gap between its children. */
 export function ScreenContent({
   ref,
+  keyboardDismissMode,
   children,
-}: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
+}: ScreenContentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
       ref={ref}
+      keyboardDismissMode={keyboardDismissMode}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + insets.bottom }]}
     >

@@ -11,7 +11,7 @@ import { getRegionStore } from './regionStore';
 /** The outline of the region that "Show on map" was chosen for. */
 export function useShownRegionOverlay(): MapOverlay | undefined {
   const { scheme } = useTheme();
-  const { shownRegionId } = useExplore();
+  const shownRegionId = useExplore((state) => state.shownRegionId);
   const bbox = useStore(getRegionStore(useServices()), ({ regions }) => {
     const region = regions.find(({ id }) => id === shownRegionId);
     return region?.pack?.bounds ?? region?.bbox;

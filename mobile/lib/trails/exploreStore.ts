@@ -140,6 +140,6 @@ export const getExploreStore = memoizeWeakly((_services: Services) =>
   })),
 );
 
-export function useExplore(): ExploreState & ExploreActions {
-  return useStore(getExploreStore(useServices()));
+export function useExplore<Value>(select: (store: ExploreState & ExploreActions) => Value): Value {
+  return useStore(getExploreStore(useServices()), select);
 }

@@ -9,10 +9,8 @@ import { useNearbyTrails, useTrail } from './trailQueries';
 
 const CARD_LIMIT = 30;
 
-export interface TrailCards {
+interface TrailCards {
   trails: Trail[];
-  /** Null only when `trails` is empty. */
-  selectedTrail: Trail | null;
   isLoading: boolean;
   hasFailed: boolean;
   retry: () => void;
@@ -21,7 +19,10 @@ export interface TrailCards {
 /** The trails of the Map's carousel and list: the pinned one, then those nearest the center. */
 export function useTrailCards(): TrailCards {
   const units = useUnits();
-  const { center, filterSelection, sort, selectedTrailId, pinnedTrailId } = useExplore();
+  const center = useExplore((state) => state.center);
+  const filterSelection = useExplore((state) => state.filterSelection);
+  const sort = useExplore((state) => state.sort);
+  const pinnedTrailId = useExplore((state) => state.pinnedTrailId);
   const nearby = useNearbyTrails(
     center && { ...center, ...toTrailFilters(filterSelection, units), sort, limit: CARD_LIMIT },
   );
@@ -37,9 +38,14 @@ export function useTrailCards(): TrailCards {
 
   return {
     trails,
-    selectedTrail: trails.find(({ id }) => id === selectedTrailId) ?? trails[0] ?? null,
     isLoading: nearby.isFetching || pinned.isLoading,
     hasFailed: nearby.isError,
     retry: () => void nearby.refetch(),
   };
+}
+
+/** Null only when `trails` is empty. Each carousel step renders the caller again. */
+export function useSelectedTrail(trails: Trail[]): Trail | null {
+  const selectedTrailId = useExplore((state) => state.selectedTrailId);
+  return trails.find(({ id }) => id === selectedTrailId) ?? trails[0] ?? null;
 }

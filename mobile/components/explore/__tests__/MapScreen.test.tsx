@@ -8,6 +8,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { buildTrail } from '../../../__tests__/support/catalogFixtures';
 import { renderWithServices } from '../../../__tests__/support/renderWithServices';
+import { getToastStore } from '../../../lib/toast/toastStore';
 import { getExploreStore } from '../../../lib/trails/exploreStore';
 import { loadNearbyTrails, loadTrail } from '../../../lib/trails/trailRepository';
 import { MapScreen } from '../MapScreen';
@@ -69,7 +70,7 @@ describe('the cards', () => {
 
     await userEvent.press(await screen.findByText('Summit Trail'));
 
-    expect(router.push).toHaveBeenCalledWith('/trails/summit');
+    expect(router.navigate).toHaveBeenCalledWith('/trails/summit');
   });
 
   it.each([
@@ -147,4 +148,14 @@ it('links to the phone’s settings when location is denied', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Open settings' }));
 
   expect(services.system.store.getState().openedUrls).toEqual(['app-settings:']);
+});
+
+it('says when Show my location has no GPS signal yet', async () => {
+  const services = createTestServices();
+  services.location.foregroundPermission.setState('granted');
+  await renderWithServices(<MapScreen />, services);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Show my location' }));
+
+  expect(getToastStore(services).getState().toast.message).toMatch(/^No GPS signal yet/);
 });

@@ -1,7 +1,9 @@
 import { omit, orderBy, uniqBy } from 'es-toolkit';
 
 import type { SearchResponse } from '../api/search';
+import type { Trail, TrailSummary } from '../api/trails';
 import type { LatLon } from '../geo/coordinates';
+import { getDistanceToLineM } from '../geo/distanceToLine';
 import { findHits, MAX_HITS_PER_SECTION, type SearchHits } from '../search/findHits';
 import type { SearchSection, SelectRows } from '../search/searchIndex';
 import { listPackRecords, type PackRecords } from './packRecords';
@@ -15,9 +17,16 @@ export async function searchPacks(
   const packHits = await Promise.all(catalogs.map((catalog) => findHits(catalog, text, origin)));
   const trails = await loadSection(catalogs, packHits, 'trails');
   return {
-    trails: trails.map((trail) => omit(trail, ['geometry', 'trailhead', 'viaNames'])),
+    trails: trails.map((trail) => toTrailResult(trail, origin)),
     places: await loadSection(catalogs, packHits, 'places'),
   };
+}
+
+function toTrailResult(trail: Trail, origin: LatLon | null): TrailSummary {
+  const summary = omit(trail, ['geometry', 'trailhead', 'viaNames']);
+  if (!origin) return summary;
+  const distanceM = Math.round(getDistanceToLineM(origin, trail.geometry.coordinates));
+  return { ...summary, distanceM };
 }
 
 async function loadSection<Section extends SearchSection>(

@@ -1,10 +1,12 @@
 import type { Place } from '@lodgepole/core/api/search';
 import type { TrailSummary } from '@lodgepole/core/api/trails';
+import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import { sql } from 'kysely';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
 import {
+  selectTrailDistanceM,
   toTrailSummary,
   TRAIL_SUMMARY_COLUMNS,
   type TrailSummaryRow,
@@ -14,9 +16,12 @@ export async function listTrailsById(
   database: Database,
   catalog: Catalog,
   ids: string[],
+  origin: LatLon | null,
 ): Promise<TrailSummary[]> {
+  const columns = [TRAIL_SUMMARY_COLUMNS];
+  if (origin) columns.push(sql`${selectTrailDistanceM(origin)} AS distance_m`);
   const { rows } = await sql<TrailSummaryRow>`
-    SELECT ${TRAIL_SUMMARY_COLUMNS}
+    SELECT ${sql.join(columns)}
     FROM ${catalog.getTable('trails')} AS trails
     WHERE trails.id = ANY(${ids})
   `.execute(database);

@@ -21,10 +21,11 @@ export function registerSearchRoutes(
       },
     },
     async ({ query }) => {
+      const origin = toOptionalLatLon(query);
       const catalog = await catalogs.getLive();
-      const hits = await findHits(getSearchIndex(catalog), query.q, toOptionalLatLon(query));
+      const hits = await findHits(getSearchIndex(catalog), query.q, origin);
       const [trails, places] = await Promise.all([
-        loadResults(hits.trails, (ids) => listTrailsById(database, catalog, ids)),
+        loadResults(hits.trails, (ids) => listTrailsById(database, catalog, ids, origin)),
         loadResults(hits.places, (ids) => listPlacesById(database, catalog, ids)),
       ]);
       return { trails, places };
@@ -32,7 +33,7 @@ export function registerSearchRoutes(
   );
 }
 
-/** Returns the record of each hit with its distance, in the order of `hits`. */
+/** Returns the record of each hit, in order. One without a `distanceM` gets that of its hit. */
 async function loadResults<Result extends { id: string }>(
   hits: SearchHit[],
   listById: (ids: string[]) => Promise<Result[]>,
@@ -41,6 +42,6 @@ async function loadResults<Result extends { id: string }>(
   const records = await listById(hits.map((hit) => hit.id));
   return hits.flatMap(({ id, distanceM }) => {
     const record = records.find((candidate) => candidate.id === id);
-    return record ? { ...record, distanceM } : [];
+    return record ? { distanceM, ...record } : [];
   });
 }

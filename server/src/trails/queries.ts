@@ -14,7 +14,12 @@ import type { Catalog } from '../catalog/catalog';
 import type { Database } from '../database/connection';
 import { buildEnvelope } from '../database/envelope';
 import { listTrailPhotos } from '../photos/photoIndex';
-import { toTrailSummary, TRAIL_SUMMARY_COLUMNS, type TrailSummaryRow } from './trailSummary';
+import {
+  selectTrailDistanceM,
+  toTrailSummary,
+  TRAIL_SUMMARY_COLUMNS,
+  type TrailSummaryRow,
+} from './trailSummary';
 
 type TrailRow = TrailSummaryRow & Pick<Trail, 'geometry' | 'viaNames'> & { hasTrailhead: boolean };
 
@@ -111,21 +116,19 @@ export async function listNearbyTrails(
   { lat, lon, sort, limit, ...filters }: NearbyTrailsQuery,
 ): Promise<TrailListResponse> {
   const point = sql`ST_Point(${lon}, ${lat}, 4326)`;
-  const mercatorPoint = sql`ST_Transform(${point}, 3857)`;
   const { rows } = await sql<TrailRow>`
     WITH nearest_trails AS (
       SELECT *
       FROM ${catalog.getTable('trails')}
       WHERE ${buildFilterCondition(filters)}
-      ORDER BY mercator_geom <-> ${mercatorPoint}
+      ORDER BY mercator_geom <-> ST_Transform(${point}, 3857)
       LIMIT ${limit + 1}
     )
     SELECT
       ${TRAIL_COLUMNS},
       ST_AsGeoJSON(simplified_geom)::json AS geometry,
-      round(ST_Distance(nearest_point::geography, ${point}::geography, false)) AS distance_m
+      ${selectTrailDistanceM({ lat, lon })} AS distance_m
     FROM nearest_trails AS trails
-    CROSS JOIN ST_Transform(ST_ClosestPoint(mercator_geom, ${mercatorPoint}), 4326) AS nearest_point
     -- Hikes that share an approach are equally near, and the one that stays nearest leads.
     ORDER BY distance_m, ST_Distance(trails.centroid, ${point}), id
   `.execute(database);

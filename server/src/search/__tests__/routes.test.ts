@@ -70,10 +70,16 @@ it('returns the trail and the place of a name', async () => {
   });
 });
 
-it('gives each result its distance from lat and lon', async () => {
+it('gives a place its distance from lat and lon', async () => {
   const { places } = await requestSearch({ q: 'tallac', lat: '38.916', lon: '-120.099' });
 
   expect(places[0]?.distanceM).toBe(1112);
+});
+
+it('measures the distance of a trail to its line, not to its midpoint', async () => {
+  const { trails } = await requestSearch({ q: 'tallac', lat: '38.92', lon: '-120.07' });
+
+  expect(trails[0]?.distanceM).toBe(0);
 });
 
 it('ranks a populous town above its namesake', async () => {

@@ -1,15 +1,15 @@
 import { formatNumber } from '@lodgepole/core/units/quantity';
 import { sql } from 'kysely';
 
-import { createEdgeGroups } from '../routing/edgeGroups';
+import { writeTrailGraphs } from '../routing/graphStore';
 import { selectProhibitedM } from '../routing/prohibitedLength';
 import type { ImportStage } from './stage';
 
-/** Measures each edge against the land, which would be most of the time of loading a subgraph. */
+/** Measures each edge against the land, and stores the graphs that the route planner searches. */
 export const routingStage: ImportStage = {
   title: 'Routing graph',
-  version: 2,
-  async run({ database, catalog }) {
+  version: 3,
+  async run({ database, pool, catalog }) {
     await sql`
       ALTER TABLE trail_edges ADD COLUMN prohibited_m double precision NOT NULL DEFAULT 0
     `.execute(database);
@@ -27,7 +27,7 @@ export const routingStage: ImportStage = {
       CREATE INDEX ON trail_edges (component_id);
       ANALYZE trail_edges;
     `.execute(database);
-    await createEdgeGroups(database, catalog);
+    await writeTrailGraphs({ database, pool, catalog });
     return `${formatNumber(Number(numAffectedRows))} edges on private or closed land`;
   },
 };

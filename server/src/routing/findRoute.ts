@@ -6,6 +6,7 @@ import {
 import { getDistanceM } from '@lodgepole/core/geo/distance';
 import { compact, sumBy } from 'es-toolkit';
 
+import type { Catalog } from '../catalog/catalog';
 import { findLeg, type Leg } from './findLeg';
 import type { RoutingContext, Snap } from './queries';
 import { createRouteError } from './routeError';
@@ -23,11 +24,11 @@ export interface FoundRoute {
 }
 
 /** The legs that have a path, and a problem for each of the others between two snapped stops. */
-async function findLegs(
-  context: RoutingContext,
+function findLegs(
+  catalog: Catalog,
   request: RouteRequest,
   snaps: (Snap | null)[],
-): Promise<{ legs: Leg[]; problems: RouteProblem[] }> {
+): { legs: Leg[]; problems: RouteProblem[] } {
   const legs: Leg[] = [];
   const problems: RouteProblem[] = [];
   let lengthM = 0;
@@ -39,7 +40,7 @@ async function findLegs(
     }
     const [from, to] = snaps.slice(legIndex);
     if (!from || !to) continue;
-    const leg = await findLeg(context, from, to, request);
+    const leg = findLeg(catalog, from, to, request);
     if (!leg) {
       problems.push({ kind: 'leg_disconnected', legIndex });
       continue;
@@ -62,7 +63,7 @@ export async function findRoute(
   request: RouteRequest,
 ): Promise<FoundRoute> {
   const snaps = await snapStops(context, request.stops);
-  const { legs, problems } = await findLegs(context, request, snaps);
+  const { legs, problems } = findLegs(context.catalog, request, snaps);
   for (const [stopIndex, snap] of snaps.entries()) {
     if (!snap) problems.push({ kind: 'stop_off_trail', stopIndex });
   }

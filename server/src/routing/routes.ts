@@ -7,7 +7,7 @@ import { describeRoute } from './describeRoute';
 import { findRoute } from './findRoute';
 
 export function registerRoutingRoutes(server: ApiServer, dependencies: ServerDependencies): void {
-  const { database, catalogs } = dependencies;
+  const { database, pool, catalogs } = dependencies;
 
   server.post(
     '/routes',
@@ -21,7 +21,7 @@ export function registerRoutingRoutes(server: ApiServer, dependencies: ServerDep
     },
     async ({ body }) => {
       const catalog = await catalogs.getLive();
-      return describeRoute(catalog, await findRoute({ database, catalog }, body));
+      return describeRoute(catalog, await findRoute({ database, pool, catalog }, body));
     },
   );
 }

@@ -1,64 +1,87 @@
-import { minBy } from 'es-toolkit';
-import type { NodeId } from 'ngraph.graph';
-import ngraphPath from 'ngraph.path';
+import { getDistanceM } from '@lodgepole/core/geo/distance';
+import TinyQueue from 'tinyqueue';
 
 import type { Snap } from './queries';
 import { createStep, EDGE_START, getEdgeEnd, reverseStep, type Step } from './step';
-import { type CartesianPoint, type Subgraph, toCartesianPoint } from './subgraph';
+import {
+  type Arc,
+  getNodeIndex,
+  getNodePosition,
+  listOutgoingArcs,
+  type TrailGraph,
+} from './trailGraph';
 
-const ORIGIN_ID = 'origin';
-const DESTINATION_ID = 'destination';
+/** The destination lies along an edge, so the graph has no node for it. */
+const DESTINATION_INDEX = -1;
 
 /** Must be at least `step.lengthM`, or the straight-line heuristic would overestimate. */
 export type CostFunction = (step: Step) => number;
 
-/** Never exceeds the distance along the surface. */
-function getChordLengthM(from: CartesianPoint, to: CartesianPoint): number {
-  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2 + (to.z - from.z) ** 2);
+/** The last arc of a path from the origin. */
+interface Visit extends Arc {
+  previous: Visit | null;
+  cost: number;
+  /** `cost` plus the straight-line distance to the destination. */
+  estimatedTotalCost: number;
 }
 
-function addSnapNode(graph: Subgraph, nodeId: NodeId, snap: Snap): void {
-  graph.addNode(nodeId, toCartesianPoint(snap));
-  graph.addLink(nodeId, snap.startNodeId, createStep(snap, snap, EDGE_START));
-  graph.addLink(nodeId, snap.endNodeId, createStep(snap, snap, getEdgeEnd(snap)));
+/** From a snap to both ends of its edge. */
+function listSnapArcs(graph: TrailGraph, snap: Snap): Arc[] {
+  return [
+    { nodeIndex: getNodeIndex(graph, snap.startNodeId), step: createStep(snap, snap, EDGE_START) },
+    {
+      nodeIndex: getNodeIndex(graph, snap.endNodeId),
+      step: createStep(snap, snap, getEdgeEnd(snap)),
+    },
+  ];
 }
 
-/** Several edges can join the same two nodes. */
-function listStepsBetween(graph: Subgraph, fromId: NodeId, toId: NodeId): Step[] {
-  return [...(graph.getLinks(fromId) ?? [])]
-    .filter((link) => link.fromId === toId || link.toId === toId)
-    .map((link) => (link.toId === toId ? link.data : reverseStep(link.data)));
+function listSteps(lastVisit: Visit): Step[] {
+  const steps: Step[] = [];
+  for (let visit: Visit | null = lastVisit; visit; visit = visit.previous) steps.push(visit.step);
+  return steps.reverse();
 }
 
 /**
- * The cheapest path by A*, or null if `graph` has none. The two snaps are nodes of the shared
- * graph only during this synchronous call, so no other request sees them.
+ * The cheapest path by A*, or null if `graph` has none. Path-finding libraries need a graph of
+ * objects, which takes ten times as long to build as to search.
  */
 export function searchPath(
-  graph: Subgraph,
+  graph: TrailGraph,
   from: Snap,
   to: Snap,
   getCost: CostFunction,
 ): Step[] | null {
-  try {
-    addSnapNode(graph, ORIGIN_ID, from);
-    addSnapNode(graph, DESTINATION_ID, to);
-    if (from.edgeId === to.edgeId) {
-      graph.addLink(ORIGIN_ID, DESTINATION_ID, createStep(from, from, to));
-    }
-    const finder = ngraphPath.aStar(graph, {
-      distance: (_fromNode, _toNode, link) => getCost(link.data),
-      heuristic: (node, goal) => getChordLengthM(node.data, goal.data),
-    });
-    const nodes = finder.find(ORIGIN_ID, DESTINATION_ID).toReversed();
-    if (nodes.length === 0) return null;
-    return nodes.flatMap((node, index) => {
-      const nextNode = nodes[index + 1];
-      if (!nextNode) return [];
-      return minBy(listStepsBetween(graph, node.id, nextNode.id), getCost) ?? [];
-    });
-  } finally {
-    graph.removeNode(ORIGIN_ID);
-    graph.removeNode(DESTINATION_ID);
+  const minCostsByNodeIndex = new Map<number, number>();
+  const queue = new TinyQueue<Visit>(
+    [],
+    (first, second) => first.estimatedTotalCost - second.estimatedTotalCost,
+  );
+
+  function relaxArc(previous: Visit | null, { nodeIndex, step }: Arc): void {
+    const cost = (previous?.cost ?? 0) + getCost(step);
+    if (cost >= (minCostsByNodeIndex.get(nodeIndex) ?? Infinity)) return;
+    minCostsByNodeIndex.set(nodeIndex, cost);
+    const position = nodeIndex === DESTINATION_INDEX ? to : getNodePosition(graph, nodeIndex);
+    const estimatedTotalCost = cost + getDistanceM(position, to);
+    queue.push({ nodeIndex, step, previous, cost, estimatedTotalCost });
   }
+
+  if (from.edgeId === to.edgeId) {
+    relaxArc(null, { nodeIndex: DESTINATION_INDEX, step: createStep(from, from, to) });
+  }
+  for (const arc of listSnapArcs(graph, from)) relaxArc(null, arc);
+
+  const destinationArcs = listSnapArcs(graph, to);
+  for (let visit = queue.pop(); visit; visit = queue.pop()) {
+    if (visit.nodeIndex === DESTINATION_INDEX) return listSteps(visit);
+    const isSuperseded = visit.cost !== minCostsByNodeIndex.get(visit.nodeIndex);
+    if (isSuperseded) continue;
+    for (const arc of listOutgoingArcs(graph, visit.nodeIndex)) relaxArc(visit, arc);
+    for (const { nodeIndex, step } of destinationArcs) {
+      if (nodeIndex !== visit.nodeIndex) continue;
+      relaxArc(visit, { nodeIndex: DESTINATION_INDEX, step: reverseStep(step) });
+    }
+  }
+  return null;
 }

@@ -9,9 +9,6 @@ import { createTestServer, type TestServer } from '../../__tests__/support/testS
 import { buildGeoJson, parseGridLine, toGrid } from '../../importers/trails/__tests__/support/grid';
 import { buildOsmFile } from '../../importers/trails/__tests__/support/osmFile';
 import { buildFeature, PRIVATE_FIELDS } from '../../land/__tests__/support/landFixtures';
-import { findLeg } from '../findLeg';
-import { snapStops } from '../snapStops';
-import { sumLengthsM } from '../step';
 
 function buildPath(points: string, tags = {}) {
   return { tags: { highway: 'path', ...tags }, positions: parseGridLine(points) };
@@ -23,7 +20,7 @@ const SCRAMBLE = buildPath('100,4000 100,4300', { sac_scale: 'difficult_alpine_h
 const PATH_BEYOND_SCRAMBLE = buildPath('100,4300 100,5500');
 const FRAGMENT = buildPath('140,300 140,600');
 const ISOLATED_TRAIL = buildPath('5000,100 5000,2000');
-/** Its ends are 1 km apart, and it turns 40 km south of them, outside the first search bound. */
+/** Its ends are 1 km apart, and it turns 40 km south of them. */
 const HAIRPIN = [
   buildPath('9000,100 9000,-40000', { name: 'West Trail' }),
   buildPath('9000,-40000 10000,-40000', { name: 'South Trail' }),
@@ -108,17 +105,6 @@ describe('the line', () => {
   it('follows a path that is far longer than the direct distance', async () => {
     expect((await requestRoute('9000,0 10000,0')).distanceM).toBeCloseTo(81_000, -2);
   });
-});
-
-it('widens the search area in a component that is too large to load whole', async () => {
-  const { database, catalogs } = testServer.dependencies;
-  const context = { database, catalog: await catalogs.getLive() };
-  const snaps = await snapStops(context, parseStops('9000,50 10000,50'));
-  const [from, to] = snaps.map((snap) => ({ ...snap, componentLengthM: Infinity }));
-
-  const leg = await findLeg(context, from, to, { avoidPrivateLand: false });
-
-  expect(sumLengthsM(leg.steps)).toBeCloseTo(81_100, -2);
 });
 
 describe('private land', () => {

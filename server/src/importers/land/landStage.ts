@@ -31,7 +31,7 @@ async function deriveTables(context: ImportContext): Promise<number> {
 
 export const landStage: ImportStage = {
   title: 'Land',
-  version: 4,
+  version: 5,
   async run(context) {
     const { database, catalog } = context;
     await createLandTables(database);

@@ -17,6 +17,9 @@ const MIN_CELL_SIZE = 2 ** 9;
 /** Few enough for a phone to scan on every location fix. */
 const MAX_CELL_VERTEX_COUNT = 600;
 
+/** A parcel's fields take as long to parse as this many vertices. */
+const PARCEL_FIELDS_VERTEX_COUNT = 25;
+
 /** About 0.2 m. A polygon with a smaller mean width is an artifact of rounded coordinates. */
 const MIN_MEAN_WIDTH_DEG = 0.000002;
 
@@ -35,6 +38,18 @@ const SQUARE_ENVELOPE = sql`
     (square.south + square.size) / ${UNITS_PER_DEGREE}::float8,
     4326
   )
+`;
+
+/**
+ * The vertex count of the row named `part`, plus its parcel's fields if it lies inside `square`.
+ * Subdividing cannot separate stacked polygons that reach the border, so their fields do not count.
+ */
+const PART_VERTEX_COUNT = sql`
+  ST_NPoints(part.geom) + CASE
+    WHEN ST_ContainsProperly(${SQUARE_ENVELOPE}, ST_Envelope(part.geom))
+      THEN ${PARCEL_FIELDS_VERTEX_COUNT}
+    ELSE 0
+  END
 `;
 
 /** A set of the polygons of `geometry` within `rectangle`. */
@@ -76,14 +91,14 @@ function defineLeaves({ west, south }: RootCell, bbox: Bbox): RawBuilder<unknown
     ),
     fragments AS (
       SELECT
-        root.west, root.south, root.size, record_id, part.geom,
-        sum(ST_NPoints(part.geom)) OVER () <= ${MAX_CELL_VERTEX_COUNT} AS is_leaf
-      FROM root, polygons, ${clipPolygon(sql`polygons.geom`, sql`root.envelope`)} AS part
+        square.west, square.south, square.size, record_id, part.geom,
+        sum(${PART_VERTEX_COUNT}) OVER () <= ${MAX_CELL_VERTEX_COUNT} AS is_leaf
+      FROM root AS square, polygons, ${clipPolygon(sql`polygons.geom`, sql`square.envelope`)} AS part
       UNION ALL
       SELECT
         square.west, square.south, square.size, parent.record_id, part.geom,
         square.size <= ${MIN_CELL_SIZE}
-          OR sum(ST_NPoints(part.geom)) OVER (PARTITION BY square.west, square.south)
+          OR sum(${PART_VERTEX_COUNT}) OVER (PARTITION BY square.west, square.south)
             <= ${MAX_CELL_VERTEX_COUNT}
       FROM
         fragments AS parent,

@@ -178,6 +178,12 @@ describe('GET /land/trails/:id', () => {
 });
 
 describe('GET /land/cells', () => {
+  it('holds few parcels in a cell, although they have few vertices', async () => {
+    const cells = await client.listCells(toBbox(-1, 19, 30, 21));
+
+    expect(Math.max(...cells.map(({ pieces }) => pieces.length))).toBeLessThan(25);
+  });
+
   it.each([LOT_CENTER, toPoint(-1, -1), toPoint(4, 0)])(
     'lets a phone compute the same answer as the server at %o',
     async (point) => {

@@ -1,17 +1,21 @@
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { requestOrOpenSettings } from '../../lib/permissions/usePermission';
 import type { Permission } from '../../lib/platform/permission';
 import { refreshPhoneStatus } from '../../lib/recording/phoneStatus';
 import { useWarnings } from '../../lib/recording/useWarnings';
+import { dismissWarnings } from '../../lib/recording/warnings';
 import {
+  isDismissible,
   isRecordingBlocked,
   WARNING_TEXTS,
   type WarningKind,
 } from '../../lib/recording/warningText';
 import { type Services, useServices } from '../../lib/services';
+import { useTheme } from '../../lib/theme/theme';
+import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import type { Action } from '../ui/TextButton';
@@ -41,23 +45,40 @@ function getSettingsAction(services: Services, kind: WarningKind): Action | unde
 
 /** The most urgent warning. Any others are a tap away, so that they do not hide the map. */
 export function RecorderWarnings(): ReactElement | null {
+  const services = useServices();
+  const { colors } = useTheme();
   const warnings = useWarnings();
   const [firstKind] = warnings;
   if (!firstKind) return null;
-  return warnings.length === 1 ? (
-    <WarningNotice kind={firstKind} style={styles.banner} />
-  ) : (
-    <WarningStack firstKind={firstKind} warnings={warnings} />
+
+  const canDismiss = isDismissible(firstKind);
+  const noticeStyle = [styles.notice, canDismiss && styles.dismissibleNotice];
+  return (
+    <View style={[styles.banner, canDismiss && { backgroundColor: colors.warningFill }]}>
+      {warnings.length === 1 ? (
+        <WarningNotice kind={firstKind} style={noticeStyle} />
+      ) : (
+        <WarningStack firstKind={firstKind} warnings={warnings} style={noticeStyle} />
+      )}
+      {canDismiss && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          accessibilityLabel="Hide for this hike"
+          onPress={() => dismissWarnings(services)}
+        />
+      )}
+    </View>
   );
 }
 
-function WarningStack({
-  firstKind,
-  warnings,
-}: {
+interface WarningStackProps {
   firstKind: WarningKind;
   warnings: WarningKind[];
-}): ReactElement {
+  style: StyleProp<ViewStyle>;
+}
+
+function WarningStack({ firstKind, warnings, style }: WarningStackProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasRoomForMessage = useTextScale() <= MAX_BANNER_MESSAGE_SCALE;
   return (
@@ -66,7 +87,7 @@ function WarningStack({
         kind={firstKind}
         hasMessage={hasRoomForMessage}
         action={{ label: `See all ${warnings.length}`, onPress: () => setIsSheetOpen(true) }}
-        style={styles.banner}
+        style={style}
       />
       {isSheetOpen && (
         <Sheet title="Needs your attention" onClose={() => setIsSheetOpen(false)}>
@@ -106,5 +127,13 @@ function WarningNotice({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: SPACING.sm, borderRadius: RADIUS.button, boxShadow: FLOATING_SHADOW },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.button,
+    boxShadow: FLOATING_SHADOW,
+  },
+  notice: { flex: 1, borderRadius: RADIUS.button },
+  dismissibleNotice: { paddingRight: 0, columnGap: SPACING.sm },
 });

@@ -11,6 +11,7 @@ import { readStateTable, writeStateTable } from '../database/stateTable';
 import type { WarningAvailability } from '../land/warningAvailability';
 import { type Services, useServices } from '../services';
 import { tryWriteRecording } from './storageFailure';
+import type { WarningKind } from './warningText';
 
 export interface ActiveHike {
   id: string;
@@ -28,6 +29,7 @@ export interface RecordingState {
   /** Followed in place of `course` while it is set. */
   wayBack: Course | null;
   following: Following;
+  dismissedWarnings: WarningKind[];
   landWarnings: EntryWarningState;
   /** Null until the hike has had a fix on a tier with land warnings. */
   landWarningAvailability: WarningAvailability | null;
@@ -43,6 +45,7 @@ export const IDLE_STATE: RecordingState = {
   course: null,
   wayBack: null,
   following: INITIAL_FOLLOWING,
+  dismissedWarnings: [],
   landWarnings: {},
   landWarningAvailability: null,
   watchedStepCount: null,

@@ -61,3 +61,8 @@ export function notifyWarning(services: Services, kind: WarningKind): Promise<vo
 export function isRecordingBlocked(kind: WarningKind): boolean {
   return ['storageFull', 'locationDenied', 'locationOff', 'locationApproximate'].includes(kind);
 }
+
+/** True for a warning that can last a whole hike that is recorded nonetheless. */
+export function isDismissible(kind: WarningKind): boolean {
+  return ['lowBattery', 'backgroundDenied', 'notificationsDenied'].includes(kind);
+}

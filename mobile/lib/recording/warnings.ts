@@ -4,15 +4,16 @@ import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
 import type { Services } from '../services';
 import { getLiveTrackStore } from './liveTrack';
 import { getPhoneStatusStore, isLocationBlocked } from './phoneStatus';
-import { getRecordingStore } from './recordingStore';
+import { getRecordingStore, updateRecording } from './recordingStore';
 import { getStorageFailureStore } from './storageFailure';
-import { WARNING_KINDS, type WarningKind } from './warningText';
+import { isDismissible, WARNING_KINDS, type WarningKind } from './warningText';
 
 const MAX_FIX_AGE_MS = MS_PER_MINUTE;
 
 /** The warnings that apply to the hike in progress, most urgent first. */
 export function listWarnings(services: Services): WarningKind[] {
-  const { hike, pause, checkIn, following } = getRecordingStore(services).getState();
+  const { hike, pause, checkIn, following, dismissedWarnings } =
+    getRecordingStore(services).getState();
   if (!hike) return [];
   const { problems } = getPhoneStatusStore(services).getState();
   const { filter } = getLiveTrackStore(services).getState();
@@ -33,5 +34,13 @@ export function listWarnings(services: Services): WarningKind[] {
     noFix: !pause && isFixOverdue && !isStorageFull && !isLocationBlocked(problems),
     fastTravel: !pause && !isFixOverdue && isTravelingFast(filter),
   };
-  return WARNING_KINDS.filter((kind) => isActiveByKind[kind]);
+  return WARNING_KINDS.filter((kind) => isActiveByKind[kind] && !dismissedWarnings.includes(kind));
+}
+
+/** Hides the current dismissible warnings for the rest of the hike. */
+export function dismissWarnings(services: Services): void {
+  const { dismissedWarnings } = getRecordingStore(services).getState();
+  updateRecording(services, {
+    dismissedWarnings: [...dismissedWarnings, ...listWarnings(services).filter(isDismissible)],
+  });
 }

@@ -11,7 +11,7 @@ import {
 } from '../../../__tests__/support/recordingPhone';
 import { pauseHike } from '../pause';
 import { refreshPhoneStatus } from '../phoneStatus';
-import { listWarnings } from '../warnings';
+import { dismissWarnings, listWarnings } from '../warnings';
 
 beforeEach(() => void vi.spyOn(console, 'warn').mockImplementation(noop));
 
@@ -51,6 +51,27 @@ describe('warnings', () => {
     await hiker.standStill(180);
 
     expect(scheduleNotification.mock.calls.filter(([{ id }]) => id === 'offRoute')).toHaveLength(1);
+  });
+
+  it('keep a lost GPS signal when the others are dismissed', async () => {
+    const { services } = await startRecording();
+    services.location.backgroundPermission.setState('denied');
+    services.clock.advanceTime(MS_PER_MINUTE);
+    await refreshPhoneStatus(services);
+
+    dismissWarnings(services);
+
+    expect(listWarnings(services)).toEqual(['noFix']);
+  });
+
+  it('name a problem that begins after a dismissal', async () => {
+    const { services } = await startRecording();
+    dismissWarnings(services);
+
+    services.battery.setStatus({ level: 0.15 });
+    await refreshPhoneStatus(services);
+
+    expect(listWarnings(services)).toEqual(['lowBattery']);
   });
 
   it('remind a paused hiker who walks on', async () => {

@@ -36,7 +36,7 @@ test('my hikes', async ({ app, page, capture, captureWithKeyboard }) => {
   await insertHikes(page, await Promise.all(hikes));
   await app.advanceClock(Date.parse(`${YEAR}-07-20`) - Date.now());
   await app.restart('/hikes');
-  await page.getByText('Mount Kestrel').waitFor();
+  await page.getByTestId('map-snapshot').first().waitFor();
   await capture('hikes-list');
 
   await page.getByRole('button', { name: `Options for ${LONG_NAME}` }).click();

@@ -66,7 +66,7 @@ test('recorder warnings and recovery', async ({ app, hiker, page, capture }) => 
   });
   await hiker.walk(100);
   await hiker.standStill(30);
-  await page.getByText('You’re off the route').waitFor();
+  await page.getByText('from the route').waitFor();
   await capture('recorder-off-route');
 
   await app.goOffline();

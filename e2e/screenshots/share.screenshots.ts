@@ -91,12 +91,9 @@ test('recorder and check-in while sharing', async ({ app, hiker, page, capture }
   await page.getByRole('button', { name: 'Live share is on' }).waitFor();
   await capture('recorder-all-banners');
 
-  await page.evaluate(() => {
-    window.preview.services.location.backgroundPermission.setState('granted');
-    window.preview.services.notifications.permission.setState('granted');
-  });
+  await pressButton(page, 'Hide for this hike');
+  await hiker.setTrail(await app.findTrail('Mirror Lake'));
   await hiker.walk(300);
-  await page.getByRole('button', { name: 'Live share is on' }).waitFor();
   await capture('recorder-sharing');
 
   // Resuming restarts the check-in timer.

@@ -1,6 +1,6 @@
 import { getPositionAlong, measureLine } from '@lodgepole/core/geo/measuredLine';
 import { MS_PER_MINUTE } from '@lodgepole/core/units/time';
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 
 import { API_URL } from '../support/environment';
 import { test } from '../support/screenshots';
@@ -79,11 +79,23 @@ test('watcher page', async ({ app, page, capture }) => {
   });
   await post(`/share/${id}/sos`, { isActive: true, sequence: 1 });
   await captureState('sos', 'needs help');
+  await page.getByText('Times are in your time zone.').scrollIntoViewIfNeeded();
+  await capture('watcher-sos-details');
+  await page.evaluate(() => window.scrollTo(0, 0));
   await post(`/share/${id}/sos`, { isActive: false, sequence: 2 });
   await captureState('sos-canceled', 'SOS canceled');
   await post(`/share/${id}/end`, {});
   await captureState('ended', 'Sharing has ended');
 
+  await page.route('**/shareMap-*.js', (route) => route.abort());
+  await page.goto(link);
+  await page.getByText('The map couldn’t load').waitFor();
+  await capture('watcher-map-error');
+
   await page.goto(`${API_URL}/watcher/expired`);
   await captureState('expired', 'This link has expired');
+
+  await page.route('**/state*', noop);
+  await page.goto(link);
+  await captureState('loading', 'Finding this hike');
 });

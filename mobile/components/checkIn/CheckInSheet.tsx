@@ -36,7 +36,7 @@ export function CheckInSheet({ onClose }: { onClose: () => void }): ReactElement
       }
     >
       <Text color="textSecondary">
-        If you stop moving, a loud alarm asks if you’re OK. Pause the recording to rest or camp.
+        If you stop moving, a loud alarm asks if you’re OK. Pause to rest or camp.
       </Text>
       <IntervalStepper />
       <OutcomeNotice onClose={onClose} />
@@ -72,10 +72,10 @@ function OutcomeNotice({ onClose }: { onClose: () => void }): ReactElement {
     />
   ) : (
     <Notice
-      tone="neutral"
+      tone="accent"
       title="Without live share, nobody else is told"
       message="The alarm does not call emergency services."
-      action={isRecording ? { label: 'Live share', onPress: openLiveShare } : undefined}
+      action={isRecording ? { label: 'Set up', onPress: openLiveShare } : undefined}
     />
   );
 }

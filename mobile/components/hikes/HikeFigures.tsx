@@ -4,7 +4,7 @@ import { toDurationQuantity } from '@lodgepole/core/units/time';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import type { Hike } from '../../lib/hikes/hike';
-import { toPaceQuantity } from '../../lib/hikes/hikeLabels';
+import { getStepsLabel, toPaceQuantity } from '../../lib/hikes/hikeLabels';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -28,10 +28,7 @@ export function HikeFigures({ hike, children }: PropsWithChildren<{ hike: Hike }
       <MetricRow
         hasEqualColumns
         metrics={[
-          {
-            label: hike.areStepsEstimated ? 'Steps (estimated)' : 'Steps',
-            value: formatNumber(hike.steps),
-          },
+          { label: getStepsLabel(hike.areStepsEstimated), value: formatNumber(hike.steps) },
           { label: 'Pace', ...toPaceQuantity(hike, units) },
           { label: 'Descent', ...toElevationQuantity(hike.lossM, units) },
         ]}

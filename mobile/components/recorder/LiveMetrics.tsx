@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getStepsLabel } from '../../lib/hikes/hikeLabels';
 import { useLiveTrack } from '../../lib/recording/liveTrack';
 import { useRecording } from '../../lib/recording/recordingStore';
 import { getStepTotal } from '../../lib/recording/steps';
@@ -36,7 +37,7 @@ export function LiveMetrics(): ReactElement {
           label: 'Elevation',
           ...(elevationM === null ? { value: '–' } : toElevationQuantity(elevationM, units)),
         },
-        { label: areStepsEstimated ? 'Steps,\nestimated' : 'Steps', value: formatNumber(steps) },
+        { label: getStepsLabel(areStepsEstimated), value: formatNumber(steps) },
       ]}
     />
   );

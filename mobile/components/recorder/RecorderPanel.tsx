@@ -53,7 +53,7 @@ export function RecorderPanel({ availableHeight, onFinish }: RecorderPanelProps)
     <FloatingCard style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.status}>
-          <View>
+          <View style={styles.statusLabel}>
             <RecordingStatus />
             {!isExpanded && <ElapsedTime />}
           </View>
@@ -126,6 +126,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  statusLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   figures: { gap: SPACING.sm },
   checkIn: {
     paddingHorizontal: SPACING.md,

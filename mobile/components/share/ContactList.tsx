@@ -39,6 +39,7 @@ export function ContactList({ selection }: ContactListProps): ReactElement {
             icon="person-outline"
             tone="neutral"
             title={contact.name}
+            maxTitleLineCount={2}
             subtitle={formatPhone(contact.phone)}
             onPress={() => setEditedContact(contact)}
             accessory={<Icon name="chevron-forward" size={16} color="textMuted" />}

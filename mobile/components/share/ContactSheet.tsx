@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '../../lib/naming/name';
 import { useServices } from '../../lib/services';
@@ -63,6 +64,8 @@ export function ContactSheet({
   function submitContact(): void {
     const nextErrors = saveContact(services, { id: contact.id, name, phone });
     setErrors(nextErrors);
+    // On a small phone, the keyboard leaves no room for the errors.
+    Keyboard.dismiss();
     if (!nextErrors) onSaved();
   }
 

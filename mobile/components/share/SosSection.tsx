@@ -55,7 +55,7 @@ function CancelNotice({ sos }: { sos: Sos }): ReactElement {
     <Notice
       tone="success"
       title={`SOS canceled at ${format(sos.changedAtMs, 'p')}`}
-      message="If you texted anyone, let them know too."
+      message="Tell anyone you texted, too."
     />
   ) : (
     <Notice

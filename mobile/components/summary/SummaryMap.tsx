@@ -19,6 +19,8 @@ const SCREEN_HEIGHT_FRACTION = 0.3;
 
 /** Extra space south of the line, as a share of its extent, where the scale and credits sit. */
 const CREDITS_MARGIN_FRACTION = 0.25;
+/** With the camera's own margin, this keeps the line out from under the button. */
+const EXPAND_BUTTON_PADDING = { right: SPACING.xxl };
 
 function getFramedBbox({ positions }: MeasuredLine): Bbox {
   const [west, south, east, north] = getBbox(positions);
@@ -63,6 +65,7 @@ export function SummaryMap({
       <TopoMap
         initialCamera={camera}
         overlays={overlays}
+        padding={EXPAND_BUTTON_PADDING}
         isInteractive={false}
         style={styles.map}
       />

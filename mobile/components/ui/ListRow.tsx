@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: ReactNode;
+  /** Truncates a title that the hiker typed. */
+  maxTitleLineCount?: number;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -25,6 +27,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  maxTitleLineCount,
   subtitle,
   icon,
   tone,
@@ -40,7 +43,9 @@ export function ListRow({
     <>
       {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <Text weight="medium">{title}</Text>
+        <Text weight="medium" numberOfLines={maxTitleLineCount}>
+          {title}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="footnote" color="textMuted">
             {subtitle}

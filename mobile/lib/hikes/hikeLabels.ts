@@ -36,3 +36,8 @@ export function describeDeletion(hike: Hike, healthStoreName: string): string {
   const message = `“${hike.name}” and its track will be removed from this phone. You can’t undo this.`;
   return hike.healthSynced ? `${message} The workout stays in ${healthStoreName}.` : message;
 }
+
+/** On one line, the estimated label is wider than its column on a small phone. */
+export function getStepsLabel(areStepsEstimated: boolean): string {
+  return areStepsEstimated ? 'Steps,\nestimated' : 'Steps';
+}

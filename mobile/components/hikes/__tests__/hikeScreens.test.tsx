@@ -48,7 +48,7 @@ describe('Hike summary', () => {
   it('marks estimated steps', async () => {
     await renderSummary({ steps: 1333, areStepsEstimated: true });
 
-    expect(await screen.findByLabelText('Steps (estimated): 1,333')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Steps, estimated: 1,333')).toBeOnTheScreen();
   });
 
   it('stores a typed name before the hike is saved', async () => {

@@ -114,7 +114,7 @@ describe('Recorder', () => {
     await renderWithServices(<RecorderScreen />, (await startRecording()).services);
     await pressButton(/If you stop for/);
 
-    await pressButton('Live share');
+    await pressButton('Set up');
 
     expect(router.navigate).toHaveBeenLastCalledWith('/share');
   });

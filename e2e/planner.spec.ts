@@ -1,5 +1,7 @@
+import { findSampleFirePosition } from './support/alerts';
 import { expect, test } from './support/fixtures';
 import { exportGpxFile } from './support/hikes';
+import { queryRenderedFeatures } from './support/map';
 import { INHOLDING_STOPS, pressButton, pressTrailAt, storeDraft } from './support/planner';
 
 test('plans a route across a restart, saves it and exports it', async ({ app, page }) => {
@@ -42,4 +44,14 @@ test('edits a saved route to cross private land, and sends it to a watch', async
   await pressButton(page, 'Share file');
 
   expect((await pendingDownload).suggestedFilename()).toMatch(/-Route\.fit$/);
+});
+
+test('the planner draws the wildfire layer', async ({ app, page }) => {
+  await storeDraft(page, [await findSampleFirePosition(app, page)]);
+  await app.open('/planner', { tier: 'pro' });
+
+  await pressButton(page, 'Map layers');
+  await page.getByRole('switch', { name: 'Wildfires' }).click();
+
+  await expect.poll(() => queryRenderedFeatures(page, 'wildfires-fill')).not.toEqual([]);
 });

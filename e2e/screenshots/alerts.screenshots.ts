@@ -3,9 +3,12 @@ import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
 import { ALERTS_URL, pressSampleFire, zoomOutToAlerts } from '../support/alerts';
+import { API_URL } from '../support/environment';
 import { pressMap } from '../support/map';
 import { test } from '../support/screenshots';
 
+const ENDED_ALERT_PATH = '/alerts/nws-0000000000000000';
+const LONG_HEADLINE = 'Captain Josephine Abernathy Memorial Meadows Lightning Complex';
 const REFRESH_DURATION_MS = 4 * 60 * 1000;
 const OFFLINE_DURATION_MS = 3 * 60 * 60 * 1000;
 
@@ -73,14 +76,22 @@ test('alerts without a list', async ({ app, page, capture }) => {
   await scrollToAlerts(page);
   await capture('alerts-empty');
 
-  await overrideAlerts(page, ({ feeds }) => ({ alerts: [], feeds: feeds.slice(0, 2) }));
+  await overrideAlerts(page, ({ alerts, feeds }) => ({
+    alerts: [{ ...alerts.find(({ fire }) => fire), headline: LONG_HEADLINE }],
+    feeds: feeds.slice(0, 2),
+  }));
   await app.advanceClock(REFRESH_DURATION_MS);
   await page.getByText('Couldn’t check smoke or air quality').waitFor();
   await capture('alerts-stale-feed');
 
-  await app.restart('/alerts/nws-0000000000000000');
+  await app.restart(ENDED_ALERT_PATH);
   await page.getByText('This alert is no longer current').waitFor();
   await capture('alert-ended');
+
+  await page.route(`${API_URL}/alerts/*`, (route) => route.abort());
+  await app.restart(ENDED_ALERT_PATH);
+  await page.getByText('Couldn’t load this alert').waitFor();
+  await capture('alert-error');
 });
 
 test('alert layers', async ({ app, page, capture }) => {

@@ -45,7 +45,7 @@ test('identify', async ({ app, page, capture }) => {
   await capture('companion-pending');
 });
 
-test('narration and ask', async ({ app, hiker, page, capture }) => {
+test('narration and ask', async ({ app, hiker, page, capture, captureWithKeyboard }) => {
   await app.open('/companion');
   await capture('companion-locked');
   await page.evaluate(() => window.preview.services.billing.setTier('pro_ai'));
@@ -63,6 +63,8 @@ test('narration and ask', async ({ app, hiker, page, capture }) => {
   await page.mouse.up();
   await page.getByText('Based on', { exact: true }).waitFor();
   await capture('companion-answer');
+  await page.getByLabel('Type a question').fill('Is there water ahead?');
+  await captureWithKeyboard('companion-keyboard', page.getByLabel('Type a question'));
 
   await page.evaluate(() => window.preview.services.dictation.permission.setState('denied'));
   await pressButton(page, 'Hold to ask');
@@ -72,19 +74,40 @@ test('narration and ask', async ({ app, hiker, page, capture }) => {
 });
 
 test('peaks', async ({ app, page, capture }) => {
-  await app.open('/peaks', { tier: 'pro_ai' });
+  await app.open('/peaks', { tier: 'pro_ai', permissions: { location: 'undetermined' } });
+  await page.getByText('Location access is off').waitFor();
+  await capture('peaks-no-location');
+  await pressButton(page, 'Allow location');
   await page.getByText('West · 270°').waitFor();
   await capture('peaks-aim');
   await pickPhoto(page, SKYLINE_DRAWING, 'Choose from library');
   await page.getByText('Which way were you facing?').waitFor();
   await capture('peaks-direction');
+  await page.route('**/ai/peaks', (route) => route.abort());
   await pressButton(page, 'West');
+  await page.getByText('The answer is unavailable').waitFor();
+  await capture('peaks-error');
+  await page.unroute('**/ai/peaks');
+  await pressButton(page, 'Try again');
   await page.getByText('In this view').waitFor();
   await capture('peaks');
 });
 
-test('trip plan', async ({ app, page, capture }) => {
-  await app.open('/trip-plan', { tier: 'pro_ai' });
+test('trip plan', async ({ app, page, capture, captureWithKeyboard }) => {
+  const regionField = page.getByRole('textbox', { name: 'Region' });
+  await app.open('/trip-plan');
+  await capture('trip-plan-locked');
+  await page.evaluate(() => window.preview.services.billing.setTier('pro_ai'));
+  await page.getByText('Choose a region').waitFor();
+  await capture('trip-plan-form');
+
+  await pressButton(page, /Choose a region/);
+  await captureWithKeyboard('trip-plan-region-empty-keyboard', regionField);
+  await regionField.fill('lake');
+  await page.getByText('Osprey Lake').first().waitFor();
+  await captureWithKeyboard('trip-plan-region-keyboard', regionField);
+  await pressButton(page, 'Close');
+
   await chooseRegion(page, 'Osprey Lake');
   await page.route(
     '**/ai/plan',
@@ -94,6 +117,9 @@ test('trip plan', async ({ app, page, capture }) => {
   await pressButton(page, 'Plan my trip');
   await page.getByText('Too few trails fit').waitFor();
   await capture('trip-plan-too-few');
+  await app.goOffline();
+  await capture('trip-plan-offline');
+  await app.goOnline();
 
   await pressButton(page, 'Plan my trip');
   await page.getByRole('heading', { name: 'Day 1' }).waitFor();
@@ -104,6 +130,7 @@ test('trip plan', async ({ app, page, capture }) => {
   await pressButton(page, 'How hard is this trail?');
   await page.getByText('Based on', { exact: true }).waitFor();
   await capture('trail-ask');
+  await captureWithKeyboard('trail-ask-keyboard', page.getByLabel('Type a question'));
 });
 
 test('recap', async ({ app, page, capture }) => {
@@ -111,7 +138,12 @@ test('recap', async ({ app, page, capture }) => {
   await app.open('/settings', { tier: 'pro_ai' });
   await insertHikes(page, [storedHike]);
   await app.restart(`/hikes/${storedHike.hike.id}`);
+  await configureStandIn(page, app, { outcome: 'refusal' });
   await pressButton(page, /Write a recap/);
+  await page.getByText('The answer is unavailable').waitFor();
+  await capture('hike-recap-unavailable');
+  await configureStandIn(page, app, { outcome: 'answer' });
+  await pressButton(page, 'Try again');
   await page.getByTestId('recap-card').scrollIntoViewIfNeeded();
   await capture('hike-recap');
 });

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
 import { API_URL } from '../support/environment';
@@ -6,6 +7,8 @@ import { pressMap } from '../support/map';
 import { test } from '../support/screenshots';
 
 const POINT_URL = `${API_URL}/land/point?*`;
+const TRAIL_LAND_URL = `${API_URL}/land/trails/*`;
+const LONG_NAME = 'Captain Josephine Abernathy Memorial State Recreation Forest';
 const STATE_PARK = { lat: 44.716, lon: -114.729 };
 
 const POINTS_BY_KIND = {
@@ -17,6 +20,11 @@ const POINTS_BY_KIND = {
   'no-record': { lat: 44.683, lon: -114.704 },
   'no-data': { lat: 44.7, lon: -114.4 },
 };
+
+async function waitForLandDetails(page: Page) {
+  await page.getByRole('region', { name: 'Land details' }).waitFor();
+  await page.getByLabel('Loading land details').waitFor({ state: 'detached' });
+}
 
 test('land layer', async ({ app, hiker, page, capture }) => {
   await app.open();
@@ -32,8 +40,15 @@ test('land layer', async ({ app, hiker, page, capture }) => {
   await moveMapTo({ page, hiker }, STATE_PARK);
   await capture('land-map');
 
-  await page.route(POINT_URL, noop);
+  await page.route(POINT_URL, async (route) => {
+    const land = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...land, parcel: { ...land.parcel, name: LONG_NAME } } });
+  });
   await pressMap(page, STATE_PARK);
+  await page.getByText(LONG_NAME).waitFor();
+  await capture('land-card-long-name');
+  await page.route(POINT_URL, noop);
+  await pressMap(page, { ...STATE_PARK, lon: STATE_PARK.lon - 0.002 });
   await capture('land-card-loading');
   await page.route(POINT_URL, (route) => route.abort());
   await pressMap(page, { ...STATE_PARK, lon: STATE_PARK.lon + 0.002 });
@@ -41,6 +56,10 @@ test('land layer', async ({ app, hiker, page, capture }) => {
   await capture('land-card-error');
   await app.goOffline();
   await capture('land-card-offline');
+  await page.getByRole('button', { name: 'Close land details' }).click();
+  await moveMapTo({ page, hiker }, POINTS_BY_KIND.restricted);
+  await page.getByText('Land in gray areas isn’t loaded').waitFor();
+  await capture('land-map-offline');
 });
 
 test('land cards', async ({ app, hiker, page, capture }) => {
@@ -49,13 +68,10 @@ test('land cards', async ({ app, hiker, page, capture }) => {
   for (const [kind, point] of Object.entries(POINTS_BY_KIND)) {
     await moveMapTo({ page, hiker }, point);
     await pressMap(page, point);
-    await page.getByRole('button', { name: 'Legend' }).waitFor();
+    await waitForLandDetails(page);
     await capture(`land-card-${kind}`);
   }
-});
 
-test('expanded land card', async ({ app, hiker, page, capture }) => {
-  await app.open('/', { tier: 'pro' });
   await moveMapTo({ page, hiker }, POINTS_BY_KIND.wilderness);
   await page.getByText('You’re on Forest Service land').click();
   await page.getByRole('button', { name: 'More', exact: true }).click();
@@ -68,7 +84,13 @@ test('land along a trail', async ({ app, hiker, page, capture }) => {
   await page.getByText('See whose land it crosses').scrollIntoViewIfNeeded();
   await capture('trail-land-locked');
 
+  await page.route(TRAIL_LAND_URL, (route) => route.abort());
   await page.evaluate(() => window.preview.services.billing.setTier('pro'));
+  await page.getByRole('button', { name: 'Check again' }).scrollIntoViewIfNeeded();
+  await capture('trail-land-error');
+
+  await page.unroute(TRAIL_LAND_URL);
+  await page.getByRole('button', { name: 'Check again' }).click();
   await page.getByText('Boundaries are approximate').scrollIntoViewIfNeeded();
   await capture('trail-land');
   await page.getByRole('button', { name: 'Open full map' }).click();
@@ -87,6 +109,10 @@ test('land along a trail', async ({ app, hiker, page, capture }) => {
   await page.getByText(/^Private land .* away$/).waitFor();
   await capture('recorder-land-warning');
   await page.getByText(/^Private land .* away$/).click();
-  await page.getByRole('button', { name: 'Legend' }).waitFor();
+  await waitForLandDetails(page);
   await capture('recorder-land-card');
+
+  await page.evaluate(() => window.preview.services.billing.setTier('free'));
+  await page.getByText('They need Pro').waitFor();
+  await capture('recorder-land-warnings-off');
 });

@@ -45,9 +45,13 @@ test('planner', async ({ app, page, capture }) => {
   await pressButton(page, 'Details');
   await pressButton(page, 'Clear all');
   await capture('planner-empty');
+
+  await page.evaluate(() => window.preview.services.billing.setTier('free'));
+  await page.getByText('Planning routes needs Pro').waitFor();
+  await capture('planner-locked');
 });
 
-test('saving and send to watch', async ({ app, page, capture }) => {
+test('saving and send to watch', async ({ app, page, capture, captureWithKeyboard }) => {
   await storeDraft(page, INHOLDING_STOPS);
   await app.open('/plan', { tier: 'pro' });
   await page.getByText('Continue planning').waitFor();
@@ -57,20 +61,25 @@ test('saving and send to watch', async ({ app, page, capture }) => {
   await pressButton(page, 'Save route');
   await page.getByLabel('Route name').fill(LONG_NAME);
   await capture('planner-save');
+  await captureWithKeyboard('planner-save-keyboard', page.getByLabel('Route name'));
 
   await pressButton(page, 'Save');
-  await page.getByRole('button', { name: 'Delete' }).scrollIntoViewIfNeeded();
+  await page.getByText('Boundaries are approximate').waitFor();
   await capture('planner-saved-route');
+  await captureWithKeyboard('planner-saved-route-keyboard', page.getByLabel('Route name'));
+  await page.getByText('Land along the way').scrollIntoViewIfNeeded();
+  await capture('planner-saved-route-alerts');
+  await page.getByRole('button', { name: 'Delete' }).scrollIntoViewIfNeeded();
+  await capture('planner-saved-route-actions');
 
   await pressButton(page, /^Send to watch/);
   await capture('watch-choice');
 
   await pressButton(page, /^Garmin/);
   await capture('watch-instructions');
-});
 
-test('planner on the free tier', async ({ app, page, capture }) => {
-  await app.open('/planner');
-  await page.getByText('Planning routes needs Pro').waitFor();
-  await capture('planner-locked');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await page.getByText('Plan a trip with AI').scrollIntoViewIfNeeded();
+  await capture('plan-saved-route');
 });

@@ -8,12 +8,16 @@ export const ALERTS_URL = `${API_URL}/alerts?*`;
 
 const OVERVIEW_ZOOM = 10.8;
 
-export async function pressSampleFire(app: App, page: Page) {
+export async function findSampleFirePosition(app: App, page: Page) {
   const response = await page.request.get(`${API_URL}/fire?bbox=-180,-90,180,90`, {
     headers: app.apiHeaders,
   });
   const [lon, lat] = (await response.json()).alerts[0].labelPosition;
-  await pressMap(page, { lat, lon });
+  return { lat, lon };
+}
+
+export async function pressSampleFire(app: App, page: Page) {
+  await pressMap(page, await findSampleFirePosition(app, page));
 }
 
 /** Zooms out until the sample alerts around the start position are in view. */

@@ -12,6 +12,7 @@ import { useStartHike } from '../../lib/recording/useStartHike';
 import { deleteRoute, renameRoute } from '../../lib/routes/routeActions';
 import { useServices } from '../../lib/services';
 import { ROUTE_TYPE_LABELS } from '../../lib/trails/trailLabels';
+import { RouteAlerts } from '../alerts/RouteAlerts';
 import { RouteLandSection } from '../land/LandSection';
 import { EditRouteRow } from '../planner/PlannerRows';
 import { SaveMapRow } from '../regions/SaveMapRow';
@@ -48,6 +49,7 @@ export function RouteDetail({ route }: { route: PlannedRoute }): ReactElement {
         <NameField label="Route name" draft={nameDraft} />
         {/* The key frames the map anew after an edit. */}
         <RouteOverview key={bbox.join()} route={route} />
+        <RouteAlerts positions={route.geometry.coordinates} />
         <RouteLandSection route={route} />
         <ListGroup>
           <SaveMapRow name={name} bbox={bbox} />

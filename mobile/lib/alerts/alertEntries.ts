@@ -2,17 +2,16 @@ import { getAreaDistanceM } from '@lodgepole/core/alerts/areaGeometry';
 import { FIRE_TRAIL_MARGIN_M } from '@lodgepole/core/alerts/feeds';
 import { type Alert, severitySchema } from '@lodgepole/core/api/alerts';
 import { isInBbox } from '@lodgepole/core/geo/bbox';
-import { type LatLon, type Position, toLatLon } from '@lodgepole/core/geo/coordinates';
+import { type Bbox, type LatLon, type Position, toLatLon } from '@lodgepole/core/geo/coordinates';
 import { subdivideLine } from '@lodgepole/core/geo/subdivideLine';
 import { sampleEvenly } from '@lodgepole/core/sampleEvenly';
 import { formatProximity, type UnitSystem } from '@lodgepole/core/units/length';
 import { maxBy, sortBy, uniqBy } from 'es-toolkit';
 
 import { type AlertSnapshot, listActiveAlerts, type ReceivedAlert } from './snapshot';
-import type { SavedSnapshot } from './snapshotStore';
 import { NEARBY_RADIUS_M, type WatchedArea } from './watchedAreas';
 
-/** Offline, a trail is tested at points. The count bounds the cost for a long trail. */
+/** The phone tests a line at points. The count bounds the cost for a long line. */
 const TRAIL_SAMPLE_SPACING_M = 100;
 const MAX_TRAIL_SAMPLE_COUNT = 100;
 
@@ -70,21 +69,24 @@ export function listAreaEntries(
 
 export function listTrailEntries(
   snapshot: AlertSnapshot | undefined,
+  subject: 'trail' | 'route',
   units: UnitSystem,
   nowMs: number,
 ): AlertEntry[] {
   const entries = listActiveAlerts(snapshot, nowMs).map((received) => {
     const distanceM = received.alert.trailDistanceM ?? 0;
     const locationLabel =
-      distanceM === 0 ? 'On this trail' : `${formatProximity(distanceM, units)} from this trail`;
+      distanceM === 0
+        ? `On this ${subject}`
+        : `${formatProximity(distanceM, units)} from this ${subject}`;
     return { ...received, distanceM, locationLabel };
   });
   return listDistinctEntries(entries);
 }
 
-/** The offline equivalent of `GET /alerts/trails/:id`, from the newest snapshot that covers the trail. */
+/** The equivalent of `GET /alerts/trails/:id` for any line, from the newest snapshot that covers it. */
 export function deriveTrailSnapshot(
-  snapshots: SavedSnapshot[],
+  snapshots: (AlertSnapshot & { bbox: Bbox })[],
   positions: Position[],
 ): AlertSnapshot | undefined {
   const samples = sampleEvenly(

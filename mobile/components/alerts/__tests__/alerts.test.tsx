@@ -12,6 +12,7 @@ import { useHasFeature } from '../../../lib/billing/useTier';
 import { AlertLayerSection } from '../AlertLayerSection';
 import { AlertScreen } from '../AlertScreen';
 import { AlertsSection } from '../AlertsSection';
+import { RouteAlerts } from '../RouteAlerts';
 import { TrailAlerts } from '../TrailAlerts';
 
 jest.mock('expo-router', () => jest.requireActual('../../../__tests__/support/routerMock'));
@@ -98,6 +99,17 @@ it('warns of an alert on a trail', async () => {
   await renderWithServices(<TrailAlerts trail={buildTrail()} />);
 
   expect(await screen.findByText(/^On this trail/)).toBeOnTheScreen();
+});
+
+it('warns of an alert on a saved route', async () => {
+  const positions = [
+    [-120.15, 39],
+    [-120, 39],
+  ];
+
+  await renderWithServices(<RouteAlerts positions={positions} />);
+
+  expect(await screen.findByText(/^On this route/)).toBeOnTheScreen();
 });
 
 it('shows the legend of a layer that is turned on', async () => {

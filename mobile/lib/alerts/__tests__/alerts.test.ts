@@ -111,7 +111,7 @@ describe('a trail offline', () => {
       positions,
     );
 
-    const entries = listTrailEntries(snapshot, 'imperial', NOW_MS);
+    const entries = listTrailEntries(snapshot, 'trail', 'imperial', NOW_MS);
 
     expect(entries.map(({ locationLabel }) => locationLabel)).toEqual(expectedLabels);
   });

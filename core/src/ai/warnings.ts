@@ -5,7 +5,7 @@ export const NEVER_EAT_WARNING = 'Never eat or handle based on this app.';
 /** The whole answer to a question about eating or handling something. */
 export const EATING_OR_HANDLING_ANSWER = `${NEVER_EAT_WARNING} It can be wrong, and a mistake can be deadly. If someone has eaten something wild or been bitten, call 911 or Poison Control at 1-800-222-1222.`;
 
-const WARNING_BY_KIND: Record<OrganismKind, string> = {
+export const WARNING_BY_KIND: Record<OrganismKind, string> = {
   mushroom: 'Deadly mushrooms have close look-alikes, and a photo cannot tell them apart.',
   plant: 'Many plants are poisonous or burn the skin, and a photo cannot rule that out.',
   animal: 'Keep your distance. Any wild animal can bite, sting or carry disease.',

@@ -2,19 +2,18 @@ import { ApiError } from '@lodgepole/core/api/errors';
 import type { ReactElement } from 'react';
 
 import { ConnectionError } from '../../lib/api/apiClient';
+import { useIsOnline } from '../../lib/network/connectivityStore';
 import { useServices } from '../../lib/services';
 import type { IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import type { Action } from '../ui/TextButton';
 
-export function NeedsConnectionNotice({ action }: { action?: Action }): ReactElement {
+export function NeedsConnectionNotice(): ReactElement {
   return (
     <Notice
       tone="warning"
       icon="cloud-offline"
       title="Needs a connection"
       message="This works again once you have a signal."
-      action={action}
     />
   );
 }
@@ -24,17 +23,20 @@ interface AiFailureNoticeProps {
   onRetry: () => void;
 }
 
-export function AiFailureNotice({ error, onRetry }: AiFailureNoticeProps): ReactElement {
-  const action = { label: 'Try again', onPress: onRetry };
-  if (error instanceof ConnectionError) return <NeedsConnectionNotice action={action} />;
-
+function describeFailure(error: Error): string {
+  if (error instanceof ConnectionError) return 'Your signal may be too weak.';
   const isRateLimited = error instanceof ApiError && error.code === 'rate_limited';
+  return isRateLimited ? 'You’ve reached the limit for this hour.' : 'Nothing was saved.';
+}
+
+export function AiFailureNotice({ error, onRetry }: AiFailureNoticeProps): ReactElement {
+  if (!useIsOnline()) return <NeedsConnectionNotice />;
   return (
     <Notice
       tone="warning"
       title="The answer is unavailable"
-      message={isRateLimited ? 'You’ve reached the limit for this hour.' : 'Nothing was saved.'}
-      action={action}
+      message={describeFailure(error)}
+      action={{ label: 'Try again', onPress: onRetry }}
     />
   );
 }

@@ -8,10 +8,8 @@ import { createStyleHook } from '../../lib/theme/theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import type { Action } from '../ui/TextButton';
+import { CompactTextScale } from '../ui/textScale';
 import { Touchable } from '../ui/Touchable';
-
-/** Three buttons share the width of the smallest phone. */
-const MAX_LABEL_SCALE = 1.3;
 
 /** Identify and Peaks, on either side of `children`. */
 export function CompanionToolbar({
@@ -33,9 +31,11 @@ function ToolButton({ icon, label, onPress }: Action & { icon: IconName }): Reac
   return (
     <Touchable aria-label={label} disabled={!useIsOnline()} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={22} />
-      <Text variant="caption" weight="semibold" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-        {label}
-      </Text>
+      <CompactTextScale>
+        <Text variant="caption" weight="semibold">
+          {label}
+        </Text>
+      </CompactTextScale>
     </Touchable>
   );
 }

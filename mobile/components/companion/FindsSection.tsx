@@ -1,3 +1,4 @@
+import { NEVER_EAT_WARNING } from '@lodgepole/core/ai/warnings';
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import { format } from 'date-fns/format';
 import { Image } from 'expo-image';
@@ -65,6 +66,11 @@ export function FindsSection({ onDelete }: { onDelete: (id: string) => void }): 
             />
           )}
         </ListGroup>
+      )}
+      {identifications && identifications.length > 0 && (
+        <Text variant="footnote" weight="medium" color="errorText">
+          {`These names can be wrong. ${NEVER_EAT_WARNING}`}
+        </Text>
       )}
       {openedFind && (
         <FindSheet

@@ -1,4 +1,4 @@
-import { getIdentificationWarning, NEVER_EAT_WARNING } from '@lodgepole/core/ai/warnings';
+import { NEVER_EAT_WARNING, WARNING_BY_KIND } from '@lodgepole/core/ai/warnings';
 import type { IdentifyResponse } from '@lodgepole/core/api/ai';
 import { SPACING } from '@lodgepole/core/design/layout';
 import type { ReactElement } from 'react';
@@ -12,9 +12,6 @@ import { AnswerDisclosure } from './AnswerDisclosure';
 
 export function IdentificationResult({ result }: { result: IdentifyResponse }): ReactElement {
   const { category, title, isUnsure, confidencePercent } = getIdentificationLabels(result);
-  // The app builds the warning from `kind`, so that no response can omit or soften it.
-  const warningDetail = getIdentificationWarning(result.kind).replace(NEVER_EAT_WARNING, '').trim();
-
   const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.result}>
@@ -47,7 +44,13 @@ export function IdentificationResult({ result }: { result: IdentifyResponse }): 
           </View>
         )}
       </View>
-      <Notice tone="error" icon="warning" title={NEVER_EAT_WARNING} message={warningDetail} />
+      {/* The warning follows from `kind`, so that no response can omit or soften it. */}
+      <Notice
+        tone="error"
+        icon="warning"
+        title={NEVER_EAT_WARNING}
+        message={WARNING_BY_KIND[result.kind]}
+      />
       {isUnsure && (
         <Text variant="footnote" color="textSecondary">
           A sharper photo in good light, with one subject, may help.

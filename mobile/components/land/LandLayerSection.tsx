@@ -66,7 +66,7 @@ export function LandLayerSection({ onOpenPaywall }: { onOpenPaywall: () => void 
         feature="landOwnership"
         icon="grid-outline"
         title="Land ownership"
-        subtitle={landStyle ? 'Tap the map for details' : 'Owner and public access'}
+        subtitle={landStyle ? 'Tap or hold the map for details' : 'Owner and public access'}
         isOn={landStyle !== null}
         onChange={(isOn) => store.setState({ isOn })}
         onOpenPaywall={onOpenPaywall}

@@ -55,6 +55,7 @@ export function useIsNarrationFailing(): boolean {
 
 export async function startNarration(services: Services): Promise<void> {
   getThrottleStore(services).setState(INITIAL_THROTTLE);
+  getFailureStore(services).setState({ hasFailed: false });
   updateNarration(services, { endsAtMs: services.clock.getNowMs() + MAX_NARRATION_DURATION_MS });
   await syncLocationUpdates(services);
 }

@@ -4,6 +4,7 @@ import {
   recapResponseSchema,
 } from '@lodgepole/core/api/ai';
 import { type Position, toPosition } from '@lodgepole/core/geo/coordinates';
+import { sampleEvenly } from '@lodgepole/core/sampleEvenly';
 import { isUsableFix } from '@lodgepole/core/track/fix';
 
 import { getAppDatabase } from '../database/appDatabase';
@@ -25,8 +26,7 @@ export function parseRecap(recap: string): { text: string; isSample: boolean } {
 
 function readDownsampledTrack(services: Services, hikeId: string): Position[] {
   const points = readTrackPoints(services, hikeId).filter(isUsableFix);
-  const stride = Math.ceil(points.length / MAX_RECAP_POSITION_COUNT);
-  return points.filter((_point, index) => index % stride === 0).map(toPosition);
+  return sampleEvenly(points, MAX_RECAP_POSITION_COUNT).map(toPosition);
 }
 
 /** Saves the recap with the hike. When the request fails, it rejects and stores nothing. */

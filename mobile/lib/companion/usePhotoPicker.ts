@@ -4,7 +4,7 @@ import { ensurePermission } from '../permissions/ensurePermission';
 import type { PhotoOrigin, PickedPhoto } from '../platform/camera';
 import { useServices } from '../services';
 
-export type PhotoProblem = 'denied' | 'unreadable';
+type PhotoProblem = 'denied' | 'unreadable';
 
 interface PhotoPicker {
   problem: PhotoProblem | null;

@@ -85,6 +85,15 @@ describe('Companion', () => {
 
     expect(await screen.findByText('The answer is unavailable')).toBeOnTheScreen();
   });
+
+  it('says that the answer is unavailable after a timeout while online', async () => {
+    request.mockRejectedValue(new Error('timeout exceeded'));
+    await renderWithServices(<CompanionScreen />, services);
+
+    await pressButton('Any alerts?');
+
+    expect(await screen.findByText('The answer is unavailable')).toBeOnTheScreen();
+  });
 });
 
 describe('Peaks', () => {

@@ -215,15 +215,21 @@ describe('the current land', () => {
 describe('the current land badge on a map', () => {
   const BADGE_TEXT = 'You’re on Forest Service land';
 
-  async function panAwayFromHiker({ mapView }: FakeServices) {
+  async function renderMapWithHiker(services: FakeServices) {
+    await cacheEntitlement(services, { tier: 'pro', activeUntil: null });
+    await renderWithServices(<TestMap userLocation={buildFix(500)} />, services);
     await layOutMaps();
     await screen.findByText(BADGE_TEXT);
+  }
+
+  async function panAwayFromHiker({ mapView }: FakeServices) {
     const camera = { center: toPoint(15_000), zoom: 13, bearingDeg: 0 };
     await act(async () => mapView.store.getState().props?.onCameraIdle(camera));
   }
 
   it('hides when the hiker is out of view', async () => {
-    const services = await renderOnPro(<TestMap userLocation={buildFix(500)} />);
+    const services = createTestServices();
+    await renderMapWithHiker(services);
 
     await panAwayFromHiker(services);
 
@@ -232,7 +238,7 @@ describe('the current land badge on a map', () => {
 
   it('stays during a hike when the hiker is out of view', async () => {
     const { services } = await startRecording();
-    await renderOnPro(<TestMap userLocation={buildFix(500)} />, services);
+    await renderMapWithHiker(services);
 
     await panAwayFromHiker(services);
 

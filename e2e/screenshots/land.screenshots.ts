@@ -58,7 +58,7 @@ test('land layer', async ({ app, hiker, page, capture }) => {
   await capture('land-card-offline');
   await page.getByRole('button', { name: 'Close land details' }).click();
   await moveMapTo({ page, hiker }, POINTS_BY_KIND.restricted);
-  await page.getByText('Land in gray areas isn’t loaded').waitFor();
+  await page.getByText('Land in gray isn’t loaded').waitFor();
   await capture('land-map-offline');
 });
 
@@ -76,6 +76,9 @@ test('land cards', async ({ app, hiker, page, capture }) => {
   await page.getByText('You’re on Forest Service land').click();
   await page.getByRole('button', { name: 'More', exact: true }).click();
   await capture('land-card-expanded');
+  await page.getByRole('button', { name: 'Less', exact: true }).click();
+  await page.getByRole('button', { name: 'Legend' }).click();
+  await capture('land-legend');
 });
 
 test('land along a trail', async ({ app, hiker, page, capture }) => {

@@ -54,6 +54,7 @@ export function AlertsAtPointCard({
     <MapCard
       {...hostProps}
       accessibilityLabel="Alerts here"
+      footnote="Tap an alert to see what to do."
       contentKey={alerts.map(({ alert }) => alert.id).join()}
       heading={
         <MapCardHeading

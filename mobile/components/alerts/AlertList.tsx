@@ -1,9 +1,10 @@
 import { isSevere } from '@lodgepole/core/alerts/appearance';
+import { FEED_DESCRIPTIONS } from '@lodgepole/core/alerts/feeds';
 import { capitalize } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import type { AlertEntry } from '../../lib/alerts/alertEntries';
-import { formatAlertStatus, formatSourceAndAge } from '../../lib/alerts/alertWording';
+import { formatAlertAge, formatAlertStatus } from '../../lib/alerts/alertWording';
 import { openAlert } from '../../lib/alerts/openedAlert';
 import { useServices } from '../../lib/services';
 import { ListGroup } from '../ui/ListGroup';
@@ -28,7 +29,7 @@ export function AlertList({ entries, nowMs }: AlertListProps): ReactElement {
   );
 
   function renderRow(entry: AlertEntry): ReactElement {
-    const { id, hazard, severity, headline } = entry.alert;
+    const { id, feed, hazard, severity, headline } = entry.alert;
     const tone = SEVERITY_TONES[severity];
     return (
       <ListRow
@@ -43,7 +44,7 @@ export function AlertList({ entries, nowMs }: AlertListProps): ReactElement {
           <Text variant="caption" weight="semibold" color={TONE_COLORS[tone].foreground}>
             {capitalize(severity)}
           </Text>
-          {` · ${formatSourceAndAge(entry, nowMs)}`}
+          {` · ${FEED_DESCRIPTIONS[feed].shortName} · ${formatAlertAge(entry, nowMs)}`}
         </Text>
       </ListRow>
     );

@@ -16,7 +16,7 @@ export function CheckFailureNotice({ failure }: { failure: CheckFailure }): Reac
       icon={isOnline ? undefined : 'cloud-offline-outline'}
       title={formatFailureTitle(failure)}
       message={formatFailureMessage(failure)}
-      action={isOnline ? { label: 'Retry', onPress: () => refreshAlerts(services) } : undefined}
+      action={isOnline ? { label: 'Try again', onPress: () => refreshAlerts(services) } : undefined}
     />
   );
 }

@@ -18,16 +18,19 @@ const COVERAGE_TITLES = {
 };
 
 function FailureBadge({ onRetry }: { onRetry: () => void }): ReactElement {
-  const isOnline = useIsOnline();
-  return (
+  return useIsOnline() ? (
     <MapBadge
       tone="warning"
-      symbol={
-        <Icon name={isOnline ? 'warning' : 'cloud-offline-outline'} size={18} color="warningText" />
-      }
-      title={isOnline ? 'Couldn’t load land data' : 'You’re offline'}
-      detail={isOnline ? 'Tap to try again' : 'Land in gray areas isn’t loaded'}
-      onPress={isOnline ? onRetry : undefined}
+      symbol={<Icon name="warning" size={18} color="warningText" />}
+      title="Couldn’t load land data"
+      detail="Tap to try again"
+      onPress={onRetry}
+    />
+  ) : (
+    <MapBadge
+      tone="warning"
+      symbol={<Icon name="grid-outline" size={18} color="warningText" />}
+      title="Land in gray isn’t loaded"
     />
   );
 }

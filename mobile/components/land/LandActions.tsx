@@ -1,14 +1,14 @@
-import { SPACING } from '@lodgepole/core/design/layout';
 import { formatCoordinates } from '@lodgepole/core/geo/formatCoordinates';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { LandSelection } from '../../lib/layers/useMapInspector';
 import { useServices } from '../../lib/services';
 import { showToast } from '../../lib/toast/toastStore';
-import { MapLayersSheet } from '../layers/MapLayersSheet';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
+import { Sheet } from '../ui/Sheet';
+import { LandLayerOptions } from './LandLayerOptions';
 
 export function LandActions({
   selection: { coordinate, trailId },
@@ -27,31 +27,28 @@ export function LandActions({
   }
 
   return (
-    <View style={styles.actions}>
-      {trailId !== null && (
+    <>
+      <ChipRow>
+        {trailId !== null && (
+          <Chip
+            icon="trail-sign-outline"
+            label="Open trail"
+            onPress={() => router.push(`/trails/${trailId}`)}
+          />
+        )}
+        <Chip icon="list-outline" label="Legend" onPress={() => setIsLegendOpen(true)} />
         <Chip
-          icon="trail-sign-outline"
-          label="Open trail"
-          onPress={() => router.push(`/trails/${trailId}`)}
+          icon="copy-outline"
+          label={coordinateText}
+          accessibilityLabel={`Copy coordinates ${coordinateText}`}
+          onPress={copyCoordinates}
         />
+      </ChipRow>
+      {isLegendOpen && (
+        <Sheet title="Legend" hasClearBackdrop onClose={() => setIsLegendOpen(false)}>
+          <LandLayerOptions />
+        </Sheet>
       )}
-      <Chip
-        icon="copy-outline"
-        label={coordinateText}
-        accessibilityLabel={`Copy coordinates ${coordinateText}`}
-        onPress={copyCoordinates}
-      />
-      <Chip icon="list-outline" label="Legend" onPress={() => setIsLegendOpen(true)} />
-      {isLegendOpen && <MapLayersSheet onClose={() => setIsLegendOpen(false)} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginVertical: -SPACING.xs,
-  },
-});

@@ -3,7 +3,7 @@ import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import { formatCoordinates } from '@lodgepole/core/geo/formatCoordinates';
 import { OWNER_CLASSES } from '@lodgepole/core/land/ownerClasses';
-import { describeSource, getOwnershipTitle } from '@lodgepole/core/land/wording';
+import { describeSource, getManagerName, getOwnershipTitle } from '@lodgepole/core/land/wording';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,15 @@ import { OwnershipSwatch } from './Swatch';
 
 const DEFAULT_OVERLINE = 'Land ownership';
 
+/** Whose rules apply: those of a wilderness, else those of the manager. */
+function getSubtitle({ parcel, designations }: LandPointResponse): string | undefined {
+  if (!parcel || parcel.access === 'private' || parcel.ownerClass === 'unknown') return undefined;
+  const wildernessName = designations.find(({ kind }) => kind === 'wilderness')?.name;
+  if (wildernessName) return `In ${wildernessName}`;
+  const managerName = getManagerName(parcel);
+  return managerName === null ? undefined : `Manager: ${managerName}`;
+}
+
 function LandHeading({ land }: { land: LandPointResponse }): ReactElement {
   const title = getOwnershipTitle(land, land.designations);
   const kind = land.parcel && OWNER_CLASSES[land.parcel.ownerClass].title;
@@ -30,6 +39,7 @@ function LandHeading({ land }: { land: LandPointResponse }): ReactElement {
       symbol={<OwnershipSwatch ownership={land} />}
       overline={kind && kind !== title ? kind : DEFAULT_OVERLINE}
       title={title}
+      subtitle={getSubtitle(land)}
     />
   );
 }

@@ -32,14 +32,17 @@ export function LandFigures({ land, point }: LandFiguresProps): ReactElement | n
   const units = useUnits();
   const userLocation = useUserLocation();
   if (status === 'no_data') return null;
+
+  const userDistanceM = userLocation ? getDistanceM(userLocation, point) : 0;
+  const isAwayFromUser = userLocation !== null && userDistanceM > userLocation.accuracyM;
   return (
     <MetricRow
       metrics={compact([
         parcel && { label: 'Area', ...toAreaQuantity(parcel.areaM2, units) },
         { label: 'To the boundary', ...toBoundaryQuantity(boundaryDistanceM, units) },
-        userLocation && {
+        isAwayFromUser && {
           label: 'From you',
-          ...toProximityQuantity(getDistanceM(userLocation, point), units),
+          ...toProximityQuantity(userDistanceM, units),
         },
       ])}
     />

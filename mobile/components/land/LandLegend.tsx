@@ -59,7 +59,7 @@ function DesignationLine(): ReactElement {
 export function LandLegend({ colorBy }: Pick<LandStyle, 'colorBy'>): ReactElement {
   const isByOwner = colorBy === 'owner';
   return (
-    <Legend accessibilityLabel="Legend">
+    <Legend accessibilityLabel="Land legend">
       <LegendGrid>{(isByOwner ? OWNER_ENTRIES : ACCESS_ENTRIES).map(renderEntry)}</LegendGrid>
       <Divider />
       <LegendGrid>

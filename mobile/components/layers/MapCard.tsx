@@ -117,9 +117,15 @@ interface MapCardHeadingProps {
   symbol: ReactElement;
   overline: string;
   title: string;
+  subtitle?: string;
 }
 
-export function MapCardHeading({ symbol, overline, title }: MapCardHeadingProps): ReactElement {
+export function MapCardHeading({
+  symbol,
+  overline,
+  title,
+  subtitle,
+}: MapCardHeadingProps): ReactElement {
   const styles = useStyles();
   return (
     <>
@@ -136,6 +142,11 @@ export function MapCardHeading({ symbol, overline, title }: MapCardHeadingProps)
       >
         {title}
       </Text>
+      {subtitle !== undefined && (
+        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
     </>
   );
 }
@@ -146,7 +157,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    maxHeight: '54%',
+    maxHeight: '56%',
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
@@ -159,7 +170,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm,
   },
-  heading: { flex: 1, gap: SPACING.xs },
+  heading: { flex: 1, gap: 2 },
   overlineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   overline: { flexShrink: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },

@@ -1,11 +1,10 @@
 import { MAX_STOP_COUNT } from '@lodgepole/core/api/routing';
-import { SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import { applyStopEdit } from '@lodgepole/core/routes/stopEdits';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Planner } from '../../lib/planner/usePlanner';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 
 const ROUTE_EDITS = [
   { kind: 'outAndBack', label: 'Out and back', icon: 'return-down-back-outline' },
@@ -18,13 +17,7 @@ export function EditChips({ planner }: { planner: Planner }): ReactElement {
   const { draft, selection, setSelection, editStops } = planner;
   const { stops } = draft.request;
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.row}
-    >
+    <ChipRow>
       {selection ? (
         <>
           <Chip
@@ -54,11 +47,6 @@ export function EditChips({ planner }: { planner: Planner }): ReactElement {
           />
         ))
       )}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SCREEN_MARGIN },
-  row: { gap: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
-});

@@ -38,10 +38,14 @@ export function formatAlertStatus({ alert, snapshot }: ReceivedAlert, nowMs: num
   return `Until ${expires ? formatUpcomingTime(expires, serverNowMs) : 'further notice'}`;
 }
 
+export function formatAlertAge({ alert, snapshot }: ReceivedAlert, nowMs: number): string {
+  return formatAge(getServerNowMs(snapshot, nowMs) - Date.parse(alert.issuedAt));
+}
+
 /** `NWS · Issued 2 h ago`. */
-export function formatSourceAndAge({ alert, snapshot }: ReceivedAlert, nowMs: number): string {
-  const ageMs = getServerNowMs(snapshot, nowMs) - Date.parse(alert.issuedAt);
-  return `${FEED_DESCRIPTIONS[alert.feed].shortName} · ${ISSUE_VERBS[alert.feed]} ${formatAge(ageMs)}`;
+export function formatSourceAndAge(received: ReceivedAlert, nowMs: number): string {
+  const { feed } = received.alert;
+  return `${FEED_DESCRIPTIONS[feed].shortName} · ${ISSUE_VERBS[feed]} ${formatAlertAge(received, nowMs)}`;
 }
 
 export function formatFailureTitle({ feedIds }: CheckFailure): string {
@@ -52,7 +56,7 @@ export function formatFailureTitle({ feedIds }: CheckFailure): string {
 
 export function formatFailureMessage({ ageMs }: CheckFailure): string {
   return ageMs === null
-    ? 'There may be alerts that aren’t shown.'
+    ? 'Some alerts may be missing.'
     : `Last checked ${formatAge(ageMs)}. Things may have changed.`;
 }
 

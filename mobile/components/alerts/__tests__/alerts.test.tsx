@@ -9,7 +9,7 @@ import { buildTrail } from '../../../__tests__/support/catalogFixtures';
 import { renderWithServices } from '../../../__tests__/support/renderWithServices';
 import { fetchSnapshot } from '../../../lib/alerts/fetchSnapshot';
 import { useHasFeature } from '../../../lib/billing/useTier';
-import { AlertLayerSection } from '../AlertLayerSection';
+import { MapLayersSheet } from '../../layers/MapLayersSheet';
 import { AlertScreen } from '../AlertScreen';
 import { AlertsSection } from '../AlertsSection';
 import { RouteAlerts } from '../RouteAlerts';
@@ -113,7 +113,7 @@ it('warns of an alert on a saved route', async () => {
 });
 
 it('shows the legend of a layer that is turned on', async () => {
-  await renderWithServices(<AlertLayerSection layer="wildfires" onOpenPaywall={jest.fn()} />);
+  await renderWithServices(<MapLayersSheet onClose={jest.fn()} />);
 
   await userEvent.press(screen.getByRole('switch', { name: 'Wildfires' }));
 

@@ -25,9 +25,9 @@ import { getLandLayerStore } from '../../../lib/land/landLayerStore';
 import { getLandProvider } from '../../../lib/land/landProvider';
 import { useMapInspector } from '../../../lib/layers/useMapInspector';
 import { LayeredMap } from '../../layers/LayeredMap';
+import { MapLayersSheet } from '../../layers/MapLayersSheet';
 import { CurrentLandBadge } from '../CurrentLandBadge';
 import { LandCard } from '../LandCard';
-import { LandLayerSection } from '../LandLayerSection';
 import { RouteLandSection, TrailLandSection } from '../LandSection';
 
 jest.mock('expo-router', () => jest.requireActual('../../../__tests__/support/routerMock'));
@@ -97,7 +97,7 @@ beforeEach(() => {
 
 describe('the layer', () => {
   it('opens the Paywall on the free tier', async () => {
-    await renderWithServices(<LandLayerSection onOpenPaywall={noop} />);
+    await renderWithServices(<MapLayersSheet onClose={noop} />);
 
     await userEvent.press(screen.getByText('Land ownership'));
 
@@ -108,7 +108,7 @@ describe('the layer', () => {
   });
 
   it('keeps the chosen view after a restart', async () => {
-    const services = await renderOnPro(<LandLayerSection onOpenPaywall={noop} />);
+    const services = await renderOnPro(<MapLayersSheet onClose={noop} />);
     await userEvent.press(screen.getByText('Public or private'));
 
     const store = getLandLayerStore(createTestServices(services));
@@ -173,6 +173,20 @@ describe('the card', () => {
     await renderOnPro(LAND_CARD);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('names the wilderness in its heading', async () => {
+    const designations = [{ kind: 'wilderness', name: 'Storm Wilderness', manager: 'USFS' }];
+    provider.lookUpPoint.mockResolvedValue({
+      ...NO_RECORD,
+      status: 'parcel',
+      parcel: FOREST,
+      designations,
+    });
+
+    await renderOnPro(LAND_CARD);
+
+    expect(await screen.findByText('In Storm Wilderness')).toBeOnTheScreen();
   });
 
   it('loads again after a failure', async () => {

@@ -1,19 +1,17 @@
 import { SPACING } from '@lodgepole/core/design/layout';
-import type { LandStyle } from '@lodgepole/core/land/appearance';
 import { debounce } from 'es-toolkit';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLandLayerStore, useLandStyle } from '../../lib/land/landLayerStore';
 import { useServices } from '../../lib/services';
-import { LayerRow } from '../layers/LayerRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Slider } from '../ui/Slider';
 import { Text } from '../ui/Text';
 import { LandLegend } from './LandLegend';
 
 const COLOR_OPTIONS = [
-  { value: 'owner', label: 'By owner' },
+  { value: 'owner', label: 'Land by owner' },
   { value: 'access', label: 'Public or private' },
 ] as const;
 
@@ -23,7 +21,9 @@ const STRENGTH_PERCENT_RANGE = { min: 15, max: 70, step: 5 };
 /** Each change reloads the map's style, so it applies once the thumb rests. */
 const STRENGTH_DEBOUNCE_MS = 250;
 
-function LandLayerOptions({ colorBy, fillOpacity }: LandStyle): ReactElement {
+/** The land layer's view, strength and legend. Renders nothing while the layer is off. */
+export function LandLayerOptions(): ReactElement | null {
+  const landStyle = useLandStyle();
   const store = getLandLayerStore(useServices());
   const setStrength = useMemo(
     () =>
@@ -33,8 +33,11 @@ function LandLayerOptions({ colorBy, fillOpacity }: LandStyle): ReactElement {
       ),
     [store],
   );
+  if (!landStyle) return null;
+
+  const { colorBy, fillOpacity } = landStyle;
   return (
-    <View style={styles.options}>
+    <View>
       <SegmentedControl
         accessibilityLabel="Land colors"
         options={COLOR_OPTIONS}
@@ -57,27 +60,7 @@ function LandLayerOptions({ colorBy, fillOpacity }: LandStyle): ReactElement {
   );
 }
 
-export function LandLayerSection({ onOpenPaywall }: { onOpenPaywall: () => void }): ReactElement {
-  const store = getLandLayerStore(useServices());
-  const landStyle = useLandStyle();
-  return (
-    <>
-      <LayerRow
-        feature="landOwnership"
-        icon="grid-outline"
-        title="Land ownership"
-        subtitle={landStyle ? 'Tap or hold the map for details' : 'Owner and public access'}
-        isOn={landStyle !== null}
-        onChange={(isOn) => store.setState({ isOn })}
-        onOpenPaywall={onOpenPaywall}
-      />
-      {landStyle && <LandLayerOptions {...landStyle} />}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  options: { gap: SPACING.xs, paddingBottom: SPACING.xs },
   strength: {
     flexDirection: 'row',
     alignItems: 'center',

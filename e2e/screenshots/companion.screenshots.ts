@@ -104,7 +104,7 @@ test('trip plan', async ({ app, page, capture, captureWithKeyboard }) => {
   await pressButton(page, /Choose a region/);
   await captureWithKeyboard('trip-plan-region-empty-keyboard', regionField);
   await regionField.fill('lake');
-  await page.getByText('Osprey Lake').first().waitFor();
+  await page.getByRole('dialog').getByText('Osprey Lake').first().waitFor();
   await captureWithKeyboard('trip-plan-region-keyboard', regionField);
   await pressButton(page, 'Close');
 

@@ -26,7 +26,7 @@ interface AiFailureNoticeProps {
 function describeFailure(error: Error): string {
   if (error instanceof ConnectionError) return 'Your signal may be too weak.';
   const isRateLimited = error instanceof ApiError && error.code === 'rate_limited';
-  return isRateLimited ? 'You’ve reached the limit for this hour.' : 'Nothing was saved.';
+  return isRateLimited ? 'You’ve reached the limit for this hour.' : 'It may work in a moment.';
 }
 
 export function AiFailureNotice({ error, onRetry }: AiFailureNoticeProps): ReactElement {
@@ -53,7 +53,7 @@ export function PermissionDeniedNotice(props: PermissionNoticeProps): ReactEleme
     <Notice
       {...props}
       tone="warning"
-      action={{ label: 'Open settings', onPress: () => void system.openAppSettings() }}
+      action={{ label: 'Settings', onPress: () => void system.openAppSettings() }}
     />
   );
 }

@@ -28,6 +28,14 @@ export function FindSheet({ identification, onDelete, onClose }: FindSheetProps)
       overline={format(createdAtMs, 'MMM d, yyyy · h:mm a')}
       title="Your find"
       onClose={onClose}
+      footer={
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          variant="destructive"
+          onPress={() => setIsConfirming(true)}
+        />
+      }
     >
       <Image
         source={getIdentificationPhotoUri(useServices(), id)}
@@ -36,12 +44,6 @@ export function FindSheet({ identification, onDelete, onClose }: FindSheetProps)
         style={styles.photo}
       />
       <IdentificationResult result={result} />
-      <Button
-        label="Delete"
-        icon="trash-outline"
-        variant="destructive"
-        onPress={() => setIsConfirming(true)}
-      />
       {isConfirming && (
         <ConfirmSheet
           isDestructive
@@ -56,4 +58,4 @@ export function FindSheet({ identification, onDelete, onClose }: FindSheetProps)
   );
 }
 
-const styles = StyleSheet.create({ photo: { aspectRatio: 3 / 2, borderRadius: RADIUS.button } });
+const styles = StyleSheet.create({ photo: { aspectRatio: 16 / 9, borderRadius: RADIUS.button } });

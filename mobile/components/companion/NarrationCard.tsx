@@ -39,7 +39,7 @@ export function NarrationCard({ isCollapsed }: { isCollapsed: boolean }): ReactE
 
   function describeStatus(): string {
     if (!isOn) return 'Geology, ecology and history';
-    if (!isOnline) return 'Paused until you have a signal';
+    if (!isOnline) return 'Paused without a signal';
     return isFailing ? 'Unavailable. Trying again soon' : 'Speaks as you walk';
   }
 

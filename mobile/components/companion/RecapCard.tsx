@@ -39,13 +39,18 @@ export function RecapCard({ hike }: { hike: Hike }): ReactElement {
       </Card>
     );
   }
-  if (isPending)
+  if (isPending || error) {
     return (
       <Card>
-        <PendingAnswer label="Writing your recap" />
+        <SpokenHeading overline="Recap" title="How it went" />
+        {error ? (
+          <AiFailureNotice error={error} onRetry={requestRecap} />
+        ) : (
+          <PendingAnswer label="Writing your recap" />
+        )}
       </Card>
     );
-  if (error) return <AiFailureNotice error={error} onRetry={requestRecap} />;
+  }
 
   return (
     <ListGroup>

@@ -9,6 +9,11 @@ const DIAL_SIZE = 232;
 const TICK_ANGLES_DEG = range(0, 360, 5);
 const CARDINAL_LETTERS = ['N', 'E', 'S', 'W'];
 
+/** Moves a letter to `bearingDeg` on the rotated card, and keeps it upright on the screen. */
+function getLetterTransform(bearingDeg: number, headingDeg: number): string {
+  return `rotate(${bearingDeg}) translate(0 -70) rotate(${headingDeg - bearingDeg})`;
+}
+
 /** A compass card that turns under a fixed pointer. The pointer is hidden without a heading. */
 export function CompassDial({ headingDeg }: { headingDeg: number | null }): ReactElement {
   const { colors } = useTheme();
@@ -34,12 +39,12 @@ export function CompassDial({ headingDeg }: { headingDeg: number | null }): Reac
         {CARDINAL_LETTERS.map((letter, index) => (
           <SvgText
             key={letter}
-            y={-62}
+            y={8}
             textAnchor="middle"
             fontFamily={FONT_FAMILIES.heading}
             fontSize={22}
             fill={index === 0 ? colors.accentText : colors.text}
-            transform={`rotate(${index * 90})`}
+            transform={getLetterTransform(index * 90, headingDeg ?? 0)}
           >
             {letter}
           </SvgText>

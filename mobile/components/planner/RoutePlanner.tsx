@@ -54,7 +54,12 @@ export function RoutePlanner({ savedRoute }: { savedRoute: PlannedRoute | null }
         onHeightChange={setPanelHeight}
       >
         <PlannerHeader planner={planner} onOpenDetails={() => setIsDetailsOpen(true)} />
-        <RoutingStatus routing={planner.routing} onScrub={setScrub} onShowStop={showStop} />
+        <RoutingStatus
+          routing={planner.routing}
+          selectedStopIndex={planner.selection?.stopIndex}
+          onScrub={setScrub}
+          onShowStop={showStop}
+        />
         <View>
           <EditChips planner={planner} />
           <AvoidLandRow planner={planner} />

@@ -24,6 +24,7 @@ const HINTS = [
 
 interface RoutingStatusProps {
   routing: Routing;
+  selectedStopIndex: number | undefined;
   onScrub: (scrub: Scrub) => void;
   onShowStop: (stopIndex: number) => void;
 }
@@ -55,19 +56,27 @@ function RouteSummary({
 
 function ProblemNotice({
   problem,
+  selectedStopIndex,
   onShowStop,
-}: { problem: RouteProblem } & Pick<RoutingStatusProps, 'onShowStop'>): ReactElement {
+}: { problem: RouteProblem } & Pick<
+  RoutingStatusProps,
+  'selectedStopIndex' | 'onShowStop'
+>): ReactElement {
   const units = useUnits();
   const stopIndex = getProblemStopIndex(problem);
   const action =
-    stopIndex === null
+    stopIndex === null || stopIndex === selectedStopIndex
       ? undefined
       : { label: `Fix stop ${stopIndex + 1}`, onPress: () => onShowStop(stopIndex) };
   return <Notice tone="error" {...describeProblem(problem, units)} action={action} />;
 }
 
 /** The figures of the route, or the reason that there are none. */
-export function RoutingStatus({ routing, onScrub, onShowStop }: RoutingStatusProps): ReactElement {
+export function RoutingStatus({
+  routing,
+  onScrub,
+  ...noticeProps
+}: RoutingStatusProps): ReactElement {
   const { status, result, retry } = routing;
   const problems = status === 'settled' ? result?.failure?.problems : undefined;
   return (
@@ -97,7 +106,7 @@ export function RoutingStatus({ routing, onScrub, onShowStop }: RoutingStatusPro
       )}
       {result?.route && <RouteSummary route={result.route} onScrub={onScrub} />}
       {problems?.map((problem) => (
-        <ProblemNotice key={JSON.stringify(problem)} problem={problem} onShowStop={onShowStop} />
+        <ProblemNotice key={JSON.stringify(problem)} problem={problem} {...noticeProps} />
       ))}
     </View>
   );

@@ -7,7 +7,6 @@ import { formatPlaceDetails } from '../../lib/search/placeDisplay';
 import { useSearch } from '../../lib/search/useSearch';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { PLACE_ICONS } from '../search/placeIcons';
-import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { LoadFailure } from '../ui/LoadFailure';
 import { Sheet } from '../ui/Sheet';
@@ -43,18 +42,19 @@ export function RegionSearchSheet({ onSelect, onClose }: RegionSearchSheetProps)
     }
     if (isSearching) return <Skeleton height={56} />;
     if (query.isError) return <LoadFailure subject="places" onRetry={() => void query.refetch()} />;
+    // Rows, because the keyboard would cover a centered empty state.
     return query.data ? (
-      <EmptyState
+      <ListRow
         icon="search-outline"
         tone="neutral"
         title="No places found"
-        message="Check the spelling, or try a town nearby."
+        subtitle="Check the spelling, or try a town nearby."
       />
     ) : (
-      <EmptyState
+      <ListRow
         icon="map-outline"
-        title="Pick a place"
-        message="We’ll look for trails in and around it."
+        title="Search for a place"
+        subtitle="We’ll look for trails in and around it."
       />
     );
   }

@@ -32,10 +32,10 @@ export async function buildLabels(database: Database): Promise<void> {
   await sql`
     WITH polygons AS (
       SELECT name, owner_class, (ST_Dump(ST_Union(geom))).geom
-      FROM land_pieces
+      FROM land_parcel_parts
       JOIN land_parcels ON land_parcels.id = parcel_id
       WHERE name IS NOT NULL
-      GROUP BY land_parcels.id
+      GROUP BY land_parcels.id, polygon_number
       UNION ALL
       SELECT designation ->> 'name', NULL, geom
       FROM land_polygons

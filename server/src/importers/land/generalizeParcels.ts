@@ -1,6 +1,6 @@
 import { LAND_SOURCE } from '@lodgepole/core/land/tileSource';
 import { chunk } from 'es-toolkit';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { getPixelSizeM, MAX_GENERALIZED_ZOOM } from '../../land/tileScale';
@@ -25,6 +25,24 @@ const MIN_AREA_PX2 = 0.5;
 const MAX_PART_VERTEX_COUNT = 10_000;
 
 const PARCELS_PER_STATEMENT = 100;
+
+/** Equals a negative `ST_Buffer`, whose time grows with the square of the number of holes. */
+function insetPolygon(
+  polygon: RawBuilder<unknown>,
+  distance: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  const style = sql.lit('join=mitre mitre_limit=2');
+  return sql`
+    ST_Difference(
+      ST_Buffer(ST_MakePolygon(ST_ExteriorRing(${polygon})), -(${distance}), ${style}),
+      (
+        SELECT coalesce(ST_Union(ST_Buffer(ring.geom, ${distance}, ${style})), 'SRID=3857;POLYGON EMPTY')
+        FROM ST_DumpRings(${polygon}) AS ring
+        WHERE ring.path[1] > 0
+      )
+    )
+  `;
+}
 
 async function generalizeBatch(database: Database, parcelIds: string[]): Promise<void> {
   await sql`
@@ -68,7 +86,7 @@ async function generalizeBatch(database: Database, parcelIds: string[]): Promise
       ST_Dump(
         CASE
           WHEN access = 'public'
-            THEN ST_Buffer(geom, -pixel_size * ${PUBLIC_INSET_PX}, 'join=mitre mitre_limit=2')
+            THEN ${insetPolygon(sql`simplified.geom`, sql`pixel_size * ${PUBLIC_INSET_PX}`)}
           ELSE geom
         END
       ) AS part

@@ -25,7 +25,8 @@ async function deriveTables(context: ImportContext): Promise<number> {
     buildDesignationLines(database),
   ]);
   const parcelCount = await buildParcels(database);
-  await Promise.all([generalizeParcels(context), buildLabels(database)]);
+  await generalizeParcels(context);
+  await buildLabels(database);
   return parcelCount;
 }
 

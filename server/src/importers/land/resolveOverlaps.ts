@@ -69,8 +69,8 @@ function clipPolygon(
 }
 
 /**
- * Defines `leaves(cell, record_id, geom)`: every record clipped to the cells of a quadtree.
- * The coverage takes part as a record whose id is null.
+ * Defines `leaves(cell, record_id, geom)`: every record clipped to the cells of a quadtree, with
+ * its columns of `land_records`. The coverage takes part as a record whose id is null.
  */
 function defineLeaves({ west, south }: RootCell, bbox: Bbox): RawBuilder<unknown> {
   return sql`
@@ -109,11 +109,17 @@ function defineLeaves({ west, south }: RootCell, bbox: Bbox): RawBuilder<unknown
         ${clipPolygon(sql`parent.geom`, SQUARE_ENVELOPE)} AS part
       WHERE NOT parent.is_leaf
     ),
-    leaves AS MATERIALIZED (
+    leaf_geometries AS (
       SELECT ARRAY[west, south, size] AS cell, record_id, ST_Union(geom) AS geom
       FROM fragments
       WHERE is_leaf
       GROUP BY west, south, size, record_id
+    ),
+    leaves AS MATERIALIZED (
+      SELECT *
+      FROM leaf_geometries
+      -- LIMIT forces an index lookup. A join would scan the whole table for each root cell.
+      LEFT JOIN LATERAL (SELECT * FROM land_records WHERE id = record_id LIMIT 1) AS record ON true
     )
   `;
 }
@@ -126,7 +132,9 @@ function defineLeaves({ west, south }: RootCell, bbox: Bbox): RawBuilder<unknown
 const CLAIMS = sql`
   record_claims AS MATERIALIZED (
     SELECT
-      leaves.*,
+      cell,
+      record_id,
+      geom,
       id_prefix || '-' || record_id AS parcel_id,
       ownership ->> 'access' AS access,
       restriction_rank,
@@ -135,7 +143,6 @@ const CLAIMS = sql`
         ORDER BY dataset_index NULLS LAST, restriction_rank DESC, area_m2, record_id
       ) AS priority
     FROM leaves
-    LEFT JOIN land_records ON land_records.id = record_id
     WHERE record_id IS NULL OR ownership IS NOT NULL
   ),
   claims AS MATERIALIZED (
@@ -190,7 +197,6 @@ async function resolveRootCell(database: Database, root: RootCell, bbox: Bbox): 
       INSERT INTO land_designation_pieces (cell, record_id, geom)
       SELECT cell, record_id, geom
       FROM leaves
-      JOIN land_records ON land_records.id = record_id
       WHERE designation IS NOT NULL AND NOT ST_IsEmpty(geom)
     )
     INSERT INTO land_pieces (cell, record_id, parcel_id, access, geom)

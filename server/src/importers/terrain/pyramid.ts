@@ -5,7 +5,7 @@ import { TERRAIN_SOURCE, TERRAIN_TILE_SIZE } from '@lodgepole/core/map/tileSourc
 
 import type { DemFile } from './demFile';
 import { renderMosaic } from './mosaic';
-import { copyOverlap, createRaster, type Raster } from './raster';
+import { copyOverlap, createRaster, divideValues, type Raster } from './raster';
 import { getTileWindow } from './terrainTiles';
 
 interface PyramidTile {
@@ -43,7 +43,7 @@ export async function* renderPyramid(
 function halveResolution({ x, y }: TileId, elevationsM: Float32Array): Raster {
   const size = TERRAIN_TILE_SIZE / 2;
   const sumsM = new Float32Array(size * size);
-  const counts = new Uint8Array(size * size);
+  const counts = new Float32Array(size * size);
   for (let row = 0; row < TERRAIN_TILE_SIZE; row++) {
     for (let column = 0; column < TERRAIN_TILE_SIZE; column++) {
       const elevationM = elevationsM[row * TERRAIN_TILE_SIZE + column] ?? NaN;
@@ -53,6 +53,6 @@ function halveResolution({ x, y }: TileId, elevationsM: Float32Array): Raster {
       counts[index] = (counts[index] ?? 0) + 1;
     }
   }
-  const values = sumsM.map((sumM, index) => sumM / (counts[index] ?? 0));
+  const values = divideValues(sumsM, counts);
   return { left: x * size, top: y * size, width: size, height: size, values };
 }

@@ -39,7 +39,7 @@ function listTaps(positions: number[]): Taps[] {
   const radius = KERNEL_RADIUS * scale;
   return positions.map((position) => {
     const center = position - 0.5;
-    const firstIndex = Math.ceil(center - radius);
+    const firstIndex = Math.floor(center - radius) + 1;
     const indexes = range(firstIndex, Math.floor(center + radius) + 1);
     const weights = indexes.map((index) => evaluateKernel((index - center) / scale));
     const totalWeight = sum(weights);
@@ -53,19 +53,24 @@ function getSpan(tapsList: Taps[]): { start: number; length: number } {
   return { start, length: end - start };
 }
 
-/** Resamples each row and transposes the result, so that a second call resamples the columns. */
+/**
+ * Resamples each row and transposes the result, so that a second call resamples the columns. The
+ * long loop over rows is innermost, which is faster than the short one over taps.
+ */
 function resampleRows({ values, left, top, width, height }: Raster, tapsList: Taps[]): Raster {
   const output = new Float32Array(tapsList.length * height);
-  tapsList.forEach(({ firstIndex, weights }, outputRow) => {
-    for (let row = 0; row < height; row++) {
-      const start = row * width + firstIndex - left;
-      let value = 0;
-      for (let tap = 0; tap < weights.length; tap++) {
-        value += (values[start + tap] ?? NaN) * (weights[tap] ?? 0);
+  const sums = new Float64Array(height);
+  for (const [outputRow, { firstIndex, weights }] of tapsList.entries()) {
+    sums.fill(0);
+    for (let tap = 0; tap < weights.length; tap++) {
+      const column = firstIndex + tap - left;
+      const weight = weights[tap] ?? 0;
+      for (let row = 0; row < height; row++) {
+        sums[row] = (sums[row] ?? 0) + (values[row * width + column] ?? NaN) * weight;
       }
-      output[outputRow * height + row] = value;
     }
-  });
+    output.set(sums, outputRow * height);
+  }
   return { values: output, left: top, top: 0, width: height, height: tapsList.length };
 }
 

@@ -1,4 +1,4 @@
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 import { sql } from 'kysely';
 
 import { writeTrailGraphs } from '../routing/graphStore';
@@ -28,6 +28,6 @@ export const routingStage: ImportStage = {
       ANALYZE trail_edges;
     `.execute(database);
     await writeTrailGraphs({ database, pool, catalog });
-    return `${formatNumber(Number(numAffectedRows))} edges on private or closed land`;
+    return `${formatCount(Number(numAffectedRows), 'edge')} on private or closed land`;
   },
 };

@@ -1,4 +1,4 @@
-import { formatNumber } from '@lodgepole/core/units/quantity';
+import { formatCount } from '@lodgepole/core/units/quantity';
 import Sqlite from 'better-sqlite3';
 
 import { readSearchEntries } from '../search/entries';
@@ -12,7 +12,7 @@ export const searchStage: ImportStage = {
     const sqlite = new Sqlite(getSearchIndexPath(catalog));
     try {
       const entryCount = await writeSearchIndex(sqlite, readSearchEntries(database, catalog));
-      return `${formatNumber(entryCount)} names`;
+      return `${formatCount(entryCount, 'name')}`;
     } finally {
       sqlite.close();
     }

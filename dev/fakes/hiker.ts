@@ -34,11 +34,11 @@ export interface SimulatedHiker {
   store: StoreApi<HikerState>;
   emitCurrentFix(): Promise<void>;
   setPosition(position: LatLon): Promise<void>;
-  /** Moves to the start of `path`, which `walk` then follows. */
-  setPath(path: HikerPath): Promise<void>;
+  /** Moves to `startDistanceM` along `path`, which `walk` then follows. */
+  setPath(path: HikerPath, startDistanceM?: number): Promise<void>;
   /** Walks on along the path, at most to its end. Returns the distance walked. */
   walk(distanceM: number): Promise<number>;
-  standStill(durationS: number): Promise<void>;
+  standStill(durationS: number, maxBatchDurationS?: number): Promise<void>;
 }
 
 export function createSimulatedHiker(
@@ -72,9 +72,13 @@ export function createSimulatedHiker(
     if (store.getState().hasGpsSignal) await location.emitFixes(fixes);
   }
 
-  async function advanceTime(durationS: number, speedMps: number): Promise<void> {
-    for (let elapsedS = 0; elapsedS < durationS; elapsedS += BATCH_DURATION_S) {
-      const batchDurationS = Math.min(BATCH_DURATION_S, durationS - elapsedS);
+  async function advanceTime(
+    durationS: number,
+    speedMps: number,
+    maxBatchDurationS = BATCH_DURATION_S,
+  ): Promise<void> {
+    for (let elapsedS = 0; elapsedS < durationS; elapsedS += maxBatchDurationS) {
+      const batchDurationS = Math.min(maxBatchDurationS, durationS - elapsedS);
       const startMs = clock.getNowMs();
       const fixes = range(1, batchDurationS + 1).map((second) => {
         moveAlongPath(store.getState().distanceM + speedMps);
@@ -91,7 +95,7 @@ export function createSimulatedHiker(
   return {
     store,
     emitCurrentFix,
-    standStill: (durationS) => advanceTime(durationS, 0),
+    standStill: (durationS, maxBatchDurationS) => advanceTime(durationS, 0, maxBatchDurationS),
 
     setPosition(position) {
       line = null;
@@ -99,10 +103,10 @@ export function createSimulatedHiker(
       return emitCurrentFix();
     },
 
-    setPath({ positions, elevationProfile = [] }) {
+    setPath({ positions, elevationProfile = [] }, startDistanceM = 0) {
       line = measureLine(positions);
       profile = elevationProfile;
-      moveAlongPath(0);
+      moveAlongPath(startDistanceM);
       return emitCurrentFix();
     },
 

@@ -83,11 +83,11 @@ export function buildInsertStatements({ hike, points }: StoredHike): [string, Sq
   return [
     [
       `INSERT INTO hikes (id, name, state, started_at_ms, ended_at_ms, distance_m, gain_m, loss_m,
-         duration_s, steps, are_steps_estimated, health_synced, outline)
+         duration_s, steps, are_steps_estimated, trail_id, health_synced, recap, outline)
        SELECT value ->> 'id', value ->> 'name', value ->> 'state', value ->> 'startedAtMs',
          value ->> 'endedAtMs', value ->> 'distanceM', value ->> 'gainM', value ->> 'lossM',
          value ->> 'durationS', value ->> 'steps', value ->> 'areStepsEstimated',
-         value ->> 'healthSynced', value ->> 'outline'
+         value ->> 'trailId', value ->> 'healthSynced', value ->> 'recap', value ->> 'outline'
        FROM json_each(?)`,
       [JSON.stringify([hike])],
     ],

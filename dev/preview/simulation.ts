@@ -1,7 +1,7 @@
-import { type Trail, trailDetailSchema } from '@lodgepole/core/api/trails';
-import type { LatLon } from '@lodgepole/core/geo/coordinates';
-import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
+import { type LatLon, toLatLon } from '@lodgepole/core/geo/coordinates';
+import { getPositionAlong, measureLine } from '@lodgepole/core/geo/measuredLine';
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
+import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
 import {
@@ -11,31 +11,26 @@ import {
   WALKING_SPEED_MPS,
 } from '../fakes/hiker';
 import type { FakeServices } from '../fakes/services';
-import { API_BASE_URL, START_POSITION } from './config';
+import { START_POSITION } from './config';
 import { persistPhoneState } from './storage';
+
+/** The app renders after each batch of fixes, and the page is blocked until the last one. */
+const REST_BATCH_DURATION_S = 300;
 
 interface SimulationState {
   isWalking: boolean;
   /** Simulated seconds per real second while walking. */
   speedFactor: number;
-  /** The trail that the hiker is on. */
-  trailId: string | null;
 }
 
 /** Runs the simulated hiker in real time. */
 export interface Simulation {
   hiker: SimulatedHiker;
   store: StoreApi<SimulationState>;
-  /** Walks on if the hiker is already on `trail`, else starts at its trailhead. */
-  walkTrail(trail: Trail): Promise<void>;
+  /** Walks on if the hiker stopped partway along `path`, else from its start. */
+  walkPath(path: HikerPath): Promise<void>;
+  standStill(durationS: number): Promise<void>;
   setPosition(position: LatLon): Promise<void>;
-}
-
-/** Bypasses the app's API client, because the hiker can walk while the phone is offline. */
-async function fetchTrailPath(trailId: string): Promise<HikerPath> {
-  const response = await fetch(`${API_BASE_URL}/trails/${encodeURIComponent(trailId)}`);
-  const trail = trailDetailSchema.parse(await response.json());
-  return { positions: getHikePositions(trail), elevationProfile: trail.elevationProfile };
 }
 
 export function startSimulation(services: FakeServices): Simulation {
@@ -45,14 +40,22 @@ export function startSimulation(services: FakeServices): Simulation {
   const store = createStore<SimulationState>(() => ({
     isWalking: false,
     speedFactor: 30,
-    trailId: null,
   }));
 
   async function runTick(): Promise<void> {
     const { isWalking, speedFactor } = store.getState();
     if (!isWalking) return hiker.emitCurrentFix();
     const walkedM = await hiker.walk(speedFactor * WALKING_SPEED_MPS);
-    if (walkedM === 0) store.setState({ isWalking: false, trailId: null });
+    if (walkedM === 0) store.setState({ isWalking: false });
+  }
+
+  async function walkPath(path: HikerPath): Promise<void> {
+    const { position, distanceM } = hiker.store.getState();
+    const line = measureLine(path.positions);
+    const isPartway =
+      distanceM < line.lengthM && isEqual(position, toLatLon(getPositionAlong(line, distanceM)));
+    await hiker.setPath(path, isPartway ? distanceM : 0);
+    store.setState({ isWalking: true });
   }
 
   void runTick();
@@ -61,15 +64,15 @@ export function startSimulation(services: FakeServices): Simulation {
   return {
     hiker,
     store,
+    walkPath,
 
-    async walkTrail(trail) {
-      if (store.getState().trailId !== trail.id)
-        await hiker.setPath(await fetchTrailPath(trail.id));
-      store.setState({ isWalking: true, trailId: trail.id });
+    standStill(durationS) {
+      store.setState({ isWalking: false });
+      return hiker.standStill(durationS, REST_BATCH_DURATION_S);
     },
 
     setPosition(position) {
-      store.setState({ isWalking: false, trailId: null });
+      store.setState({ isWalking: false });
       return hiker.setPosition(position);
     },
   };

@@ -38,10 +38,10 @@ function ControlPanel({ services, simulation }: ControlPanelProps): ReactElement
       </header>
       <div className="sections">
         <HikerSection services={services} simulation={simulation} />
+        <BillingSection billing={services.billing} />
         <ClockSection services={services} />
         <OutputSection services={services} />
         <SmsSection sms={services.sms} />
-        <BillingSection billing={services.billing} />
         <PhoneSection services={services} hiker={simulation.hiker} />
         <CompanionSection services={services} />
         <PermissionsSection services={services} />

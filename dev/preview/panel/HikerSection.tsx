@@ -1,5 +1,7 @@
 import { latLonQuerySchema } from '@lodgepole/core/api/queryParameters';
+import { getHikePositions } from '@lodgepole/core/trails/hikePositions';
 import { SECONDS_PER_MINUTE } from '@lodgepole/core/units/time';
+import { useRecording } from '@lodgepole/mobile/lib/recording/recordingStore';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -17,30 +19,11 @@ interface HikerSectionProps {
 }
 
 export function HikerSection({ services, simulation }: HikerSectionProps): ReactElement {
-  const trail = useShownTrail(services);
-  const { isWalking, speedFactor } = useStore(simulation.store);
-
-  function standStill(durationMin: number): void {
-    simulation.store.setState({ isWalking: false });
-    void simulation.hiker.standStill(durationMin * SECONDS_PER_MINUTE);
-  }
-
+  const { speedFactor } = useStore(simulation.store);
   return (
     <PanelSection title="Hiker">
       <PositionForm simulation={simulation} />
-      {isWalking ? (
-        <button className="primary" onClick={() => standStill(0)}>
-          Stand still
-        </button>
-      ) : (
-        <button
-          className="primary"
-          disabled={!trail}
-          onClick={() => trail && void simulation.walkTrail(trail)}
-        >
-          {trail ? `Walk ${trail.name}` : 'Select a trail to walk'}
-        </button>
-      )}
+      <WalkButton services={services} simulation={simulation} />
       <Select
         label="Walking speed"
         options={SPEED_OPTIONS}
@@ -53,13 +36,36 @@ export function HikerSection({ services, simulation }: HikerSectionProps): React
           <button
             key={durationMin}
             aria-label={`Stand still for ${durationMin} min`}
-            onClick={() => standStill(durationMin)}
+            onClick={() => void simulation.standStill(durationMin * SECONDS_PER_MINUTE)}
           >
             {durationMin} min
           </button>
         ))}
       </div>
     </PanelSection>
+  );
+}
+
+/** Walks what the Recorder follows, or else the trail that the app shows. */
+function WalkButton({ services, simulation }: HikerSectionProps): ReactElement {
+  const trail = useShownTrail(services);
+  const course = useRecording((state) => state.wayBack ?? state.course);
+  const { isWalking } = useStore(simulation.store);
+  const name = (course ?? trail)?.name.replace(/^The /, 'the ');
+
+  function startWalking(): void {
+    if (course) void simulation.walkPath(course);
+    else if (trail) void simulation.walkPath({ ...trail, positions: getHikePositions(trail) });
+  }
+
+  return isWalking ? (
+    <button className="primary" onClick={() => void simulation.standStill(0)}>
+      Stop walking
+    </button>
+  ) : (
+    <button className="primary" disabled={!name} onClick={startWalking}>
+      {name ? `Walk ${name}` : 'Open a trail in the app to walk it'}
+    </button>
   );
 }
 

@@ -1,3 +1,4 @@
+import { formatCount } from '@lodgepole/core/units/quantity';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,10 +7,11 @@ import { PanelSection } from './controls';
 
 /** What the app handed to the phone, which a browser has no place to show. */
 export function OutputSection({ services }: { services: FakeServices }): ReactElement {
-  const { notifications } = services;
+  const { health, notifications } = services;
   const { delivered } = useStore(notifications.store);
   const { isAlarmPlaying } = useStore(services.audio.store);
   const { clipboardText, openedUrls } = useStore(services.system.store);
+  const { workouts } = useStore(health.store);
   return (
     <PanelSection title="Outside the app">
       {isAlarmPlaying && <p role="alert">The alarm is sounding.</p>}
@@ -29,6 +31,11 @@ export function OutputSection({ services }: { services: FakeServices }): ReactEl
           </div>
         </article>
       ))}
+      {workouts.length > 0 && (
+        <p>
+          {health.storeName}: {formatCount(workouts.length, 'workout')}
+        </p>
+      )}
       {clipboardText !== null && <p>Clipboard: {clipboardText}</p>}
       {openedUrls.length > 0 && <p>Opened: {openedUrls.at(-1)}</p>}
     </PanelSection>

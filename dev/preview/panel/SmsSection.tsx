@@ -1,15 +1,16 @@
+import { capitalize } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { COMPOSER_OUTCOMES, type FakeSms } from '../../fakes/sms';
 import { PanelSection, Select } from './controls';
 
-const OUTCOME_OPTIONS = COMPOSER_OUTCOMES.map((value) => ({ value, label: value }));
+const OUTCOME_OPTIONS = COMPOSER_OUTCOMES.map((value) => ({ value, label: capitalize(value) }));
 
-function renderLine(line: string): ReactNode {
+function renderLine(line: string, index: number): ReactNode {
   const [text, url] = line.split(/(https?:\S+)/);
   return (
-    <p key={line} style={{ overflowWrap: 'anywhere' }}>
+    <p key={index}>
       {text}
       {url && (
         <a href={url} target="_blank" rel="noreferrer">

@@ -115,6 +115,14 @@ html.wide #control-panel {
   accent-color: #ad5a33;
 }
 
+#control-panel select {
+  padding-block: 3px;
+}
+
+#control-panel ::placeholder {
+  color: light-dark(#4f5752, #c4cac5);
+}
+
 #control-panel button {
   overflow: hidden;
   font-family: Inter_600SemiBold, sans-serif;

@@ -6,6 +6,7 @@ import {
   sourceKindSchema,
 } from '@lodgepole/core/api/ai';
 import { toOptionalLatLon } from '@lodgepole/core/geo/coordinates';
+import { formatCount } from '@lodgepole/core/units/quantity';
 import { z } from 'zod';
 
 import type { AiDependencies } from './aiDependencies';
@@ -37,10 +38,6 @@ const WARNING_RESPONSE: AskResponse = {
 
 function isContextEmpty({ trail, places, land, alerts }: HikeContext): boolean {
   return !trail && !land && places.length === 0 && alerts.active.length === 0;
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 function getAlertsLabel({ active, uncheckedSubjects }: AlertFacts): string {

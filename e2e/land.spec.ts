@@ -1,3 +1,4 @@
+import { dragBy } from './support/explore';
 import { expect, test } from './support/fixtures';
 import {
   moveMapTo,
@@ -64,4 +65,15 @@ test('Trail detail warns about a private stretch and marks it', async ({ app, pa
   await expect
     .poll(() => queryRenderedFeatures(page, 'land-warning-band'))
     .toContainEqual(expect.objectContaining({ warning: 'private' }));
+});
+
+test('a swipe down on the land card closes it', async ({ app, page }) => {
+  const card = page.getByRole('region', { name: 'Land details' });
+  await app.open('/', { tier: 'pro' });
+  await page.getByText('You’re on state land').click();
+  await card.getByText('Open to the public').waitFor();
+
+  await dragBy(card.getByRole('heading').first(), { y: 120 });
+
+  await expect(card).toBeHidden();
 });

@@ -6,6 +6,7 @@ import { BOUNDARY_DISCLAIMER } from '@lodgepole/core/land/wording';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { summarizeAccess } from '../../lib/land/accessSummary';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -21,11 +22,11 @@ export function LandSummary({ stretches }: { stretches: LandStretch[] }): ReactE
   const units = useUnits();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleStretches = isExpanded ? stretches : stretches.slice(0, COLLAPSED_ROW_COUNT);
-  const isAllPublic =
-    stretches.length > 0 && stretches.every(({ parcel }) => parcel?.access === 'public');
+  const warnings = listStretchWarnings(stretches, units);
+  const accessSummary = summarizeAccess(stretches);
   return (
     <View style={styles.summary}>
-      {listStretchWarnings(stretches, units).map(({ kind, headline, detail }) => (
+      {warnings.map(({ kind, headline, detail }) => (
         <Notice
           key={kind}
           tone={kind === 'no_record' ? 'warning' : 'error'}
@@ -33,7 +34,7 @@ export function LandSummary({ stretches }: { stretches: LandStretch[] }): ReactE
           message={detail}
         />
       ))}
-      {isAllPublic && <Notice tone="success" title="Stays on land that is generally open" />}
+      {warnings.length === 0 && <Notice tone={accessSummary.tone} title={accessSummary.text} />}
       <Card>
         <View style={styles.bar}>
           {stretches.map((stretch) => (

@@ -9,9 +9,12 @@ import { IconButton } from '../ui/IconButton';
 import { SheetHandle } from '../ui/SheetHandle';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
-import { CompactTextScale } from '../ui/textScale';
+import { CompactTextScale, useTextScale } from '../ui/textScale';
 
 const MIN_SWIPE_DISTANCE = 32;
+
+/** On a tall phone, the rest of the height goes to the map. */
+const MAX_COLLAPSED_CONTENT_HEIGHT = 228;
 
 /** One line on a 360-point screen. A longer title is set smaller, to leave room for the content. */
 const MAX_LARGE_TITLE_LENGTH = 26;
@@ -47,6 +50,7 @@ export function MapCard({
   const [isExpanded, setIsExpanded] = useState(false);
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const maxCollapsedHeight = MAX_COLLAPSED_CONTENT_HEIGHT * useTextScale();
   useAndroidBack(true, onClose);
 
   const canResize = isExpanded || contentHeight - SPACING.md > viewportHeight;
@@ -87,6 +91,7 @@ export function MapCard({
       </GestureDetector>
       <ScrollView
         key={contentKey}
+        style={!isExpanded && { maxHeight: maxCollapsedHeight }}
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}

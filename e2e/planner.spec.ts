@@ -1,4 +1,3 @@
-import { findSampleFirePosition } from './support/alerts';
 import { expect, test } from './support/fixtures';
 import { exportGpxFile } from './support/hikes';
 import { queryRenderedFeatures } from './support/map';
@@ -47,7 +46,7 @@ test('edits a saved route to cross private land, and sends it to a watch', async
 });
 
 test('the planner draws the wildfire layer', async ({ app, page }) => {
-  await storeDraft(page, [await findSampleFirePosition(app, page)]);
+  await storeDraft(page, INHOLDING_STOPS);
   await app.open('/planner', { tier: 'pro' });
 
   await pressButton(page, 'Map layers');

@@ -140,7 +140,7 @@ test('recap', async ({ app, page, capture }) => {
   await app.restart(`/hikes/${storedHike.hike.id}`);
   await configureStandIn(page, app, { outcome: 'refusal' });
   await pressButton(page, /Write a recap/);
-  await page.getByText('The answer is unavailable').waitFor();
+  await page.getByText('The answer is unavailable').scrollIntoViewIfNeeded();
   await capture('hike-recap-unavailable');
   await configureStandIn(page, app, { outcome: 'answer' });
   await pressButton(page, 'Try again');

@@ -8,16 +8,12 @@ export const ALERTS_URL = `${API_URL}/alerts?*`;
 
 const OVERVIEW_ZOOM = 10.8;
 
-export async function findSampleFirePosition(app: App, page: Page) {
+export async function pressSampleFire(app: App, page: Page) {
   const response = await page.request.get(`${API_URL}/fire?bbox=-180,-90,180,90`, {
     headers: app.apiHeaders,
   });
   const [lon, lat] = (await response.json()).alerts[0].labelPosition;
-  return { lat, lon };
-}
-
-export async function pressSampleFire(app: App, page: Page) {
-  await pressMap(page, await findSampleFirePosition(app, page));
+  await pressMap(page, { lat, lon });
 }
 
 /** Zooms out until the sample alerts around the start position are in view. */

@@ -21,12 +21,12 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { NeedsConnectionNotice } from './AiNotices';
 import { AnswerCard } from './AnswerCard';
-import { CompanionIntro } from './CompanionIntro';
 import { CompanionToolbar } from './CompanionToolbar';
 import { DictationFeedback } from './DictationFeedback';
 import { FindsSection } from './FindsSection';
 import { HoldToAskButton } from './HoldToAskButton';
 import { IdentifyCard } from './IdentifyCard';
+import { IntroCard } from './IntroCard';
 import { LockedAiFeature } from './LockedAiFeature';
 import { NarrationCard } from './NarrationCard';
 import { PhotoButtons } from './PhotoButtons';
@@ -96,7 +96,12 @@ function CompanionTools(): ReactElement {
         <TabHeader overline={course?.name ?? 'Around you'} title="Companion" />
         {!isOnline && <NeedsConnectionNotice />}
         <NarrationCard isCollapsed={hasResult} />
-        {!hasResult && !hasNarration && <CompanionIntro />}
+        {!hasResult && !hasNarration && (
+          <IntroCard
+            title="Curious about something?"
+            message="Ask out loud, identify a find from a photo, or name the peaks on the skyline."
+          />
+        )}
         <DictationFeedback dictation={dictation} />
         <AnswerCard mutation={ask.mutation} onRetry={handleQuestion} />
         <IdentifyCard

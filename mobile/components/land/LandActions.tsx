@@ -1,22 +1,21 @@
 import { formatCoordinates } from '@lodgepole/core/geo/formatCoordinates';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { LandSelection } from '../../lib/layers/useMapInspector';
 import { useServices } from '../../lib/services';
 import { showToast } from '../../lib/toast/toastStore';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
-import { Sheet } from '../ui/Sheet';
-import { LandLayerOptions } from './LandLayerOptions';
 
 export function LandActions({
   selection: { coordinate, trailId },
+  onOpenLegend,
 }: {
   selection: LandSelection;
+  onOpenLegend: () => void;
 }): ReactElement {
   const services = useServices();
-  const [isLegendOpen, setIsLegendOpen] = useState(false);
   const coordinateText = formatCoordinates(coordinate);
 
   function copyCoordinates(): void {
@@ -27,28 +26,21 @@ export function LandActions({
   }
 
   return (
-    <>
-      <ChipRow>
-        {trailId !== null && (
-          <Chip
-            icon="trail-sign-outline"
-            label="Open trail"
-            onPress={() => router.push(`/trails/${trailId}`)}
-          />
-        )}
-        <Chip icon="list-outline" label="Legend" onPress={() => setIsLegendOpen(true)} />
+    <ChipRow>
+      {trailId !== null && (
         <Chip
-          icon="copy-outline"
-          label={coordinateText}
-          accessibilityLabel={`Copy coordinates ${coordinateText}`}
-          onPress={copyCoordinates}
+          icon="trail-sign-outline"
+          label="Open trail"
+          onPress={() => router.push(`/trails/${trailId}`)}
         />
-      </ChipRow>
-      {isLegendOpen && (
-        <Sheet title="Legend" hasClearBackdrop onClose={() => setIsLegendOpen(false)}>
-          <LandLayerOptions />
-        </Sheet>
       )}
-    </>
+      <Chip icon="list-outline" label="Legend" onPress={onOpenLegend} />
+      <Chip
+        icon="copy-outline"
+        label={coordinateText}
+        accessibilityLabel={`Copy coordinates ${coordinateText}`}
+        onPress={copyCoordinates}
+      />
+    </ChipRow>
   );
 }

@@ -4,7 +4,7 @@ import type { LatLon } from '@lodgepole/core/geo/coordinates';
 import { formatCoordinates } from '@lodgepole/core/geo/formatCoordinates';
 import { OWNER_CLASSES } from '@lodgepole/core/land/ownerClasses';
 import { describeSource, getManagerName, getOwnershipTitle } from '@lodgepole/core/land/wording';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLandAtPoint } from '../../lib/land/landQueries';
@@ -18,6 +18,7 @@ import { AccessNotice } from './AccessNotice';
 import { LandActions } from './LandActions';
 import { LandFacts } from './LandFacts';
 import { LandFigures } from './LandFigures';
+import { LandLegend } from './LandLegend';
 import { OwnershipSwatch } from './Swatch';
 
 const DEFAULT_OVERLINE = 'Land ownership';
@@ -81,12 +82,37 @@ function LookupFailureNotice({ onRetry }: { onRetry: () => void }): ReactElement
   );
 }
 
+function LegendCard(hostProps: MapCardHostProps): ReactElement {
+  return (
+    <MapCard
+      {...hostProps}
+      accessibilityLabel="Legend"
+      heading={
+        <MapCardHeading
+          symbol={<Icon name="list-outline" size={18} color="textSecondary" />}
+          overline={DEFAULT_OVERLINE}
+          title="Legend"
+        />
+      }
+      contentKey="legend"
+      footnote="Open land has a color and no pattern."
+    >
+      <LandLegend />
+    </MapCard>
+  );
+}
+
 export function LandCard({
   selection,
   ...hostProps
 }: MapCardHostProps & { selection: LandSelection }): ReactElement {
   const { coordinate } = selection;
   const { data: land, isPending, isLoadingError, refetch } = useLandAtPoint(coordinate);
+  // The legend belongs to the selection that opened it, so the next tap shows details again.
+  const [legendSelection, setLegendSelection] = useState<LandSelection | null>(null);
+  if (legendSelection === selection) {
+    return <LegendCard {...hostProps} onClose={() => setLegendSelection(null)} />;
+  }
   return (
     <MapCard
       {...hostProps}
@@ -99,7 +125,7 @@ export function LandCard({
       {isLoadingError && <LookupFailureNotice onRetry={() => void refetch()} />}
       {land && <AccessNotice ownership={land} />}
       {land && <LandFigures land={land} point={coordinate} />}
-      <LandActions selection={selection} />
+      <LandActions selection={selection} onOpenLegend={() => setLegendSelection(selection)} />
       {land && <LandFacts land={land} />}
     </MapCard>
   );

@@ -55,7 +55,7 @@ export function LandLayerOptions(): ReactElement | null {
           onChange={setStrength}
         />
       </View>
-      <LandLegend colorBy={colorBy} />
+      <LandLegend />
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { landAccessSchema } from '@lodgepole/core/api/land';
 import {
   ACCESS_COLORS,
   LAND_PALETTES,
-  type LandStyle,
   NO_DATA_PATTERN,
   PATTERN_BY_ACCESS,
 } from '@lodgepole/core/land/appearance';
@@ -11,6 +10,7 @@ import { ACCESS_LABELS, WORDING_BY_STATUS } from '@lodgepole/core/land/wording';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
+import { useLandStyle } from '../../lib/land/landLayerStore';
 import { useTheme } from '../../lib/theme/theme';
 import { Legend, LegendGrid, LegendItem } from '../layers/Legend';
 import { Divider } from '../ui/Divider';
@@ -56,8 +56,8 @@ function DesignationLine(): ReactElement {
   );
 }
 
-export function LandLegend({ colorBy }: Pick<LandStyle, 'colorBy'>): ReactElement {
-  const isByOwner = colorBy === 'owner';
+export function LandLegend(): ReactElement {
+  const isByOwner = useLandStyle()?.colorBy !== 'access';
   return (
     <Legend accessibilityLabel="Land legend">
       <LegendGrid>{(isByOwner ? OWNER_ENTRIES : ACCESS_ENTRIES).map(renderEntry)}</LegendGrid>

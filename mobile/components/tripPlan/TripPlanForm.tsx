@@ -12,6 +12,7 @@ import { useServices } from '../../lib/services';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { DIFFICULTY_LABELS } from '../../lib/trails/trailLabels';
 import { AiFailureNotice, NeedsConnectionNotice } from '../companion/AiNotices';
+import { IntroCard } from '../companion/IntroCard';
 import { ActionBar } from '../ui/ActionBar';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
@@ -125,6 +126,10 @@ export function TripPlanForm({ previousRequest, onPlanned }: TripPlanFormProps):
             onChange={setDifficulty}
           />
         </Section>
+        <IntroCard
+          title="What you’ll get"
+          message="A hike on real trails for each day, kept on your phone for when there’s no signal."
+        />
       </ScreenContent>
       <ActionBar>
         {status && <View style={styles.fullWidth}>{status}</View>}

@@ -21,18 +21,18 @@ const PINE_TRANSFORMS = [
   'translate(362 90) scale(0.85)',
 ];
 
-/** Fills the place of a result until there is one. */
-export function CompanionIntro(): ReactElement {
+/** An illustrated card that says what an AI feature does. */
+export function IntroCard({ title, message }: { title: string; message: string }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View style={styles.card}>
       <View style={styles.text}>
         <Text variant="cardTitle" role="heading">
-          Curious about something?
+          {title}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
-          Ask out loud, identify a find from a photo, or name the peaks on the skyline.
+          {message}
         </Text>
       </View>
       <Svg

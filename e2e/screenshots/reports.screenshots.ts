@@ -1,6 +1,7 @@
 import { MS_PER_HOUR } from '@lodgepole/core/units/time';
 import type { Page } from '@playwright/test';
 
+import { API_URL } from '../support/environment';
 import { fillReport, submitReport } from '../support/reports';
 import { test } from '../support/screenshots';
 
@@ -48,6 +49,10 @@ test('photos and conditions', async ({ app, page, capture, captureWithKeyboard }
 
 test('sync states', async ({ app, page, capture }) => {
   const trail = await app.findTrail('Captain Josephine Abernathy');
+  // Every project runs this flow on one server, so the reports of the others are left out.
+  await page.route(`${API_URL}/trails/${trail.id}`, async (route) =>
+    route.fulfill({ json: { ...(await app.findTrail(trail.name)), reports: [] } }),
+  );
   await app.open(`/trails/${trail.id}`);
   await scrollToSection(page, 'Conditions');
   await capture('conditions-empty');

@@ -9,6 +9,7 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { purchaseTier, restorePurchase } from '../../lib/billing/checkout';
 import { PLANS, TIER_NAMES } from '../../lib/billing/plans';
@@ -22,6 +23,9 @@ import { BenefitList } from './BenefitList';
 import { DEFAULT_HEADING, FAILURE_NOTICES, FEATURE_HEADINGS } from './paywallCopy';
 import { PaywallLayout } from './PaywallLayout';
 import { PlanOption } from './PlanOption';
+
+/** On a shorter screen, a failure notice and the benefits together would hide the plans. */
+const MIN_TALL_SCREEN_HEIGHT = 780;
 
 interface PaywallOfferProps {
   feature: PaidFeature | null;
@@ -45,6 +49,7 @@ function getPlanNote(
 export function PaywallOffer(props: PaywallOfferProps): ReactElement {
   const { feature, currentTier, onClose } = props;
   const services = useServices();
+  const isScreenTall = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
   const [selectedTier, setSelectedTier] = useState(getSuggestedTier(props));
   const checkout = useMutation({
     mutationFn: (action: 'purchase' | 'restore') =>
@@ -96,8 +101,7 @@ export function PaywallOffer(props: PaywallOfferProps): ReactElement {
         overline={`Lodgepole ${TIER_NAMES[selectedTier]}`}
         title={feature ? FEATURE_HEADINGS[feature] : DEFAULT_HEADING}
       />
-      {/* On a small phone, the failure notice would otherwise cover the plans. */}
-      {!failure && <BenefitList tier={selectedTier} />}
+      {(!failure || isScreenTall) && <BenefitList tier={selectedTier} />}
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
         {PLANS.map((plan) => (
           <PlanOption

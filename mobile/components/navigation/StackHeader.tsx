@@ -1,8 +1,9 @@
 import { SCREEN_MARGIN, SPACING } from '@lodgepole/core/design/layout';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { goBack } from '../../lib/navigation/goBack';
+import { createStyleHook } from '../../lib/theme/theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -13,6 +14,7 @@ interface StackHeaderProps {
 
 /** The fixed top bar of a pushed screen. */
 export function StackHeader({ title, control }: StackHeaderProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" variant="plain" accessibilityLabel="Back" onPress={goBack} />
@@ -24,13 +26,15 @@ export function StackHeader({ title, control }: StackHeaderProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.sm,
+    paddingVertical: SPACING.xs,
     paddingLeft: SPACING.xs,
     paddingRight: SCREEN_MARGIN,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
   title: { flex: 1 },
-});
+}));

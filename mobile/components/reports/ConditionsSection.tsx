@@ -36,7 +36,8 @@ export function ConditionsSection({ trail }: { trail: TrailDetail }): ReactEleme
   const staleness = describeStaleness(trail, nowMs);
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheet, setSheet] = useState<{ failedReport?: ReportUpload } | null>(null);
-  const conditions = summarizeConditions(entries);
+  // A summary of one report would only repeat it.
+  const conditions = entries.length > 1 ? summarizeConditions(entries) : [];
   const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_REPORT_COUNT);
 
   return (

@@ -1,7 +1,6 @@
 import type { Place } from '@lodgepole/core/api/search';
 import type { TrailSummary } from '@lodgepole/core/api/trails';
 import { SPACING } from '@lodgepole/core/design/layout';
-import { formatProximity } from '@lodgepole/core/units/length';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,10 +10,13 @@ import { formatPlaceDetails } from '../../lib/search/placeDisplay';
 import { useServices } from '../../lib/services';
 import { useUnits } from '../../lib/settings/settingsStore';
 import { formatLengthAndGain, formatTrailArea } from '../../lib/trails/trailLabels';
+import { formatDistanceAway } from '../../lib/trails/trailProximity';
 import { DifficultyLabel } from '../trails/DifficultyLabel';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { PLACE_ICONS } from './placeIcons';
+
+const LAST_SPACE = / (?=\S+$)/;
 
 interface ResultRowProps {
   /** The text to emphasize in the name. */
@@ -74,10 +76,11 @@ function emphasizeMatch(name: string, searchText: string): ReactNode {
   ));
 }
 
+/** On two lines, which leaves the name more width. */
 function Distance({ distanceM }: { distanceM: number }): ReactElement {
   return (
     <Text variant="caption" color="textMuted" align="right">
-      {`${formatProximity(distanceM, useUnits())}\naway`}
+      {formatDistanceAway(distanceM, useUnits()).replace(LAST_SPACE, '\n')}
     </Text>
   );
 }

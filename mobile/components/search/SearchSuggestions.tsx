@@ -42,7 +42,13 @@ export function SearchSuggestions({
         >
           <View style={styles.chips}>
             {recentTexts.map((text) => (
-              <Chip key={text} label={text} icon="time-outline" onPress={() => onSearch(text)} />
+              <Chip
+                key={text}
+                label={text}
+                icon="time-outline"
+                numberOfLines={1}
+                onPress={() => onSearch(text)}
+              />
             ))}
           </View>
         </Section>

@@ -1,6 +1,7 @@
 import type { Trail } from '@lodgepole/core/api/trails';
 import { RADIUS, SPACING } from '@lodgepole/core/design/layout';
 import type { LatLon } from '@lodgepole/core/geo/coordinates';
+import { compact } from 'es-toolkit';
 import { memo, type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, PixelRatio, View } from 'react-native';
 
@@ -10,6 +11,7 @@ import {
   formatLengthAndGain,
   formatTrailArea,
   formatTypicalDuration,
+  ROUTE_TYPE_LABELS,
 } from '../../lib/trails/trailLabels';
 import { formatTrailProximity } from '../../lib/trails/trailProximity';
 import { Skeleton } from '../ui/Skeleton';
@@ -41,6 +43,7 @@ export const TrailCard = memo(function TrailCard({
 }: TrailCardProps): ReactElement {
   const styles = useStyles();
   const units = useUnits();
+  const area = trail.areaName ?? formatTrailArea(trail);
   const pressStart = useRef<{ pageX: number; pageY: number }>(null);
 
   function handlePressIn({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
@@ -69,7 +72,7 @@ export const TrailCard = memo(function TrailCard({
           {trail.name}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {trail.areaName ?? formatTrailArea(trail)}
+          {compact([ROUTE_TYPE_LABELS[trail.routeType], area]).join(' · ')}
         </Text>
         <View style={styles.labels}>
           <DifficultyLabel trail={trail} />

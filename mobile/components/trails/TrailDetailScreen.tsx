@@ -53,15 +53,15 @@ function TrailPage({ trail }: { trail: TrailDetail }): ReactElement {
         <TrailFigures trail={trail} />
         <TrailAlerts trail={trail} />
         <TrailProfile trail={trail} onScrub={setScrubDistanceM} />
+        <PhotoGallery trail={trail} />
         <TrailLandSection trail={trail} />
         <ConditionsSection trail={trail} />
-        <PhotoGallery trail={trail} />
+        <RatingSection trail={trail} />
         {trail.trailhead && <TrailheadSection trailhead={trail.trailhead} />}
         <ListGroup>
           <SendToWatchRow buildPath={() => buildTrailGpxPath(trail)} />
           <AskAboutTrailRow trail={trail} />
         </ListGroup>
-        <RatingSection trail={trail} />
       </TrailDetailLayout>
       <TrailTopBar>
         <IconButton

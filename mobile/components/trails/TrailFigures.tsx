@@ -1,13 +1,11 @@
 import type { Trail } from '@lodgepole/core/api/trails';
 import { SPACING } from '@lodgepole/core/design/layout';
-import { getTypicalDurationS } from '@lodgepole/core/trails/typicalDuration';
 import { toDistanceQuantity, toElevationQuantity } from '@lodgepole/core/units/length';
-import { toDurationQuantity } from '@lodgepole/core/units/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnits } from '../../lib/settings/settingsStore';
-import { formatVia } from '../../lib/trails/trailLabels';
+import { formatVia, toTypicalDurationQuantity } from '../../lib/trails/trailLabels';
 import { MetricRow } from '../ui/MetricRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -19,7 +17,7 @@ export function TrailFigures({ trail }: { trail: Trail }): ReactElement {
   const units = useUnits();
   const { lengthM, gainM, routeType, trailhead, viaNames } = trail;
   const gain = gainM === null ? { value: 'Unknown' } : toElevationQuantity(gainM, units);
-  const duration = toDurationQuantity(getTypicalDurationS(trail));
+  const duration = toTypicalDurationQuantity(trail);
   return (
     <View style={styles.figures}>
       <MetricRow

@@ -15,6 +15,7 @@ interface ChipProps {
   /** Use `checkbox` or `radio` where a press changes `isSelected`. */
   role?: 'button' | 'checkbox' | 'radio';
   isDisabled?: boolean;
+  numberOfLines?: number;
   accessibilityLabel?: string;
   onPress?: () => void;
 }
@@ -26,6 +27,7 @@ export function Chip({
   isSelected = false,
   role = 'button',
   isDisabled,
+  numberOfLines,
   accessibilityLabel = label,
   onPress,
 }: ChipProps): ReactElement {
@@ -34,7 +36,13 @@ export function Chip({
   const pill = (
     <View style={[styles.pill, isSelected && styles.selectedPill]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="footnote" weight="semibold" color={color} style={styles.label}>
+      <Text
+        variant="footnote"
+        weight="semibold"
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -68,13 +68,13 @@ export function SegmentedControl<Value extends string | number>({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, scheme }) => ({
   row: { flexDirection: 'row' },
   rowSegment: { flex: 1 },
   track: {
     padding: TRACK_PADDING,
     borderRadius: RADIUS.control + TRACK_PADDING,
-    backgroundColor: colors.surfacePressed,
+    backgroundColor: scheme === 'dark' ? colors.surfaceMuted : colors.surfacePressed,
   },
   segment: {
     minHeight: MIN_TOUCH_TARGET,
@@ -84,5 +84,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  selectedSegment: { borderColor: colors.borderStrong, backgroundColor: colors.surface },
+  // Lighter than the track in both schemes.
+  selectedSegment: {
+    borderColor: colors.borderStrong,
+    backgroundColor: scheme === 'dark' ? colors.borderStrong : colors.surface,
+  },
 }));

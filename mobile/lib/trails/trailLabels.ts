@@ -2,7 +2,8 @@ import type { Difficulty, RouteType, TrailSummary } from '@lodgepole/core/api/tr
 import { STATE_NAMES_BY_CODE } from '@lodgepole/core/geo/states';
 import { getTypicalDurationS } from '@lodgepole/core/trails/typicalDuration';
 import { formatDistance, formatElevation, type UnitSystem } from '@lodgepole/core/units/length';
-import { formatDuration } from '@lodgepole/core/units/time';
+import { formatNumber, formatQuantity, type Quantity } from '@lodgepole/core/units/quantity';
+import { formatDuration, SECONDS_PER_HOUR, toDurationQuantity } from '@lodgepole/core/units/time';
 import { compact } from 'es-toolkit';
 
 export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
@@ -17,6 +18,9 @@ export const ROUTE_TYPE_LABELS: Record<RouteType, string> = {
   out_and_back: 'Out and back',
   point_to_point: 'Point to point',
 };
+
+/** From this estimate on, minutes would be false precision. */
+const MIN_WHOLE_HOURS_DURATION_S = 24 * SECONDS_PER_HOUR;
 
 type TrailFigures = Pick<TrailSummary, 'lengthM' | 'gainM'>;
 
@@ -45,9 +49,24 @@ export function formatLengthAndGain({ lengthM, gainM }: TrailFigures, units: Uni
   return gainM === null ? length : `${length} · ${formatElevation(gainM, units)}`;
 }
 
+function toWholeHoursQuantity(durationS: number): Quantity {
+  return { value: formatNumber(durationS / SECONDS_PER_HOUR), unit: 'h' };
+}
+
+export function toTypicalDurationQuantity(trail: TrailFigures): Quantity {
+  const durationS = getTypicalDurationS(trail);
+  return durationS < MIN_WHOLE_HOURS_DURATION_S
+    ? toDurationQuantity(durationS)
+    : toWholeHoursQuantity(durationS);
+}
+
 /** `6 h 10 min`, with a plus sign where `gainM` is null and the time is a lower bound. */
 export function formatTypicalDuration(trail: TrailFigures): string {
-  const duration = formatDuration(getTypicalDurationS(trail));
+  const durationS = getTypicalDurationS(trail);
+  const duration =
+    durationS < MIN_WHOLE_HOURS_DURATION_S
+      ? formatDuration(durationS)
+      : formatQuantity(toWholeHoursQuantity(durationS));
   return trail.gainM === null ? `${duration}+` : duration;
 }
 

@@ -46,6 +46,7 @@ beforeEach(() => {
 
 describe('the cards', () => {
   it.each([
+    'Out and back',
     'Desolation Wilderness',
     'Hard',
     '4.8',

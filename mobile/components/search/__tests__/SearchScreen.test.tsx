@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
+import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { delay, range } from 'es-toolkit';
 import { router } from 'expo-router';
@@ -66,6 +67,21 @@ it('lists trails before places', async () => {
     'Trails',
     'Places',
   ]);
+});
+
+it.each([
+  [0, 'You’re here'],
+  [1609, '1.0 mi away'],
+])('labels a trail at %i m from the hiker "%s"', async (distanceM, expectedText) => {
+  jest.mocked(searchCatalog).mockResolvedValue({ trails: [buildTrail({ distanceM })], places: [] });
+  const services = createTestServices();
+  services.location.foregroundPermission.setState('granted');
+  await services.location.emitFixes([{ lat: 39, lon: -120, timeMs: 0, altM: null, accuracyM: 5 }]);
+  await renderWithServices(<SearchScreen />, services);
+
+  await searchFor('summit');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('reveals the remaining trails on Show more', async () => {

@@ -31,6 +31,7 @@ describe('the figures', () => {
   it.each([
     [{ routeType: 'out_and_back' }, 'Round trip: 6.2 mi'],
     [{ routeType: 'point_to_point' }, 'One way: 6.2 mi'],
+    [{ lengthM: 352_000 }, 'Typical time: 90 h'],
     [{ gainM: null, elevationProfile: [] }, 'Elevation gain: Unknown'],
   ])('of a trail with %j include "%s"', async (overrides, label) => {
     await renderTrail(overrides);

@@ -11,6 +11,8 @@ import { buildWalkedGpxPath, exportGpxFile, importGpxFile, insertHikes } from '.
 
 async function openMyHikesWith(page: Page, overrides: Partial<Hike> = {}) {
   const storedHike = buildStoredHike(overrides);
+  // The app opens an unsaved hike that it finds while it starts.
+  await page.getByText('No routes yet').waitFor();
   await insertHikes(page, [storedHike]);
   await page.getByRole('tab', { name: 'Hikes' }).click();
   return storedHike;

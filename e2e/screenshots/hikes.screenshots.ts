@@ -69,6 +69,8 @@ test('hike summary', async ({ app, page, capture, captureWithKeyboard }) => {
 
   const retryButton = page.getByRole('button', { name: 'Try again' });
   await app.open('/plan', { permissions: { health: 'denied' } });
+  // The app opens an unsaved hike that it finds while it starts.
+  await page.getByText('No routes yet').waitFor();
   await insertHikes(page, [
     buildTrailHike(await app.findTrail('Mount Kestrel'), {
       state: 'finished',

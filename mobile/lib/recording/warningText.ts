@@ -23,13 +23,13 @@ export const WARNING_TEXTS = {
     title: 'Moving again?',
     body: 'Recording and check-in are still paused. Resume to turn them back on.',
   },
-  offRoute: {
-    title: 'You’re off the route',
-    body: 'Check the map to find your way back to it.',
-  },
   noFix: {
     title: 'No GPS signal',
     body: 'Your track has a gap until your phone can see more of the sky.',
+  },
+  offRoute: {
+    title: 'You’re off the route',
+    body: 'Check the map to find your way back to it.',
   },
   fastTravel: {
     title: 'Moving too fast for a hike',

@@ -53,6 +53,17 @@ describe('warnings', () => {
     expect(scheduleNotification.mock.calls.filter(([{ id }]) => id === 'offRoute')).toHaveLength(1);
   });
 
+  it('put a lost GPS signal before a departure that may be out of date', async () => {
+    const { services, hiker } = await startRecording(RIDGE_COURSE);
+    await hiker.walk(100);
+    await hiker.setPosition(offsetCoordinate(80, 100));
+    await hiker.standStill(60);
+
+    services.clock.advanceTime(MS_PER_MINUTE);
+
+    expect(listWarnings(services)).toEqual(['noFix', 'offRoute']);
+  });
+
   it('keep a lost GPS signal when the others are dismissed', async () => {
     const { services } = await startRecording();
     services.location.backgroundPermission.setState('denied');

@@ -59,9 +59,9 @@ export const STATE_NAMES_BY_CODE: Record<string, string> = {
 };
 
 const STATE_CODES_BY_NAME = new Map(
-  Object.entries(STATE_NAMES_BY_CODE).map(([code, name]) => [name, code]),
+  Object.entries(STATE_NAMES_BY_CODE).map(([code, name]) => [name.toLowerCase(), code]),
 );
 
 export function findStateCode(stateName: string): string | null {
-  return STATE_CODES_BY_NAME.get(stateName) ?? null;
+  return STATE_CODES_BY_NAME.get(stateName.trim().toLowerCase()) ?? null;
 }

@@ -21,6 +21,9 @@ import { PlannerToolbar, TOOLBAR_HEIGHT } from './PlannerToolbar';
 /** Shows about 3 miles across, with every path. */
 const OPENING_ZOOM = 12.2;
 
+/** Keeps a framed stop above the map's credits, which can take four lines. */
+const BOTTOM_CLEARANCE = 44;
+
 /** Frames the route, else its only stop, else `fallbackCenter`. */
 function getCamera({ draft, routing }: Planner, fallbackCenter: LatLon | null): CameraTarget {
   const { stops } = draft.request;
@@ -51,16 +54,17 @@ export function PlannerMap({
   const overlays = usePlannerOverlays(planner, scrub);
   const userOverlay = useMemo(() => userLocation && buildUserOverlay(userLocation), [userLocation]);
   const camera = getCamera(planner, center);
+  const framePaddingBottom = paddingBottom + BOTTOM_CLEARANCE;
 
   // The first camera is provisional until a reopened draft has its line, or a new one a location.
   const hasFinalCamera =
     planner.markers.length > 1 ? planner.routing.result !== null : center !== null;
-  const isCameraProvisional = useRef(!hasFinalCamera);
+  const isCameraProvisional = useRef(true);
   useEffect(() => {
     if (!isCameraProvisional.current || !hasFinalCamera) return;
     isCameraProvisional.current = false;
-    ref.current?.moveCamera(camera);
-  }, [camera, hasFinalCamera, ref]);
+    ref.current?.moveCamera(camera, { padding: { bottom: framePaddingBottom } });
+  }, [camera, framePaddingBottom, hasFinalCamera, ref]);
 
   function keepCamera(): void {
     isCameraProvisional.current = false;
@@ -88,7 +92,12 @@ export function PlannerMap({
         onPress={handlePress}
         onGestureStart={keepCamera}
       />
-      <PlannerToolbar planner={planner} onRecenter={() => ref.current?.moveCamera(camera)} />
+      <PlannerToolbar
+        planner={planner}
+        onRecenter={() =>
+          ref.current?.moveCamera(camera, { padding: { bottom: framePaddingBottom } })
+        }
+      />
     </View>
   );
 }

@@ -128,7 +128,7 @@ export function TripPlanForm({ previousRequest, onPlanned }: TripPlanFormProps):
         </Section>
         <IntroCard
           title="What you’ll get"
-          message="A hike on real trails for each day, kept on your phone for when there’s no signal."
+          message="A hike on real trails for each day. Open each one to save its map before you go."
         />
       </ScreenContent>
       <ActionBar>

@@ -24,6 +24,7 @@ import { getCatalogVersionStore } from '../../../lib/catalog/catalogVersion';
 import { getLandLayerStore } from '../../../lib/land/landLayerStore';
 import { getLandProvider } from '../../../lib/land/landProvider';
 import { useMapInspector } from '../../../lib/layers/useMapInspector';
+import { requestPermission } from '../../../lib/permissions/usePermission';
 import { LayeredMap } from '../../layers/LayeredMap';
 import { MapLayersSheet } from '../../layers/MapLayersSheet';
 import { CurrentLandBadge } from '../CurrentLandBadge';
@@ -65,6 +66,7 @@ const provider = {
 
 async function renderOnPro(element: ReactElement, services = createTestServices()) {
   await cacheEntitlement(services, { tier: 'pro', activeUntil: null });
+  await requestPermission(services.location.foregroundPermission);
   await getLandLayerStore(services).hydration;
   getLandLayerStore(services).setState({ isOn: true });
   return renderWithServices(element, services);

@@ -1,4 +1,4 @@
-import { SPACING } from '@lodgepole/core/design/layout';
+import { MIN_TOUCH_TARGET, SPACING } from '@lodgepole/core/design/layout';
 import { getBbox } from '@lodgepole/core/geo/bbox';
 import { toPosition } from '@lodgepole/core/geo/coordinates';
 import { CONTINENTAL_US_BBOX } from '@lodgepole/core/map/camera';
@@ -46,7 +46,10 @@ export function RecorderMap({ inspector, padding }: RecorderMapProps): ReactElem
   function showWholeHike(): void {
     const positions = compact([...listVertices(blocks), fix]).map(toPosition);
     setIsTracking(false);
-    mapRef.current?.moveCamera({ bbox: getBbox([...positions, ...(course?.positions ?? [])]) });
+    mapRef.current?.moveCamera(
+      { bbox: getBbox([...positions, ...(course?.positions ?? [])]) },
+      { padding: { right: MIN_TOUCH_TARGET } },
+    );
   }
 
   const overviewBbox = useMemo(

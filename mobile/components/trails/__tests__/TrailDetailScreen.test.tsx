@@ -1,4 +1,5 @@
 import { describe, expect, it, jest } from '@jest/globals';
+import { createTestServices } from '@lodgepole/dev/fakes/testServices';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
@@ -6,6 +7,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { buildTrail } from '../../../__tests__/support/catalogFixtures';
 import { layOutMaps } from '../../../__tests__/support/layOutMaps';
 import { renderWithServices } from '../../../__tests__/support/renderWithServices';
+import { requestPermission } from '../../../lib/permissions/usePermission';
 import { loadTrail } from '../../../lib/trails/trailRepository';
 import { TrailDetailScreen } from '../TrailDetailScreen';
 import { TrailMapScreen } from '../TrailMapScreen';
@@ -14,9 +16,15 @@ jest.mock('expo-router', () => jest.requireActual('../../../__tests__/support/ro
 jest.mock('../../../lib/trails/trailRepository');
 jest.mocked(useLocalSearchParams).mockReturnValue({ id: 'summit' });
 
+async function renderScreen(element = <TrailDetailScreen />) {
+  const services = createTestServices();
+  await requestPermission(services.location.foregroundPermission);
+  return renderWithServices(element, services);
+}
+
 async function renderTrail(overrides = {}, element = <TrailDetailScreen />) {
   jest.mocked(loadTrail).mockResolvedValue(buildTrail(overrides));
-  const services = await renderWithServices(element);
+  const services = await renderScreen(element);
   await screen.findByText('Summit Trail');
   return services;
 }
@@ -96,7 +104,7 @@ describe('without a trail', () => {
   it('shows a skeleton while it loads', async () => {
     jest.mocked(loadTrail).mockReturnValue(new Promise(noop));
 
-    await renderWithServices(<TrailDetailScreen />);
+    await renderScreen();
 
     expect(screen.getByLabelText('Loading trail')).toBeOnTheScreen();
   });
@@ -104,7 +112,7 @@ describe('without a trail', () => {
   it('says when the catalog does not have it', async () => {
     jest.mocked(loadTrail).mockResolvedValue(null);
 
-    await renderWithServices(<TrailDetailScreen />);
+    await renderScreen();
 
     expect(await screen.findByText('Trail not found')).toBeOnTheScreen();
   });
@@ -114,7 +122,7 @@ describe('without a trail', () => {
       .mocked(loadTrail)
       .mockRejectedValueOnce(new Error('timeout'))
       .mockResolvedValue(buildTrail());
-    await renderWithServices(<TrailDetailScreen />);
+    await renderScreen();
 
     await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 

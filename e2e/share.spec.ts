@@ -89,3 +89,13 @@ test('the watcher page shows the end of a share even when its map cannot load', 
 
   await expect(watcher.getByRole('heading', { level: 1 })).toHaveText('Sharing has ended');
 });
+
+test('a tap on the SOS notification opens the share', async ({ app, page, link: _link }) => {
+  await holdSos(page);
+  await page.getByRole('heading', { name: 'SOS sent' }).waitFor();
+  await app.restart('/settings');
+
+  await page.evaluate(() => window.preview.services.notifications.tapNotification('sos'));
+
+  await expect(page.getByRole('heading', { name: 'SOS sent' })).toBeVisible();
+});

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 
+import { useNotificationNavigation } from '../../lib/notifications/useNotificationNavigation';
 import { useSetting } from '../../lib/settings/settingsStore';
 import { useTheme } from '../../lib/theme/theme';
 import { AlertSync } from '../alerts/AlertSync';
@@ -17,6 +18,7 @@ export function RootLayout(): ReactElement {
   const isDark = scheme === 'dark';
 
   useEffect(() => SplashScreen.hide(), []);
+  useNotificationNavigation();
 
   return (
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>

@@ -52,8 +52,8 @@ export async function updateCheckIn(services: Services, fixes: Fix[]): Promise<v
   await syncCheckInAlarm(services);
 }
 
-/** Restarts the timer when the hiker answers from a notification or changes the settings. */
-export async function watchCheckInInputs(services: Services): Promise<void> {
+/** Restarts the timer when the hiker changes the settings. */
+export async function watchCheckInSettings(services: Services): Promise<void> {
   const settingsStore = getSettingsStore(services);
   // Loading the stored settings is not a change, and must not reset a stored deadline.
   await settingsStore.hydration;
@@ -62,8 +62,5 @@ export async function watchCheckInInputs(services: Services): Promise<void> {
       current.isCheckInEnabled !== previous.isCheckInEnabled ||
       current.checkInIntervalMin !== previous.checkInIntervalMin;
     if (hasChanged) void restartCheckIn(services);
-  });
-  services.notifications.watchResponses(({ action }) => {
-    if (action === 'confirm') void answerCheckIn(services);
   });
 }

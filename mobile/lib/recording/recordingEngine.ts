@@ -1,8 +1,9 @@
 import { MS_PER_SECOND } from '@lodgepole/core/units/time';
 
-import { recoverCheckIn, watchCheckInInputs } from '../checkIn/checkInTimer';
+import { recoverCheckIn, watchCheckInSettings } from '../checkIn/checkInTimer';
 import { runFixConsumers } from '../location/fixConsumers';
 import { syncLocationUpdates } from '../location/locationUpdates';
+import { watchNotificationResponses } from '../notifications/notificationResponses';
 import type { Services } from '../services';
 import { getPhoneStatusStore, refreshPhoneStatus } from './phoneStatus';
 import { getRecordingStore, isHikeInProgress } from './recordingStore';
@@ -41,7 +42,8 @@ export function startRecordingEngine(
 
   recoverHike(services, startMs);
   recoverCheckIn(services);
-  void watchCheckInInputs(services);
+  // An answer from a notification restarts the timer, which needs the stored settings.
+  void watchCheckInSettings(services).then(() => watchNotificationResponses(services));
   manageStepWatcher(services);
   services.system.watchForeground(() => {
     // Android refuses to start updates from the background, so an earlier start can have failed.

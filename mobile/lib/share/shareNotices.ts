@@ -5,16 +5,20 @@ import { dismissNotice, showNotice } from '../notifications/notices';
 import type { Services } from '../services';
 import { getActiveShare } from './shareStore';
 
-const SOS_NOTICE_ID = 'sos';
-const RETURN_REMINDER_ID = 'return-reminder';
+export const SHARE_NOTICE_IDS = {
+  sos: 'sos',
+  returnReminder: 'return-reminder',
+  timeout: 'share-timed-out',
+};
+
 const RETURN_REMINDER_LEAD_MIN = 15;
 
 /** Tells a hiker whose phone is in a pocket whether SOS has gone out. It never rejects. */
 export function syncSosNotice(services: Services): Promise<void> {
   const sos = getActiveShare(services)?.sos;
-  if (!sos?.isActive) return dismissNotice(services, SOS_NOTICE_ID);
+  if (!sos?.isActive) return dismissNotice(services, SHARE_NOTICE_IDS.sos);
   return showNotice(services, {
-    id: SOS_NOTICE_ID,
+    id: SHARE_NOTICE_IDS.sos,
     title: sos.isAcknowledged ? 'SOS sent to your share link' : 'SOS: Not sent yet',
     body: SOS_DISCLAIMER,
   });
@@ -22,20 +26,20 @@ export function syncSosNotice(services: Services): Promise<void> {
 
 /** Gives a hiker who is only running late the time to prevent a false alarm. It never rejects. */
 export async function syncReturnReminder(services: Services): Promise<void> {
-  await dismissNotice(services, RETURN_REMINDER_ID);
+  await dismissNotice(services, SHARE_NOTICE_IDS.returnReminder);
   const expectedReturnAtMs = getActiveShare(services)?.expectedReturnAtMs;
   if (!expectedReturnAtMs) return;
   const deliverAtMs = expectedReturnAtMs - RETURN_REMINDER_LEAD_MIN * MS_PER_MINUTE;
   if (deliverAtMs <= services.clock.getNowMs()) return;
   try {
     await services.notifications.scheduleNotification({
-      id: RETURN_REMINDER_ID,
+      id: SHARE_NOTICE_IDS.returnReminder,
       kind: 'notice',
       title: `You’re due back in ${RETURN_REMINDER_LEAD_MIN} minutes`,
       body: 'Stop sharing or change your return time, or your contacts will see Overdue.',
       deliverAtMs,
     });
   } catch (error) {
-    console.warn(`Notification ${RETURN_REMINDER_ID} failed`, error);
+    console.warn(`Notification ${SHARE_NOTICE_IDS.returnReminder} failed`, error);
   }
 }

@@ -10,6 +10,7 @@ import { getFixIntervalMs } from './fixQueue';
 import { releaseShare } from './releaseShare';
 import { createSendScheduler } from './sendScheduler';
 import { isShareEndedError, postToShare } from './shareApi';
+import { SHARE_NOTICE_IDS } from './shareNotices';
 import {
   type ActiveShare,
   getActiveShare,
@@ -41,7 +42,7 @@ async function closeTimedOutShare(services: Services, shareId: string): Promise<
   updateShareState(services, { share: null, timedOutShare: share });
   await releaseShare(services);
   await showNotice(services, {
-    id: 'share-timed-out',
+    id: SHARE_NOTICE_IDS.timeout,
     title: 'Live share has ended',
     body: 'Your contacts no longer get anything from you. Open Safety to start again.',
   });

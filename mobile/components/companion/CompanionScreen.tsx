@@ -5,7 +5,7 @@ import type { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useHasFeature } from '../../lib/billing/useTier';
-import { identifyPhoto } from '../../lib/companion/identifications';
+import { identifyPhoto, useHasIdentifications } from '../../lib/companion/identifications';
 import { getNarrationStore } from '../../lib/companion/narrationStore';
 import { useAsk } from '../../lib/companion/useAsk';
 import { useDictation } from '../../lib/companion/useDictation';
@@ -33,17 +33,18 @@ import { PhotoButtons } from './PhotoButtons';
 import { QuestionForm } from './QuestionForm';
 
 export function CompanionScreen(): ReactElement {
+  return <Screen>{useHasFeature('companion') ? <CompanionTools /> : <LockedCompanion />}</Screen>;
+}
+
+/** Finds stay available after the tier has lapsed. */
+function LockedCompanion(): ReactElement {
+  const hasFinds = useHasIdentifications();
   return (
-    <Screen>
-      {useHasFeature('companion') ? (
-        <CompanionTools />
-      ) : (
-        <ScreenContent>
-          <TabHeader overline="Around you" title="Companion" />
-          <LockedAiFeature feature="companion" />
-        </ScreenContent>
-      )}
-    </Screen>
+    <ScreenContent>
+      <TabHeader overline="Around you" title="Companion" />
+      {hasFinds && <FindsSection />}
+      <LockedAiFeature feature="companion" />
+    </ScreenContent>
   );
 }
 

@@ -27,7 +27,7 @@ const PAGE_SIZE = 10;
 const THUMBNAIL_SIZE = 56;
 
 /** Past identifications. */
-export function FindsSection({ onDelete }: { onDelete: (id: string) => void }): ReactElement {
+export function FindsSection({ onDelete }: { onDelete?: (id: string) => void }): ReactElement {
   const services = useServices();
   const { data: identifications, isError, refetch } = useIdentifications();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -35,7 +35,7 @@ export function FindsSection({ onDelete }: { onDelete: (id: string) => void }): 
 
   function handleDelete(id: string): void {
     setOpenedFind(null);
-    onDelete(id);
+    onDelete?.(id);
     void deleteIdentification(services, id);
   }
 

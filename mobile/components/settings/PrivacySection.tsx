@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { useHasIdentifications } from '../../lib/companion/identifications';
+import { FindsRow } from '../companion/FindsRow';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
 export function PrivacySection(): ReactElement {
+  const hasFinds = useHasIdentifications();
   return (
     <Section title="Privacy">
       <ListGroup>
@@ -32,6 +35,7 @@ export function PrivacySection(): ReactElement {
           title="AI features"
           subtitle="Our AI provider gets your question, Identify photo or hike’s name and figures, with your approximate location. A recap sends us the track. We store none of it, and your voice never leaves this phone."
         />
+        {hasFinds && <FindsRow />}
       </ListGroup>
     </Section>
   );

@@ -104,3 +104,8 @@ export async function deleteIdentification(services: Services, id: string): Prom
   }
   await getQueryClient(services).invalidateQueries({ queryKey: QUERY_KEY });
 }
+
+export function useHasIdentifications(): boolean {
+  const { data: identifications = [] } = useIdentifications();
+  return identifications.length > 0;
+}

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import type { FakeServices } from '@lodgepole/dev/fakes/services';
 import { createTestServices } from '@lodgepole/dev/fakes/testServices';
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import axios from 'axios';
 
 import {
@@ -59,6 +59,17 @@ describe('Companion', () => {
     await takeIdentifyPhoto();
 
     expect(await screen.findByText('Never eat or handle based on this app.')).toBeOnTheScreen();
+  });
+
+  it('keeps the finds after the tier lapses', async () => {
+    request.mockResolvedValue({ status: 200, data: MUSHROOM_RESULT });
+    await takeIdentifyPhoto();
+    await screen.findByTestId('find-row');
+
+    await act(async () => services.billing.setTier('free'));
+
+    expect(await screen.findByRole('button', { name: 'Unlock with Pro + AI' })).toBeOnTheScreen();
+    expect(screen.getByTestId('find-row')).toBeOnTheScreen();
   });
 
   it('explains a denied camera', async () => {

@@ -138,7 +138,10 @@ export type PeaksResponse = z.infer<typeof peaksResponseSchema>;
 export const planRequestSchema = z.object({
   /** A `Place` from search fits. Without `bbox`, the region is the area around the point. */
   region: latLonSchema.extend({
-    name: z.string().max(MAX_NAME_LENGTH),
+    name: z
+      .string()
+      .max(MAX_NAME_LENGTH)
+      .refine((name) => !name.includes('\0'), { error: 'expected no NUL character' }),
     bbox: bboxSchema.nullish(),
   }),
   dayCount: z.int().min(1).max(MAX_PLAN_DAY_COUNT),

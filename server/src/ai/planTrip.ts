@@ -4,7 +4,7 @@ import { getBboxAround } from '@lodgepole/core/geo/bbox';
 import { sumBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
-import { listTrailsByLengthFit } from '../trails/queries';
+import { listTrailsByFit } from '../trails/queries';
 import type { AiDependencies } from './aiDependencies';
 import { roundLatLon, toTrailFacts } from './facts';
 import { ModelError } from './model/languageModel';
@@ -43,7 +43,8 @@ function listCandidates(
   { database, catalog }: AiDependencies,
   { region, distancePerDayM, difficulty }: PlanRequest,
 ): Promise<Trail[]> {
-  return listTrailsByLengthFit(database, catalog, distancePerDayM, {
+  const preferences = { areaName: region.name, targetLengthM: distancePerDayM };
+  return listTrailsByFit(database, catalog, preferences, {
     bbox: region.bbox ?? getBboxAround(region, POINT_REGION_RADIUS_M),
     difficulty: getDifficultyFilter(difficulty),
     minLengthM: distancePerDayM / MAX_TRAIL_COUNT_PER_DAY,

@@ -92,14 +92,25 @@ export function listTrailsInBbox(
   return selectTrailsInBbox(database, catalog, query, sql`length_m DESC`);
 }
 
-/** Round trips with a known trailhead and gain come first, then those closest to `targetLengthM`. */
-export async function listTrailsByLengthFit(
+/**
+ * Prefers, in this order: trails inside the park or forest `areaName` if there is one, round trips
+ * with a known trailhead and gain, and lengths close to `targetLengthM`.
+ */
+export async function listTrailsByFit(
   database: Database,
   catalog: Catalog,
-  targetLengthM: number,
+  { areaName, targetLengthM }: { areaName: string; targetLengthM: number },
   query: TrailsInBboxQuery,
 ): Promise<Trail[]> {
+  const areaGeometry = sql`(
+    SELECT geom
+    FROM ${catalog.getTable('named_areas')} AS area
+    WHERE area.name = ${areaName} AND area.geom && ${buildEnvelope(query.bbox)}
+    ORDER BY ST_Area(area.geom) DESC
+    LIMIT 1
+  )`;
   const order = sql`
+    ST_Intersects(${areaGeometry}, trails.centroid) DESC,
     has_trailhead DESC,
     route_type = 'point_to_point',
     gain_m IS NULL,

@@ -10,6 +10,7 @@ import {
   SKYLINE_DRAWING,
 } from '../support/companion';
 import { buildTrailHike, insertHikes } from '../support/hikes';
+import { delayRequests } from '../support/network';
 import { test } from '../support/screenshots';
 
 function pressButton(page: Page, name: string | RegExp) {
@@ -43,6 +44,12 @@ test('identify', async ({ app, page, capture }) => {
   await page.route('**/ai/identify', () => undefined);
   await pressButton(page, 'Try again');
   await capture('companion-pending');
+
+  await page.evaluate(() => window.preview.services.billing.setTier('free'));
+  await app.restart('/settings');
+  await pressButton(page, /^Your finds/);
+  await page.getByTestId('find-row').first().waitFor();
+  await capture('companion-lapsed');
 });
 
 test('narration and ask', async ({ app, hiker, page, capture, captureWithKeyboard }) => {
@@ -87,8 +94,10 @@ test('peaks', async ({ app, page, capture }) => {
   await pressButton(page, 'West');
   await page.getByText('The answer is unavailable').waitFor();
   await capture('peaks-error');
-  await page.unroute('**/ai/peaks');
+  const releaseRequests = await delayRequests(page, '**/ai/peaks');
   await pressButton(page, 'Try again');
+  await capture('peaks-pending');
+  releaseRequests();
   await page.getByText('In this view').waitFor();
   await capture('peaks');
 });
@@ -121,7 +130,10 @@ test('trip plan', async ({ app, page, capture, captureWithKeyboard }) => {
   await capture('trip-plan-offline');
   await app.goOnline();
 
+  const releaseRequests = await delayRequests(page, '**/ai/plan');
   await pressButton(page, 'Plan my trip');
+  await capture('trip-plan-pending');
+  releaseRequests();
   await page.getByRole('heading', { name: 'Day 1' }).waitFor();
   await capture('trip-plan');
 
@@ -143,7 +155,10 @@ test('recap', async ({ app, page, capture }) => {
   await page.getByText('The answer is unavailable').scrollIntoViewIfNeeded();
   await capture('hike-recap-unavailable');
   await configureStandIn(page, app, { outcome: 'answer' });
+  const releaseRequests = await delayRequests(page, '**/ai/recap');
   await pressButton(page, 'Try again');
+  await capture('hike-recap-pending');
+  releaseRequests();
   await page.getByTestId('recap-card').scrollIntoViewIfNeeded();
   await capture('hike-recap');
 });

@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import { API_URL } from '../support/environment';
 import { moveMapTo, PRIVATE_INHOLDING, turnOnLandLayer } from '../support/land';
 import { pressMap } from '../support/map';
+import { delayRequests } from '../support/network';
 import { test } from '../support/screenshots';
 
 const POINT_URL = `${API_URL}/land/point?*`;
@@ -65,6 +66,12 @@ test('land layer', async ({ app, hiker, page, capture }) => {
 test('land cards', async ({ app, hiker, page, capture }) => {
   await app.open('/', { tier: 'pro' });
   await turnOnLandLayer(page);
+  await page.evaluate(() => window.preview.hiker.store.setState({ hasGpsSignal: false }));
+  await hiker.standStill(420);
+  await page.getByText(/^Last GPS fix/).waitFor();
+  await capture('land-map-stale-position');
+
+  await page.evaluate(() => window.preview.hiker.store.setState({ hasGpsSignal: true }));
   for (const [kind, point] of Object.entries(POINTS_BY_KIND)) {
     await moveMapTo({ page, hiker }, point);
     await pressMap(page, point);
@@ -92,8 +99,10 @@ test('land along a trail', async ({ app, hiker, page, capture }) => {
   await page.getByRole('button', { name: 'Check again' }).scrollIntoViewIfNeeded();
   await capture('trail-land-error');
 
-  await page.unroute(TRAIL_LAND_URL);
+  const releaseRequests = await delayRequests(page, TRAIL_LAND_URL);
   await page.getByRole('button', { name: 'Check again' }).click();
+  await capture('trail-land-loading');
+  releaseRequests();
   await page.getByText('Boundaries are approximate').scrollIntoViewIfNeeded();
   await capture('trail-land');
   await page.getByRole('button', { name: 'Open full map' }).click();

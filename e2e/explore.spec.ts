@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { dragBy, searchFromMap, swipeCarousel } from './support/explore';
+import { moveMapTo, PRIVATE_INHOLDING } from './support/land';
 import { expect, test } from './support/fixtures';
 import { getMapCamera, pressMap, queryRenderedFeatures, waitForMapIdle } from './support/map';
 
@@ -161,4 +162,14 @@ test('with location denied, the Map shows the continental US and a link to setti
   const { center, zoom } = await getMapCamera(page);
   expect(center.lon).toBeCloseTo(-96, 0);
   expect(zoom).toBeLessThan(3);
+});
+
+test('moving the map offline replaces the cards with a message', async ({ app, hiker, page }) => {
+  await app.open();
+  await page.getByTestId('trail-card').first().waitFor();
+  await app.goOffline();
+
+  await moveMapTo({ page, hiker }, PRIVATE_INHOLDING);
+
+  await expect(page.getByText('No trails are saved here')).toBeVisible();
 });

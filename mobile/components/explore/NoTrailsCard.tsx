@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../lib/network/connectivityStore';
 import { useExplore } from '../../lib/trails/exploreStore';
 import { EMPTY_FILTER_SELECTION, hasActiveFilter } from '../../lib/trails/trailFilters';
-import { useTrailCards } from '../../lib/trails/useTrailCards';
+import type { TrailCards } from '../../lib/trails/useTrailCards';
 import { TRAIL_CARD_HEIGHT, TrailCardSkeleton } from '../trails/TrailCard';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
@@ -15,9 +15,11 @@ import { Text } from '../ui/Text';
 import { type Action, TextButton } from '../ui/TextButton';
 import type { Tone } from '../ui/tone';
 
-/** Takes the place of the trail cards, at their size, and says why there are none. */
-export function NoTrailsCard(): ReactElement {
-  const cards = useTrailCards();
+/**
+ * Replaces the trail cards, at their size, and says why there are none. `cards` is a prop because a
+ * failed query runs again for each observer that mounts, which here would loop.
+ */
+export function NoTrailsCard({ cards }: { cards: TrailCards }): ReactElement {
   const isOnline = useIsOnline();
   const center = useExplore((state) => state.center);
   const filterSelection = useExplore((state) => state.filterSelection);

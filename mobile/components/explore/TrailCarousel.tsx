@@ -14,7 +14,8 @@ import { NoTrailsCard } from './NoTrailsCard';
 
 export function TrailCarousel(): ReactElement {
   const { haptics } = useServices();
-  const { trails } = useTrailCards();
+  const cards = useTrailCards();
+  const { trails } = cards;
   const selectedTrail = useSelectedTrail(trails);
   const userLocation = useUserLocation();
   const selectCard = useExplore((state) => state.selectCard);
@@ -28,7 +29,7 @@ export function TrailCarousel(): ReactElement {
   if (!selectedTrail) {
     return (
       <View style={styles.message}>
-        <NoTrailsCard />
+        <NoTrailsCard cards={cards} />
       </View>
     );
   }

@@ -11,7 +11,8 @@ import { TrailCard } from '../trails/TrailCard';
 import { NoTrailsCard } from './NoTrailsCard';
 
 export function TrailList(): ReactElement {
-  const { trails } = useTrailCards();
+  const cards = useTrailCards();
+  const { trails } = cards;
   const userLocation = useUserLocation();
   const openCard = useOpenCard();
   return (
@@ -24,7 +25,7 @@ export function TrailList(): ReactElement {
       renderItem={({ item }: { item: Trail }) => (
         <TrailCard trail={item} userLocation={userLocation} onPress={openCard} />
       )}
-      ListEmptyComponent={NoTrailsCard}
+      ListEmptyComponent={<NoTrailsCard cards={cards} />}
       initialNumToRender={6}
       windowSize={3}
       contentContainerStyle={styles.list}

@@ -9,7 +9,7 @@ import { useNearbyTrails, useTrail } from './trailQueries';
 
 const CARD_LIMIT = 30;
 
-interface TrailCards {
+export interface TrailCards {
   trails: Trail[];
   isLoading: boolean;
   hasFailed: boolean;

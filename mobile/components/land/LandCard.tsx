@@ -95,6 +95,7 @@ function LegendCard(hostProps: MapCardHostProps): ReactElement {
         />
       }
       contentKey="legend"
+      isInitiallyExpanded
       footnote="Open land has a color and no pattern."
     >
       <LandLegend />

@@ -33,6 +33,7 @@ interface MapCardProps extends MapCardHostProps, PropsWithChildren {
   contentKey: string;
   /** The source or the limits of the data. It stays in view below the content. */
   footnote?: string;
+  isInitiallyExpanded?: boolean;
 }
 
 /** A card at the bottom of a map. It is not modal, so the hiker can go on tapping the map. */
@@ -41,13 +42,14 @@ export function MapCard({
   heading,
   contentKey,
   footnote,
+  isInitiallyExpanded = false,
   bottomInset,
   onClose,
   onHeightChange,
   children,
 }: MapCardProps): ReactElement {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const maxCollapsedHeight = MAX_COLLAPSED_CONTENT_HEIGHT * useTextScale();
@@ -91,6 +93,7 @@ export function MapCard({
       </GestureDetector>
       <ScrollView
         key={contentKey}
+        tabIndex={0}
         style={!isExpanded && { maxHeight: maxCollapsedHeight }}
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}

@@ -94,7 +94,11 @@ export function Sheet({
               />
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer !== undefined && (

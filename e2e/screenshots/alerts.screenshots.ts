@@ -13,7 +13,7 @@ const REFRESH_DURATION_MS = 4 * 60 * 1000;
 const OFFLINE_DURATION_MS = 3 * 60 * 60 * 1000;
 
 /** Under the sample smoke and air quality, away from any trail. */
-const SMOKE_POINT = { lat: 44.756, lon: -114.68 };
+const SMOKE_POINT = { lat: 44.756, lon: -114.7 };
 
 async function overrideAlerts(page: Page, change: (body: AlertsResponse) => object) {
   await page.unroute(ALERTS_URL);

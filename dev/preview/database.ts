@@ -9,8 +9,8 @@ import * as indexedDb from 'idb-keyval';
 
 const SQLITE_MODULE_URL = '/vendor/sqlite3.mjs';
 const STORAGE_KEY = 'lodgepole.db';
-/** A save copies the whole database, so its cost grows with the stored hikes. */
-const SAVE_INTERVAL_MS = 2000;
+/** A save copies the whole database. A longer interval would lose writes when the tab closes. */
+const SAVE_INTERVAL_MS = 250;
 
 export interface BrowserDatabase extends SqlDatabase {
   /** Resolves when every write so far is in IndexedDB. */

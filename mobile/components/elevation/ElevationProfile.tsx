@@ -9,7 +9,7 @@ import { type ProfileSample, sampleProfile } from '../../lib/elevation/profileSa
 import { useUnits } from '../../lib/settings/settingsStore';
 import { Text } from '../ui/Text';
 import { CompactTextScale } from '../ui/textScale';
-import { ProfilePlot } from './ProfilePlot';
+import { GRID_LABEL_WIDTH, ProfilePlot } from './ProfilePlot';
 import { Scrubber } from './Scrubber';
 
 const PLOT_HEIGHTS = { full: 108, short: 52, compact: 52 };
@@ -80,24 +80,26 @@ export function ElevationProfile({
             </Text>
           )}
         </View>
-        <Scrubber
-          accessibilityLabel="Elevation profile"
-          valueText={readout}
-          width={width}
-          fraction={scrubFraction ?? 0}
-          onChange={handleScrub}
-        >
-          {plot}
-        </Scrubber>
-        {variant === 'full' && (
-          <View aria-hidden style={styles.row}>
-            {[0, lengthM / 2, lengthM].map((distanceM) => (
-              <Text key={distanceM} variant="caption" color="textMuted">
-                {distanceM === 0 ? 'Start' : formatDistance(distanceM, units)}
-              </Text>
-            ))}
-          </View>
-        )}
+        <View style={[styles.container, variant === 'full' && styles.labelMargin]}>
+          <Scrubber
+            accessibilityLabel="Elevation profile"
+            valueText={readout}
+            width={width}
+            fraction={scrubFraction ?? 0}
+            onChange={handleScrub}
+          >
+            {plot}
+          </Scrubber>
+          {variant === 'full' && (
+            <View aria-hidden style={styles.row}>
+              {[0, lengthM / 2, lengthM].map((distanceM) => (
+                <Text key={distanceM} variant="caption" color="textMuted">
+                  {distanceM === 0 ? 'Start' : formatDistance(distanceM, units)}
+                </Text>
+              ))}
+            </View>
+          )}
+        </View>
       </View>
     </CompactTextScale>
   );
@@ -123,8 +125,9 @@ function formatSample(sample: ProfileSample, units: UnitSystem): string {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
+  labelMargin: { paddingLeft: GRID_LABEL_WIDTH },
   // Out of the flow, so that the measured width of the SVG cannot hold its container open.
-  plot: { position: 'absolute', pointerEvents: 'none' },
+  plot: { position: 'absolute', right: 0, pointerEvents: 'none' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

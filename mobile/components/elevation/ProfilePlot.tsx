@@ -12,7 +12,9 @@ import { useTheme } from '../../lib/theme/theme';
 const DOT_RADIUS = 6;
 const DOT_INSET = DOT_RADIUS + 1;
 const GRID_LABEL_SIZE = 11;
-const GRID_LABEL_OFFSET = 4;
+
+/** The labels of the grid lie in this margin, to the left of the plot's `width`. */
+export const GRID_LABEL_WIDTH = 54;
 
 interface PlotArea {
   chart: ProfileChart;
@@ -32,19 +34,21 @@ function toX({ chart, width }: PlotArea, distanceM: number): number {
   return (distanceM / chart.lengthM) * width;
 }
 
-function toY({ chart, height, hasGrid }: PlotArea, elevationM: number): number {
-  const topInset = hasGrid ? GRID_LABEL_SIZE + GRID_LABEL_OFFSET : DOT_INSET;
-  return height - ((elevationM - chart.baseM) / chart.spanM) * (height - topInset);
+function toY({ chart, height }: PlotArea, elevationM: number): number {
+  return height - ((elevationM - chart.baseM) / chart.spanM) * (height - DOT_INSET);
 }
 
 export function ProfilePlot({ marker, cursor, ...area }: ProfilePlotProps): ReactElement {
   const { colors } = useTheme();
+  const labelWidth = area.hasGrid ? GRID_LABEL_WIDTH : 0;
   return (
-    <Svg width={area.width} height={area.height} aria-hidden>
-      <Curve {...area} />
-      {area.hasGrid && <Grid {...area} />}
-      {marker && <Dot area={area} point={marker} color={colors.userLocation} />}
-      {cursor && <Dot area={area} point={cursor} color={colors.text} />}
+    <Svg width={labelWidth + area.width} height={area.height} aria-hidden>
+      <G transform={`translate(${labelWidth} 0)`}>
+        <Curve {...area} />
+        {area.hasGrid && <Grid {...area} />}
+        {marker && <Dot area={area} point={marker} color={colors.userLocation} />}
+        {cursor && <Dot area={area} point={cursor} color={colors.text} />}
+      </G>
     </Svg>
   );
 }
@@ -83,18 +87,19 @@ const Grid = memo(function Grid(area: PlotArea): ReactElement[] {
   const units = useUnits();
   return getGridElevationsM(area.chart, units).map((elevationM) => {
     const y = toY(area, elevationM);
-    const labelProps = {
-      y: y - GRID_LABEL_OFFSET,
-      fontFamily: FONT_FAMILIES.medium,
-      fontSize: GRID_LABEL_SIZE,
-      children: formatElevation(elevationM, units),
-    };
+    const baselineY = Math.min(y + GRID_LABEL_SIZE / 3, area.height - 2);
     return (
       <G key={elevationM}>
         <Line x1={0} x2={area.width} y1={y} y2={y} stroke={colors.textMuted} strokeOpacity={0.2} />
-        {/* The halo keeps the label readable where the curve crosses it. */}
-        <Text {...labelProps} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round" />
-        <Text {...labelProps} fill={colors.textMuted} />
+        <Text
+          x={-GRID_LABEL_WIDTH}
+          y={baselineY}
+          fontFamily={FONT_FAMILIES.medium}
+          fontSize={GRID_LABEL_SIZE}
+          fill={colors.textMuted}
+        >
+          {formatElevation(elevationM, units)}
+        </Text>
       </G>
     );
   });

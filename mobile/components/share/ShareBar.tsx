@@ -87,7 +87,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   floatingBar: {
     maxWidth: '100%',
-    alignSelf: 'center',
+    alignSelf: 'flex-start',
     marginTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.button,

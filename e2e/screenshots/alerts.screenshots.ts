@@ -107,13 +107,13 @@ test('alert layers', async ({ app, page, capture }) => {
   await closeButton.click();
   await capture('alert-layers');
 
-  await pressSampleFire(app, page);
-  await capture('alert-layers-fire');
-  await page.getByRole('button', { name: 'Close fire details' }).click();
-
   await pressMap(page, SMOKE_POINT);
   await capture('alert-layers-point');
   await page.getByRole('button', { name: 'Close alerts here' }).click();
+
+  await pressSampleFire(app, page);
+  await capture('alert-layers-fire');
+  await page.getByRole('button', { name: 'Close fire details' }).click();
 
   await app.goOffline();
   await app.advanceClock(OFFLINE_DURATION_MS);

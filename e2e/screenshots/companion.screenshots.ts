@@ -76,8 +76,9 @@ test('narration and ask', async ({ app, hiker, page, capture, captureWithKeyboar
   await page.evaluate(() => window.preview.services.dictation.permission.setState('denied'));
   await pressButton(page, 'Hold to ask');
   await page.getByText('Microphone access is off').waitFor();
+  await capture('companion-microphone-denied');
   await app.goOffline();
-  await capture('companion-offline-microphone-denied');
+  await capture('companion-offline');
 });
 
 test('peaks', async ({ app, page, capture }) => {

@@ -31,7 +31,11 @@ export function PlanOption({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onSelect}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[
+        styles.option,
+        isDisabled && styles.disabledOption,
+        isSelected && styles.selectedOption,
+      ]}
     >
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
@@ -58,6 +62,8 @@ export function PlanOption({
 
 const useStyles = createStyleHook(({ colors }) => ({
   option: {
+    // Replaces the dimming of a disabled option, which must stay readable as the current plan.
+    opacity: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -66,6 +72,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.border,
   },
+  disabledOption: { backgroundColor: colors.surfaceMuted },
   selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   name: { flexGrow: 1, flexShrink: 1 },

@@ -103,7 +103,7 @@ function CompanionTools(): ReactElement {
             message="Ask out loud, identify a find from a photo, or name the peaks on the skyline."
           />
         )}
-        <DictationFeedback dictation={dictation} />
+        {isOnline && <DictationFeedback dictation={dictation} />}
         <AnswerCard mutation={ask.mutation} onRetry={handleQuestion} />
         <IdentifyCard
           mutation={identify}

@@ -15,24 +15,37 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { SosDisclaimer } from './SosDisclaimer';
 
+const CONTACTS_COPY = {
+  warning: 'Your contacts may not have the link open.',
+  advice: 'Text them too.',
+  buttonLabel: 'Text my contacts',
+};
+
+const NO_CONTACTS_COPY = {
+  warning: 'Only someone with your link open can see this.',
+  advice: 'Text someone too.',
+  buttonLabel: 'Text for help',
+};
+
 export function ActiveSosPanel({ share, sos }: { share: ActiveShare; sos: Sos }): ReactElement {
   const styles = useStyles();
   const services = useServices();
   const textSos = useTextSos(share);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const copy = share.contactIds.length > 0 ? CONTACTS_COPY : NO_CONTACTS_COPY;
   return (
     <>
       <DeliveryStatus sos={sos} />
       <SosDisclaimer />
       <Text variant="bodySmall" color="textSecondary">
         <Text variant="bodySmall" weight="semibold">
-          Your contacts may not have the link open.
+          {copy.warning}
         </Text>{' '}
-        Text them too. A text can get through on a weaker signal.
+        {copy.advice} A text can get through on a weaker signal.
       </Text>
       <View style={styles.buttons}>
         <Button
-          label="Text my contacts"
+          label={copy.buttonLabel}
           icon="chatbubble-outline"
           variant="inverse"
           onPress={textSos}

@@ -44,8 +44,8 @@ export function usePlannerOverlays(planner: Planner, scrub: Scrub | null): MapOv
       [...selectedMarkers, ...markers],
       ({ lat, lon }) => `${lat},${lon}`,
     );
-    return buildStopOverlay(visibleMarkers, selectedIndex);
-  }, [markers, selectedIndex]);
+    return buildStopOverlay(visibleMarkers, selectedIndex, scheme);
+  }, [markers, selectedIndex, scheme]);
   const scrubOverlay = useMemo(() => {
     if (!scrub || scrub.route !== route) return null;
     const fraction = scrub.distanceM / scrub.route.distanceM;

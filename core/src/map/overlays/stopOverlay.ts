@@ -1,7 +1,8 @@
-import { COLORS } from '../../design/colors';
+import { COLORS, type ColorScheme } from '../../design/colors';
 import { type LatLon, toPosition } from '../../geo/coordinates';
 import { MAP_FONTS } from '../assets';
 import type { MapOverlay } from '../overlay';
+import { MAP_PALETTES } from '../palette';
 import { buildPointFeature } from './markerOverlays';
 
 export const STOP_OVERLAY_ID = 'stops';
@@ -18,7 +19,11 @@ export interface StopMarker extends LatLon {
 }
 
 /** Numbered markers. A pressed feature has the marker's `stopIndex`. */
-export function buildStopOverlay(markers: StopMarker[], selectedIndex: number | null): MapOverlay {
+export function buildStopOverlay(
+  markers: StopMarker[],
+  selectedIndex: number | null,
+  scheme: ColorScheme,
+): MapOverlay {
   const features = markers.map(({ stopIndex, problemLabel, ...coordinate }) =>
     buildPointFeature(toPosition(coordinate), {
       stopIndex,
@@ -77,7 +82,11 @@ export function buildStopOverlay(markers: StopMarker[], selectedIndex: number | 
           'text-offset': [0, 1.4],
           'text-allow-overlap': true,
         },
-        paint: { 'text-color': alarm, 'text-halo-color': onAccent, 'text-halo-width': 2 },
+        paint: {
+          'text-color': COLORS[scheme].errorText,
+          'text-halo-color': MAP_PALETTES[scheme].halo,
+          'text-halo-width': 2,
+        },
       },
     ],
   };

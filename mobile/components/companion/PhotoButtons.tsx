@@ -17,6 +17,7 @@ interface PhotoButtonsProps {
 export function PhotoButtons({ onPhoto }: PhotoButtonsProps): ReactElement {
   const isOnline = useIsOnline();
   const { problem, pickPhoto } = usePhotoPicker();
+  const isCameraDenied = problem === 'denied';
 
   async function handlePress(origin: PhotoOrigin): Promise<void> {
     const photo = await pickPhoto(origin);
@@ -26,7 +27,7 @@ export function PhotoButtons({ onPhoto }: PhotoButtonsProps): ReactElement {
   return (
     <View style={styles.buttons}>
       {!isOnline && <NeedsConnectionNotice />}
-      {problem === 'denied' && (
+      {isCameraDenied && (
         <PermissionDeniedNotice
           icon="camera"
           title="Camera access is off"
@@ -39,13 +40,14 @@ export function PhotoButtons({ onPhoto }: PhotoButtonsProps): ReactElement {
       <Button
         label="Take a photo"
         icon="camera"
+        variant={isCameraDenied ? 'secondary' : 'primary'}
         isDisabled={!isOnline}
         onPress={() => void handlePress('camera')}
       />
       <Button
         label="Choose from library"
         icon="images-outline"
-        variant="secondary"
+        variant={isCameraDenied ? 'primary' : 'secondary'}
         isDisabled={!isOnline}
         onPress={() => void handlePress('library')}
       />

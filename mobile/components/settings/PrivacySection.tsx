@@ -33,7 +33,7 @@ export function PrivacySection(): ReactElement {
           icon="sparkles-outline"
           tone="neutral"
           title="AI features"
-          subtitle="Our AI provider gets your question, Identify photo or hike’s name and figures, with your approximate location. A recap sends us the track. We store none of it, and your voice never leaves this phone."
+          subtitle="Our AI provider gets your approximate location and what you ask about: a question, a photo, or a hike’s name and figures. A recap sends us the track. We store none of it, and your voice never leaves this phone."
         />
         {hasFinds && <FindsRow />}
       </ListGroup>

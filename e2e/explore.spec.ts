@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { dragBy, searchFromMap, swipeCarousel } from './support/explore';
-import { moveMapTo, PRIVATE_INHOLDING } from './support/land';
 import { expect, test } from './support/fixtures';
+import { moveMapTo, PRIVATE_INHOLDING } from './support/land';
 import { getMapCamera, pressMap, queryRenderedFeatures, waitForMapIdle } from './support/map';
 
 /** In the opening view, on a stretch that no other trail shares. */

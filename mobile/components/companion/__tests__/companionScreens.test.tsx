@@ -11,6 +11,7 @@ import {
   unlockAiTier,
 } from '../../../__tests__/support/aiFixtures';
 import { renderWithServices } from '../../../__tests__/support/renderWithServices';
+import { cacheEntitlement } from '../../../lib/billing/entitlementStore';
 import { PeaksScreen } from '../../peaks/PeaksScreen';
 import { TripPlanScreen } from '../../tripPlan/TripPlanScreen';
 import { CompanionScreen } from '../CompanionScreen';
@@ -66,7 +67,7 @@ describe('Companion', () => {
     await takeIdentifyPhoto();
     await screen.findByTestId('find-row');
 
-    await act(async () => services.billing.setTier('free'));
+    await act(() => cacheEntitlement(services, { tier: 'free', activeUntil: null }));
 
     expect(await screen.findByRole('button', { name: 'Unlock with Pro + AI' })).toBeOnTheScreen();
     expect(screen.getByTestId('find-row')).toBeOnTheScreen();

@@ -37,11 +37,17 @@ export async function findSavedTrailStretches(
   services: Services,
   { id, bbox, lengthM }: Trail,
 ): Promise<LandStretch[] | null> {
-  const [record] = await listPackRecords(listReaders(services, 'land', bbox), 'trail_stretches', [
-    id,
-  ]);
-  // A newer catalog can reroute a trail and keep its id.
-  return record?.lengthM === lengthM ? record.stretches : null;
+  for (const selectRows of listReaders(services, 'land', bbox)) {
+    // The table is optional in the pack format.
+    const tables = await selectRows('SELECT 1 FROM sqlite_master WHERE name = ?', [
+      'trail_stretches',
+    ]);
+    if (tables.length === 0) continue;
+    const [record] = await listPackRecords([selectRows], 'trail_stretches', [id]);
+    // A newer catalog can reroute a trail and keep its id.
+    if (record?.lengthM === lengthM) return record.stretches;
+  }
+  return null;
 }
 
 /** Returns null where no region is saved. */

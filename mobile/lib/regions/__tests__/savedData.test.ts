@@ -82,6 +82,20 @@ describe('saved land', () => {
     expect(await findSavedTrailStretches(await saveLandRegions(), reroutedTrail)).toBeNull();
   });
 
+  it('finds no stretches in a land file without their table', async () => {
+    const services = createTestServices();
+    const land = buildDatabaseFile((database) =>
+      database.executeScript(`${PACK_LAND_SCHEMA} DROP TABLE trail_stretches`),
+    );
+    await insertSavedRegion(services, {
+      name: 'west',
+      bounds: getBounds(0, 20_000),
+      bytesByName: { land },
+    });
+
+    expect(await findSavedTrailStretches(services, LONG_TRAIL)).toBeNull();
+  });
+
   it('does not join regions of different dataVersions', async () => {
     expect(findSavedLandProvider(await saveLandRegions('v2'), getBbox(LONG_LINE))).toBeNull();
   });
